@@ -1,0 +1,87 @@
+import { fromByteArray } from 'base64-js';
+import { strFromU8 } from 'fflate';
+import { getFileName, STORED_DIRECTORY_URI, TEMPORARY_DIRECTORY_URI } from './createDisk';
+
+function concatenateChunks(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+function resolveFileUri(directoryUri, name) {
+  if (/^\.{0,2}$|[/\\]/.test(name)) {
+    throw new RangeError(`name must be a file name without a directory, received ${name}`);
+  }
+  return directoryUri + encodeURIComponent(name);
+}
+
+/** Returns a stand-in for the file system adapter on top of disk. */
+export function createFiles({ faults, disk }) {
+  function readFile(uri) {
+    faults.throwIfFailing('fileReadFails');
+    return disk.readFile(uri);
+  }
+
+  function throwIfWriteFails() {
+    faults.throwIfFailing('fileWriteFails', 'anyWriteFails', 'diskFull');
+  }
+
+  return {
+    getStoredUri: (name) => resolveFileUri(STORED_DIRECTORY_URI, name),
+    getTemporaryUri: (name) => resolveFileUri(TEMPORARY_DIRECTORY_URI, name),
+    getAssetUri: async (assetModule) => `file:///assets/${assetModule}`,
+    getDisplayUri: async (uri) => uri,
+    getSize: async (uri) => (disk.hasFile(uri) ? disk.readFile(uri).length : null),
+    readText: async (uri) => strFromU8(readFile(uri)),
+    readBase64: async (uri) => fromByteArray(readFile(uri)),
+    readBytes: async (uri, offset, length) =>
+      new Uint8Array(readFile(uri).subarray(offset, offset + length)),
+
+    async listStoredNames() {
+      const storedUris = disk.listUris().filter((uri) => uri.startsWith(STORED_DIRECTORY_URI));
+      return storedUris.map(getFileName);
+    },
+
+    async writeText(uri, text) {
+      throwIfWriteFails();
+      disk.writeFile(uri, text);
+    },
+
+    async copy(sourceUri, destinationUri) {
+      throwIfWriteFails();
+      disk.writeFile(destinationUri, disk.readFile(sourceUri));
+    },
+
+    // A rename and a removal allocate no space, so they succeed on a full disk.
+    async move(sourceUri, destinationUri) {
+      faults.throwIfFailing('fileWriteFails', 'anyWriteFails');
+      const bytes = disk.readFile(sourceUri);
+      disk.removeFile(sourceUri);
+      disk.writeFile(destinationUri, bytes);
+    },
+
+    async remove(uri) {
+      faults.throwIfFailing('fileWriteFails', 'anyWriteFails');
+      disk.removeFile(uri);
+    },
+
+    async openWriter(uri) {
+      throwIfWriteFails();
+      disk.writeFile(uri, '');
+      const chunks = [];
+      return {
+        async write(bytes) {
+          throwIfWriteFails();
+          chunks.push(new Uint8Array(bytes));
+        },
+        async close() {
+          disk.writeFile(uri, concatenateChunks(chunks));
+        },
+      };
+    },
+  };
+}
