@@ -1,0 +1,69 @@
+export const ENTRY_KINDS = ['module', 'inverter', 'optimizer'];
+
+/** The order is part of the stored index format: append new keys only. */
+export const SPEC_KEYS_BY_KIND = {
+  module: [
+    'pmaxW',
+    'vocV',
+    'vmpV',
+    'iscA',
+    'impA',
+    'vocCoefficientPercentPerC',
+    'iscCoefficientPercentPerC',
+    'pmaxCoefficientPercentPerC',
+    'maxSeriesFuseA',
+    'maxSystemVoltageV',
+    'lengthMm',
+    'widthMm',
+  ],
+  inverter: [
+    'inverterType',
+    'phaseCount',
+    'acPowerW',
+    'maxAcCurrentA',
+    'maxDcVoltageV',
+    'mpptMinV',
+    'mpptMaxV',
+    'startVoltageV',
+    'mpptCount',
+    'maxInputCurrentPerMpptA',
+    'maxIscPerMpptA',
+    'maxPvPowerW',
+  ],
+  optimizer: [
+    'maxInputW',
+    'maxInputVoltageV',
+    'mpptMinV',
+    'mpptMaxV',
+    'maxIscA',
+    'maxOutputCurrentA',
+    'maxOutputVoltageV',
+    'modulesPerOptimizer',
+  ],
+};
+
+export function getDefaultEntryId({ kind, manufacturer, model }) {
+  return `${kind}:${manufacturer}:${model}`;
+}
+
+/** Returns a complete entry: each spec of its kind that specs lacks is null. */
+export function createEntry({ id, kind, manufacturer, model, aliases = [], specs, source }) {
+  const completeSpecs = {};
+  for (const key of SPEC_KEYS_BY_KIND[kind]) {
+    completeSpecs[key] = specs[key] ?? null;
+  }
+  return {
+    id: id ?? getDefaultEntryId({ kind, manufacturer, model }),
+    kind,
+    manufacturer,
+    model,
+    aliases,
+    specs: completeSpecs,
+    source,
+    docRef: null,
+  };
+}
+
+export function getEntryName({ manufacturer, model }) {
+  return !manufacturer || model.startsWith(`${manufacturer} `) ? model : `${manufacturer} ${model}`;
+}
