@@ -1,0 +1,44 @@
+import { selectBreakerRating } from './breakers';
+import { applyDefaultConditions } from './cableRating';
+import { evaluateCircuit, listPermittedSizes } from './circuitCriteria';
+import { getWorstStatus } from './status';
+
+/**
+ * Returns the change of crossSectionMm2, breakerA or both that meets every criterion, or null.
+ * It prefers the smallest cable, and then the existing breaker.
+ */
+function findFix(circuit) {
+  const breakerA = selectBreakerRating(circuit);
+  const breakerChanges = circuit.breakerA && breakerA ? [{}, { breakerA }] : [{}];
+  const cableChanges = listPermittedSizes(circuit)
+    .filter((sizeMm2) => sizeMm2 > circuit.crossSectionMm2)
+    .map((crossSectionMm2) => ({ crossSectionMm2 }));
+  const fixes = [{}, ...cableChanges].flatMap((cableChange) =>
+    breakerChanges.map((breakerChange) => ({ ...cableChange, ...breakerChange })),
+  );
+  return fixes.find((fix) => evaluateCircuit({ ...circuit, ...fix }).isAcceptable) ?? null;
+}
+
+/**
+ * Checks an existing cable and breaker by the criteria that sizeCircuit applies.
+ *
+ * @param {object} inputs Those of sizeCircuit, with crossSectionMm2 and breakerA. A null breakerA
+ *   or lengthM leaves the checks that need it at status null.
+ */
+export function checkCircuit(inputs) {
+  const circuit = applyDefaultConditions(inputs);
+  const { rating, checks, unmetChecks, isAcceptable } = evaluateCircuit(circuit);
+  const fix = isAcceptable ? null : findFix(circuit);
+  return {
+    ampacityA: rating.ampacityA,
+    maxBreakerA: rating.maxBreakerA,
+    checks: checks.map((check) => ({ ...check, fix: unmetChecks.includes(check) ? fix : null })),
+    status: getWorstStatus(checks.map((check) => check.status)),
+    findings: unmetChecks.map(({ code, status, value, limit }) => ({
+      code,
+      severity: status,
+      values: { value, limit },
+      fix,
+    })),
+  };
+}

@@ -1,0 +1,92 @@
+import { calculateCableDrop } from './cableDrop';
+import { convertPower } from './power';
+import {
+  convertToCircuitBasis,
+  findThreePhaseSupply,
+  getDefaultTripVoltage,
+  getPhaseVoltage,
+} from './supplies';
+import { isAtMost } from './tolerance';
+import { listAdequateLargerSizes } from './voltageDrop';
+
+/** Separates the cable's share from the grid's when the circuit has no limitPercent. */
+const REFERENCE_RISE_PERCENT = 1;
+
+/** Returns the line-to-line voltage of the three-phase supply that a single-phase one belongs to. */
+function getThreePhaseVoltage(cable) {
+  const { standard, voltageV } = cable;
+  // A North American two-pole circuit is already connected line-to-line.
+  if (standard === 'nec' && getPhaseVoltage(cable) < voltageV) {
+    return voltageV;
+  }
+  return findThreePhaseSupply(voltageV)?.voltageV ?? voltageV * Math.sqrt(3);
+}
+
+/** Returns the cable with the same power, length and size on a three-phase supply. */
+function convertToThreePhase(cable) {
+  const { system, currentA, powerFactor } = cable;
+  const { powerW } = convertPower({ system, voltageV: cable.voltageV, currentA, powerFactor });
+  const supply = { system: 'ac3', voltageV: getThreePhaseVoltage(cable) };
+  return {
+    ...cable,
+    ...supply,
+    currentA: convertPower({ ...supply, powerW, powerFactor }).currentA,
+  };
+}
+
+/**
+ * Returns why a tripping inverter trips: 'grid' if the grid alone exceeds the trip voltage or the
+ * cable is within its limit, 'cable' if a cable at the limit would not trip, and otherwise 'both'.
+ */
+function getTripCause(cable, { gridVoltageV, tripVoltageV }) {
+  const limitPercent = cable.limitPercent ?? REFERENCE_RISE_PERCENT;
+  const isCableWithinLimit = isAtMost(calculateCableDrop(cable).dropPercent, limitPercent);
+  if (isCableWithinLimit || !isAtMost(gridVoltageV, tripVoltageV)) {
+    return 'grid';
+  }
+  const riseAtLimitV = (cable.voltageV * limitPercent) / 100;
+  return isAtMost(gridVoltageV + riseAtLimitV, tripVoltageV) ? 'cable' : 'both';
+}
+
+/** Returns the entered or the default trip voltage, on the basis of cable.voltageV. */
+export function getTripVoltage(cable) {
+  const tripVoltageV =
+    cable.tripVoltageV ?? getDefaultTripVoltage(cable.voltageV, cable.countryCode);
+  return convertToCircuitBasis(tripVoltageV, cable);
+}
+
+/**
+ * Diagnoses an AC inverter circuit from cable.gridVoltageV, measured at the meter. Returned
+ * voltages are on the basis of cable.voltageV.
+ *
+ * largerCable is the smallest adequate larger size that does not trip, or else the smallest
+ * adequate larger size. threePhase is the same power on three phases. Either can be null.
+ */
+export function diagnoseTrip(cable) {
+  const tripVoltageV = getTripVoltage(cable);
+  const gridVoltageV = convertToCircuitBasis(cable.gridVoltageV, cable);
+
+  function evaluateVariant(variant) {
+    const risePercent = calculateCableDrop(variant).dropPercent;
+    const inverterVoltageV = gridVoltageV + (cable.voltageV * risePercent) / 100;
+    return {
+      crossSectionMm2: variant.crossSectionMm2,
+      voltageV: variant.voltageV,
+      risePercent,
+      inverterVoltageV,
+      isTripping: !isAtMost(inverterVoltageV, tripVoltageV),
+    };
+  }
+
+  const { inverterVoltageV, isTripping } = evaluateVariant(cable);
+  const largerCables = listAdequateLargerSizes(cable).map((crossSectionMm2) =>
+    evaluateVariant({ ...cable, crossSectionMm2 }),
+  );
+  return {
+    gridVoltageV,
+    inverterVoltageV,
+    tripCause: isTripping ? getTripCause(cable, { gridVoltageV, tripVoltageV }) : null,
+    largerCable: largerCables.find((variant) => !variant.isTripping) ?? largerCables[0] ?? null,
+    threePhase: cable.system === 'ac1' ? evaluateVariant(convertToThreePhase(cable)) : null,
+  };
+}
