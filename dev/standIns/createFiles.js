@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { strFromU8 } from 'fflate';
+import { resolveFileUri } from '../../src/services/device/resolveFileUri';
 import { getFileName, STORED_DIRECTORY_URI, TEMPORARY_DIRECTORY_URI } from './createDisk';
 
 function concatenateChunks(chunks) {
@@ -10,13 +11,6 @@ function concatenateChunks(chunks) {
     offset += chunk.length;
   }
   return bytes;
-}
-
-function resolveFileUri(directoryUri, name) {
-  if (/^\.{0,2}$|[/\\]/.test(name)) {
-    throw new RangeError(`name must be a file name without a directory, received ${name}`);
-  }
-  return directoryUri + encodeURIComponent(name);
 }
 
 /** Returns a stand-in for the file system adapter on top of disk. */

@@ -1,0 +1,17 @@
+import { Dimensions } from 'react-native';
+
+/**
+ * Simulates the system font size, which react-native-web fixes at 1. Chromium honors
+ * text-size-adjust only under mobile emulation.
+ */
+export function applyFontScale(fontScale) {
+  function reportFontScale() {
+    Dimensions.get('window').fontScale = fontScale;
+  }
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+
+  // As on a phone, text inside a drawing keeps its size.
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = `#root * { text-size-adjust: ${fontScale * 100}% } #root svg * { text-size-adjust: 100% }`;
+}
