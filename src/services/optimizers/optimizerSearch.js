@@ -22,12 +22,13 @@ function getNameKey(text) {
 
 let searchEntries = null;
 
-/** Returns one { key, optimizer } per model and alias, with and without the manufacturer. */
+/** Returns { key, optimizer } for each model and alias, with and without the manufacturer. */
 function getSearchEntries() {
   searchEntries ??= listOptimizers().flatMap((optimizer) =>
     [optimizer.model, ...optimizer.aliases].flatMap((name) => [
       { key: getNameKey(name), optimizer },
       { key: getNameKey(`${optimizer.manufacturer} ${name}`), optimizer },
+      { key: getNameKey(`${name} ${optimizer.manufacturer}`), optimizer },
     ]),
   );
   return searchEntries;
@@ -70,11 +71,12 @@ function filterOptimizersByKey(predicate) {
   return [...new Set(entries.map(({ optimizer }) => optimizer))];
 }
 
-/** Returns the optimizers whose name contains queryKey, with prefix matches first. */
+/** Returns the optimizers whose name starts with queryKey or, if there are none, contains it. */
 function findCompletions(queryKey) {
   const prefixMatches = filterOptimizersByKey((key) => key.startsWith(queryKey));
-  const substringMatches = filterOptimizersByKey((key) => key.includes(queryKey));
-  return [...new Set([...prefixMatches, ...substringMatches])];
+  return prefixMatches.length > 0
+    ? prefixMatches
+    : filterOptimizersByKey((key) => key.includes(queryKey));
 }
 
 /** Returns the optimizers whose name shares the longest prefix with queryKey. */
@@ -95,7 +97,7 @@ function findSimilarOptimizers(queryKey) {
  * Searches the optimizer table as the user types, ignoring case, spaces and punctuation.
  *
  * @returns match is the optimizer that query names, or null. completions are the other models
- *   that contain query; for an empty query, all models. similar is filled only if both are empty.
+ *   that complete query; for an empty query, all models. similar is filled only if both are empty.
  */
 export function searchOptimizers(query) {
   const queryKey = getNameKey(query);
