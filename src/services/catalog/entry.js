@@ -67,3 +67,17 @@ export function createEntry({ id, kind, manufacturer, model, aliases = [], specs
 export function getEntryName({ manufacturer, model }) {
   return !manufacturer || model.startsWith(`${manufacturer} `) ? model : `${manufacturer} ${model}`;
 }
+
+/** Returns the first occurrence of each entry id, in order. */
+export function getUniqueEntries(entries) {
+  const entriesById = new Map();
+  for (const entry of entries) {
+    entriesById.set(entry.id, entriesById.get(entry.id) ?? entry);
+  }
+  return [...entriesById.values()];
+}
+
+/** Search keys drop '+', but 'G10+' and 'G10' are different products. */
+export function hasPlusSign({ model, aliases }) {
+  return [model, ...aliases].some((name) => name.includes('+'));
+}

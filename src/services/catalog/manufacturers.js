@@ -102,3 +102,8 @@ export function getManufacturerKeys(manufacturer) {
   const keys = [words.join(''), brandKey, ...(OTHER_BRAND_KEYS.get(manufacturer) ?? [])];
   return [...new Set(keys)].filter((key) => key.length > 1);
 }
+
+/** Returns whether a name, such as 'Solar Power', consists of words that any label may carry. */
+export function isGenericName(manufacturer) {
+  return getSearchWords(manufacturer).every((word) => GENERIC_WORDS.has(word));
+}

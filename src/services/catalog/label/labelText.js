@@ -1,0 +1,26 @@
+import { getSearchKey } from '../searchKey';
+
+/** Matches a run of ASCII letters and digits, or one character that may normalize to some. */
+const KEY_PART_PATTERN = /[a-z0-9]+|[\u00c0-\uffff]/gi;
+
+/**
+ * Returns { text, key, offsets }. key is the search key of the whole text, because OCR adds and
+ * drops spaces. offsets holds the position in text of each character of key.
+ */
+export function parseLabelText(text) {
+  const keyParts = [];
+  const offsets = [];
+  for (const match of text.matchAll(KEY_PART_PATTERN)) {
+    const keyPart = getSearchKey(match[0]);
+    keyParts.push(keyPart);
+    for (let position = 0; position < keyPart.length; position++) {
+      offsets.push(match.index + Math.min(position, match[0].length - 1));
+    }
+  }
+  return { text, key: keyParts.join(''), offsets };
+}
+
+/** Converts a non-empty range of label.key to the range of label.text that it came from. */
+export function getTextRange(label, keyStart, keyEnd) {
+  return { start: label.offsets[keyStart], end: label.offsets[keyEnd - 1] + 1 };
+}

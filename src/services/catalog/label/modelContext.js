@@ -1,0 +1,56 @@
+import { getSearchKey } from '../searchKey';
+
+const CONTEXT_LENGTH = 24;
+const MODEL_CAPTION_PATTERN =
+  /(mode[l1]l?o?|typ[eo]?|tipo|m.dul[eo]?|\bp\/?n|mode[l1]\W?(no|name|number))[\s.:;]*$/i;
+const ATTACHED_PREFIX_PATTERN = /[a-z0-9]+[-/_.]?$/i;
+const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
+/** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
+const VARIANT_WORD_PATTERN =
+  /^\)? \(?([a-z0-9]{1,3}|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid)\b/i;
+/** Matches the start of the label's next item: a quantity, a caption or a conformity mark. */
+const NEXT_ITEM_PATTERN =
+  /^( \d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(photovolt|fotovolt|pm[ap]|serial)| ([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
+/** Matches the options that follow an optimizer's model in its part number: 'P370-5RM4MRM'. */
+const PART_NUMBER_OPTIONS_PATTERN = /^[- ]*[0-9sil][a-z] ?[a-z0-9]{3} ?[a-z0-9]{2}/i;
+
+function getPrefix(textBefore, manufacturerKeys) {
+  const prefix = getSearchKey(ATTACHED_PREFIX_PATTERN.exec(textBefore)?.[0] ?? '');
+  const followsManufacturer = () =>
+    manufacturerKeys.some((key) => getSearchKey(textBefore).endsWith(key));
+  return prefix === '' || followsManufacturer() ? '' : prefix;
+}
+
+function getSuffix(textAfter, { entry, key, manufacturerKeys }) {
+  if (NEXT_ITEM_PATTERN.test(textAfter)) {
+    return '';
+  }
+  const attachedSuffix = ATTACHED_SUFFIX_PATTERN.exec(textAfter)?.[0];
+  if (attachedSuffix !== undefined) {
+    return getSearchKey(attachedSuffix);
+  }
+  const word = VARIANT_WORD_PATTERN.exec(textAfter)?.[1].toLowerCase() ?? '';
+  const startsNextModel = word.length > 1 && key.startsWith(word);
+  const repeatsEntry = manufacturerKeys.includes(word) || word === String(entry.specs.pmaxW);
+  return startsNextModel || repeatsEntry ? '' : word;
+}
+
+/**
+ * Describes what surrounds a name that was found at range in text.
+ *
+ * @returns {{ extraLength: number, isMarkedAsModel: boolean }} extraLength is the number of
+ *   characters by which the printed model continues beyond the name: 1 for 'CS6K-300M' in
+ *   'CS6K-300MS'. isMarkedAsModel is true after a model caption and in a part number.
+ */
+export function getModelContext(text, range, { entry, key, manufacturerKeys }) {
+  const textBefore = text.slice(Math.max(0, range.start - CONTEXT_LENGTH), range.start);
+  const textAfter = text.slice(range.end, range.end + CONTEXT_LENGTH);
+  const hasCaption = MODEL_CAPTION_PATTERN.test(textBefore);
+  const isPartNumber = entry.kind === 'optimizer' && PART_NUMBER_OPTIONS_PATTERN.test(textAfter);
+  const prefix = hasCaption ? '' : getPrefix(textBefore, manufacturerKeys);
+  const suffix = isPartNumber ? '' : getSuffix(textAfter, { entry, key, manufacturerKeys });
+  return {
+    extraLength: prefix.length + suffix.length,
+    isMarkedAsModel: hasCaption || isPartNumber,
+  };
+}
