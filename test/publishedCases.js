@@ -19,3 +19,12 @@ export function getPublicCase(id) {
   const { inputs, expectedResult, url } = getFixture(publicCases, id);
   return { inputs: { ...inputs.reported, ...inputs.assumed }, expectedResult, url };
 }
+
+/** Returns how far actual is from expected, in percent of expected. */
+export function getDeviationPercent(actual, expected) {
+  return Math.abs(actual / expected - 1) * 100;
+}
+
+export function convertFeetToMetres(lengthFt) {
+  return lengthFt * 0.3048;
+}

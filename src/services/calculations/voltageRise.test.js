@@ -1,0 +1,211 @@
+import {
+  convertFeetToMetres,
+  getDeviationPercent,
+  getPublicCase,
+  getWorkedExample,
+} from '../../../test/publishedCases';
+import { getNecArea } from './conductorSizes';
+import { calculateVoltageRise } from './voltageRise';
+
+// The rise is 5.70 V or 2.48%.
+const inverterCable = {
+  system: 'ac1',
+  voltageV: 230,
+  currentA: 16,
+  lengthM: 25,
+  crossSectionMm2: 2.5,
+  conductor: 'Cu',
+  limitPercent: 1,
+};
+
+function calculate(overrides) {
+  return calculateVoltageRise({ ...inverterCable, ...overrides });
+}
+
+describe('calculateVoltageRise', () => {
+  it('returns the highest grid voltage before the inverter trips', () => {
+    expect(calculate().maxGridVoltageV).toBeCloseTo(247.3, 1);
+  });
+
+  it('checks the cable for overload', () => {
+    expect(calculate({ currentA: 40, lengthM: 1 }).findings).toMatchObject([
+      { code: 'overloaded' },
+    ]);
+  });
+
+  it('has no trip voltage for DC', () => {
+    expect(calculate({ system: 'dc', gridVoltageV: 260 })).toMatchObject({
+      tripVoltageV: null,
+      maxGridVoltageV: null,
+      tripCause: null,
+    });
+  });
+
+  describe('trip voltage', () => {
+    it.each([
+      [null, 'ac1', 230, 253],
+      [null, 'ac1', 240, 264],
+      [null, 'ac3', 400, 440],
+      ['GB', 'ac1', 230, 262.2],
+      ['AT', 'ac3', 400, 444],
+      ['BR', 'ac1', 127, 139.7],
+      ['US', 'ac3', 208, 228.8],
+    ])('in country %s for %s at %d V is %d V', (countryCode, system, voltageV, expectedV) => {
+      expect(calculate({ countryCode, system, voltageV }).tripVoltageV).toBeCloseTo(expectedV);
+    });
+
+    it('uses an entered value', () => {
+      expect(calculate({ tripVoltageV: 258 }).tripVoltageV).toBe(258);
+    });
+
+    it('converts line-to-neutral entries of a three-phase supply', () => {
+      const result = calculate({
+        system: 'ac3',
+        voltageV: 400,
+        tripVoltageV: 253,
+        gridVoltageV: 230,
+      });
+
+      expect(result).toMatchObject({ tripVoltageV: 440, gridVoltageV: 400 });
+    });
+
+    it('converts a reading on one leg of a split-phase supply', () => {
+      expect(calculate({ voltageV: 240, gridVoltageV: 126 }).gridVoltageV).toBe(252);
+    });
+
+    it('notes a voltageV that is not a nominal voltage', () => {
+      expect(calculate({ voltageV: 247, lengthM: 5 }).findings).toMatchObject([
+        { code: 'voltageNotNominal' },
+      ]);
+    });
+  });
+
+  describe('trip diagnosis', () => {
+    it.each([
+      [null, null],
+      [245, null],
+      [249, 'cable'],
+      [252, 'both'],
+      [254, 'grid'],
+    ])('attributes a grid voltage of %s V to %s', (gridVoltageV, expectedCause) => {
+      expect(calculate({ gridVoltageV }).tripCause).toBe(expectedCause);
+    });
+
+    it('offers the smallest cable that is within the limit and does not trip', () => {
+      expect(calculate({ gridVoltageV: 252 }).findings[0]).toMatchObject({
+        code: 'inverterTrips',
+        fix: { crossSectionMm2: 16 },
+      });
+    });
+
+    it('offers no fix if the grid alone exceeds the trip voltage', () => {
+      expect(calculate({ gridVoltageV: 254 }).findings[0]).toMatchObject({
+        code: 'inverterTrips',
+        fix: null,
+      });
+    });
+
+    it('compares a larger cable', () => {
+      expect(calculate({ gridVoltageV: 249 }).largerCable).toMatchObject({
+        crossSectionMm2: 10,
+        inverterVoltageV: expect.closeTo(250.42),
+        isTripping: false,
+      });
+    });
+
+    it('compares the same power on three phases, which has a sixth of the rise', () => {
+      const { risePercent, threePhase } = calculate({ gridVoltageV: 249 });
+
+      expect(threePhase).toMatchObject({
+        voltageV: 400,
+        risePercent: expect.closeTo(risePercent / 6),
+        isTripping: false,
+      });
+    });
+
+    it('keeps the line-to-line voltage of a North American two-pole circuit on three phases', () => {
+      const { risePercent, threePhase } = calculate({
+        standard: 'nec',
+        voltageV: 208,
+        gridVoltageV: 225,
+      });
+
+      expect(threePhase).toMatchObject({
+        voltageV: 208,
+        risePercent: expect.closeTo(risePercent / 2),
+      });
+    });
+  });
+
+  describe('published examples', () => {
+    const autarco = getWorkedExample('rise-autarco');
+    const enphase = getWorkedExample('rise-enphase-s280');
+    const maximumLength = getPublicCase('dutch-worked-example');
+    const overvoltage = getPublicCase('overvoltage-253');
+
+    it(`is within 3% of a rise computed with ρ = 0.0175 (${autarco.sourceUrl})`, () => {
+      const { powerW, voltageV, sizeMm2, lengthM } = autarco.inputs;
+
+      const { riseV } = calculate({
+        currentA: powerW / voltageV,
+        crossSectionMm2: sizeMm2,
+        lengthM,
+      });
+
+      expect(getDeviationPercent(riseV, autarco.publishedResult.dropV)).toBeLessThan(3);
+    });
+
+    it(`is within 1% of a microinverter branch's maximum length (${enphase.sourceUrl})`, () => {
+      const { inputs, publishedResult } = enphase;
+
+      const { maxLengthM } = calculate({
+        ...inputs,
+        standard: 'nec',
+        crossSectionMm2: getNecArea(inputs.awg),
+      });
+
+      expect(
+        getDeviationPercent(maxLengthM, convertFeetToMetres(publishedResult.maximumLengthFt)),
+      ).toBeLessThan(1);
+    });
+
+    it(`warns about a length that a vendor lists as the maximum (${maximumLength.url})`, () => {
+      const { inverterW, voltageV, areaMm2, lengthM } = maximumLength.inputs;
+      const { rise, status, maximumLengthM } = maximumLength.expectedResult;
+
+      const result = calculate({
+        currentA: inverterW / voltageV,
+        crossSectionMm2: areaMm2,
+        lengthM,
+      });
+
+      expect(result).toMatchObject({
+        riseV: expect.closeTo(rise.volts),
+        risePercent: expect.closeTo(rise.percent),
+        maxLengthM: expect.closeTo(maximumLengthM, 1),
+        status,
+      });
+    });
+
+    it(`attributes a trip to the grid if the cable is within its limit (${overvoltage.url})`, () => {
+      const { inverterW, nominalV, areaMm2, lengthM, meterVoltageV } = overvoltage.inputs;
+      const { rise, inverterTerminalV } = overvoltage.expectedResult;
+
+      const result = calculate({
+        currentA: inverterW / nominalV,
+        crossSectionMm2: areaMm2,
+        lengthM,
+        gridVoltageV: meterVoltageV,
+      });
+
+      expect(result).toMatchObject({
+        riseV: expect.closeTo(rise.volts),
+        inverterVoltageV: expect.closeTo(inverterTerminalV, 1),
+        limitStatus: 'ok',
+        status: 'fail',
+        tripCause: 'grid',
+        findings: [{ code: 'inverterTrips', fix: null }],
+      });
+    });
+  });
+});
