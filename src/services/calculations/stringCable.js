@@ -1,7 +1,6 @@
 import { DEFAULT_CONDITIONS, rateCable } from './cableRating';
 import { listPermittedSizes } from './circuitCriteria';
 import { SOLAR_INSULATION } from './iecRating';
-import { isAtLeast } from './tolerance';
 
 const STRING_CABLE = { ...DEFAULT_CONDITIONS, system: 'dc', conductor: 'Cu' };
 
@@ -16,21 +15,24 @@ export function getStringCableSizes(standard) {
   return listPermittedSizes(STRING_CABLES_BY_STANDARD[standard]);
 }
 
-/** Returns the derated ampacity in A of a PV string cable, or null if its size is not tabulated. */
-export function getStringCableAmpacity({ standard, crossSectionMm2, ambientTempC, circuitCount }) {
+export function getDefaultStringCableAmbientTemp(standard) {
+  return STRING_CABLES_BY_STANDARD[standard].ambientTempC;
+}
+
+/** Returns the rateCable result of a PV string cable. baseAmpacityA is null below the table. */
+export function rateStringCable({
+  standard,
+  crossSectionMm2,
+  ambientTempC,
+  circuitCount,
+  isOnRoof,
+}) {
   const cable = STRING_CABLES_BY_STANDARD[standard];
-  const { baseAmpacityA, ampacityA } = rateCable({
+  return rateCable({
     ...cable,
     crossSectionMm2,
     ambientTempC: ambientTempC ?? cable.ambientTempC,
     circuitCount: circuitCount ?? cable.circuitCount,
+    isOnRoof: isOnRoof ?? cable.isOnRoof,
   });
-  return baseAmpacityA === null ? null : ampacityA;
-}
-
-/** Returns the smallest PV string cable in mm² that is rated for minAmpacityA, or null. */
-export function findStringCableSize({ minAmpacityA, ...conditions }) {
-  const isSufficient = (crossSectionMm2) =>
-    isAtLeast(getStringCableAmpacity({ ...conditions, crossSectionMm2 }), minAmpacityA);
-  return getStringCableSizes(conditions.standard).find(isSufficient) ?? null;
 }

@@ -1,33 +1,29 @@
 import { getNecArea } from './conductorSizes';
-import { findStringCableSize, getStringCableAmpacity } from './stringCable';
+import { rateStringCable } from './stringCable';
 
-describe('getStringCableAmpacity', () => {
+describe('rateStringCable', () => {
   it('rates H1Z2Z2-K as a touching pair at 70 °C', () => {
-    expect(getStringCableAmpacity({ standard: 'iec', crossSectionMm2: 4 })).toBeCloseTo(44 * 0.92);
+    expect(rateStringCable({ standard: 'iec', crossSectionMm2: 4 }).ampacityA).toBeCloseTo(
+      44 * 0.92,
+    );
   });
 
   it('derates bundled strings', () => {
     const cable = { standard: 'iec', crossSectionMm2: 6, ambientTempC: 60, circuitCount: 2 };
 
-    expect(getStringCableAmpacity(cable)).toBeCloseTo(57 * 0.8);
+    expect(rateStringCable(cable).ampacityA).toBeCloseTo(57 * 0.8);
   });
 
-  it('returns null for a size that is not tabulated', () => {
-    expect(getStringCableAmpacity({ standard: 'iec', crossSectionMm2: 2.5 })).toBeNull();
+  it('has no base ampacity for a size that is not tabulated', () => {
+    expect(rateStringCable({ standard: 'iec', crossSectionMm2: 2.5 }).baseAmpacityA).toBeNull();
   });
 
-  it('caps NEC wire by 60 °C terminals', () => {
-    expect(getStringCableAmpacity({ standard: 'nec', crossSectionMm2: getNecArea('10') })).toBe(30);
-  });
-});
+  it('rates NEC wire on a roof apart from its 60 °C terminals', () => {
+    const cable = { standard: 'nec', crossSectionMm2: getNecArea('10'), isOnRoof: true };
 
-describe('findStringCableSize', () => {
-  it.each([
-    ['iec', 17.4, 4],
-    ['iec', 45, 6],
-    ['iec', 200, null],
-    ['nec', 21.7, getNecArea('10')],
-  ])('under %s for %d A returns %s mm²', (standard, minAmpacityA, expectedMm2) => {
-    expect(findStringCableSize({ standard, minAmpacityA })).toBe(expectedMm2);
+    expect(rateStringCable(cable)).toMatchObject({
+      deratedAmpacityA: expect.closeTo(40 * 0.58),
+      terminalAmpacityA: 30,
+    });
   });
 });
