@@ -1,0 +1,3 @@
+export function clampValue(value, minimum, maximum) {
+  return Math.max(minimum, Math.min(maximum, value));
+}

@@ -1,0 +1,70 @@
+import { findSmallestAtLeast } from '../calculations/tolerance';
+import { calculateEnergyBalance } from './energyBalance';
+import {
+  assessBattery,
+  calculateAnnualSaving,
+  calculatePaybackYears,
+  calculateSystemPaybackYears,
+} from './payback';
+
+const SWEEP_SIZE_COUNT = 10;
+const DAYS_PER_YEAR = 365;
+const ROUND_STEP_FACTORS = [1, 2, 5, 10];
+
+/** Returns evenly spaced round sizes from 0 that cover batteryKwh and a day's consumption. */
+function getSweepSizesKwh(consumptionKwh, batteryKwh) {
+  const minStepKwh = Math.max(consumptionKwh / DAYS_PER_YEAR, batteryKwh) / (SWEEP_SIZE_COUNT - 1);
+  const magnitude = 10 ** Math.floor(Math.log10(minStepKwh));
+  const stepKwh = magnitude * findSmallestAtLeast(ROUND_STEP_FACTORS, minStepKwh / magnitude);
+  return Array.from({ length: SWEEP_SIZE_COUNT }, (_, index) => index * stepKwh);
+}
+
+/**
+ * Returns the energy balance, saving and payback of a system, the same for its panels and its
+ * battery alone, and batterySweep, which repeats the battery's assessment for other sizes at the
+ * same price per kWh. battery is null if batteryKwh is 0.
+ *
+ * @param {object} household Result of simulateHousehold.
+ * @param {object} options
+ * @param {object} options.tariff See calculateAnnualSaving.
+ * @param {number} options.systemPrice Without the battery.
+ * @param {number} options.batteryKwh Usable capacity.
+ * @param {number} options.batteryPricePerKwh
+ * @param {number} options.batteryLifeYears
+ */
+export function assessInvestment(household, options) {
+  const { tariff, systemPrice, batteryKwh, batteryPricePerKwh, batteryLifeYears } = options;
+  const solarBalance = calculateEnergyBalance(household, 0);
+  const solar = { price: systemPrice, annualSaving: calculateAnnualSaving(solarBalance, tariff) };
+
+  function simulateBatterySize(usableKwh) {
+    const energyBalance = calculateEnergyBalance(household, usableKwh);
+    const terms = {
+      price: usableKwh * batteryPricePerKwh,
+      lifeYears: batteryLifeYears,
+      annualSaving: calculateAnnualSaving(energyBalance, tariff) - solar.annualSaving,
+    };
+    const { selfSufficiencyPercent } = energyBalance;
+    return {
+      energyBalance,
+      battery: { usableKwh, selfSufficiencyPercent, ...terms, ...assessBattery(terms) },
+    };
+  }
+
+  const { energyBalance, battery } = simulateBatterySize(batteryKwh);
+  return {
+    energyBalance,
+    totalPrice: solar.price + battery.price,
+    annualSaving: solar.annualSaving + battery.annualSaving,
+    paybackYears: calculateSystemPaybackYears(solar, battery),
+    solar: {
+      ...solar,
+      paybackYears: calculatePaybackYears(solar.price, solar.annualSaving),
+      selfSufficiencyPercent: solarBalance.selfSufficiencyPercent,
+    },
+    battery: batteryKwh > 0 ? battery : null,
+    batterySweep: getSweepSizesKwh(household.consumptionKwh, batteryKwh).map(
+      (usableKwh) => simulateBatterySize(usableKwh).battery,
+    ),
+  };
+}
