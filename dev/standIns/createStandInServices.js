@@ -1,5 +1,6 @@
 import { createCameraView } from './createCameraView';
 import { createHeadlessServices } from './createHeadlessServices';
+import { createPdfPage } from './createPdfPage';
 import { createWebView } from './createWebView';
 
 /**
@@ -8,7 +9,7 @@ import { createWebView } from './createWebView';
  *
  * @param {object} options Those of createHeadlessServices, plus createWebViewPage.
  */
-export function createStandInServices({ createWebViewPage, ...options } = {}) {
+export function createStandInServices({ createWebViewPage = createPdfPage, ...options } = {}) {
   const services = createHeadlessServices(options);
   const { faults, disk } = services;
   return {

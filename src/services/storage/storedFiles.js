@@ -10,6 +10,13 @@ export function discardFile(files, uri) {
   return files.remove(uri).catch(() => {});
 }
 
+/** Returns the ids of the records in a record store, including the unreadable ones. */
+export function getRecordIds(store) {
+  const { records, unreadableKeys } = store.getState();
+  const unreadableIds = unreadableKeys.map((key) => key.slice(key.indexOf('/') + 1));
+  return [...records.map((record) => record.id), ...unreadableIds];
+}
+
 async function removeStoredFiles(files, shouldRemove) {
   const fileNames = await files.listStoredNames().catch(() => []);
   for (const fileName of fileNames.filter(shouldRemove)) {
@@ -27,13 +34,7 @@ export function removeRecordFiles(files, recordId) {
  * files of unreadable records stay. Call it after loadStores and before any of those operations.
  */
 export function removeOrphanedFiles(files, stores) {
-  const recordIds = new Set(
-    KINDS_WITH_FILES.flatMap((kind) => {
-      const { records, unreadableKeys } = stores[kind].getState();
-      const unreadableIds = unreadableKeys.map((key) => key.slice(`${kind}/`.length));
-      return [...records.map((record) => record.id), ...unreadableIds];
-    }),
-  );
+  const recordIds = new Set(KINDS_WITH_FILES.flatMap((kind) => getRecordIds(stores[kind])));
   return removeStoredFiles(files, (fileName) => {
     const recordId = STORED_FILE_PATTERN.exec(fileName)?.[1];
     return recordId !== undefined && !recordIds.has(recordId);

@@ -1,0 +1,126 @@
+// pdf_viewer.mjs reads the global that pdf.mjs defines, so the order of these imports matters.
+import { AnnotationEditorType, AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  EventBus,
+  FindState,
+  PDFFindController,
+  PDFLinkService,
+  PDFViewer,
+} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { createQueryHighlighter } from '../src/services/documents/search/createQueryHighlighter';
+import { clampZoom, MIN_ZOOM } from '../src/services/documents/zoom';
+import { addZoomGestures } from './addZoomGestures';
+
+/** The limit of pdf.js's own viewer on phones; iOS draws nothing on a much larger canvas. */
+const MAX_CANVAS_PIXELS = 5242880;
+
+/** Finds text by the rules of the library search, so that every result is highlighted. */
+class QueryFindController extends PDFFindController {
+  getHighlights = () => [];
+
+  match(query, pageText) {
+    const ranges = this.getHighlights(pageText);
+    return ranges.map(({ start, end }) => ({ index: start, length: end - start }));
+  }
+}
+
+/**
+ * Returns the commands of a scrolling, zoomable PDF viewer in container.
+ *
+ * @param {(view: object) => void} reportView Receives changes of pageNumber, zoom and matches.
+ */
+export function createViewer(container, reportView) {
+  const eventBus = new EventBus();
+  const linkService = new PDFLinkService({ eventBus, ignoreDestinationZoom: true });
+  const findController = new QueryFindController({ eventBus, linkService });
+  const pdfViewer = new PDFViewer({
+    container,
+    eventBus,
+    linkService,
+    findController,
+    annotationMode: AnnotationMode.ENABLE,
+    annotationEditorMode: AnnotationEditorType.DISABLE,
+    maxCanvasPixels: MAX_CANVAS_PIXELS,
+    removePageBorders: true,
+  });
+  linkService.externalLinkEnabled = false;
+  linkService.setViewer(pdfViewer);
+  let zoom = MIN_ZOOM;
+  let currentQuery = '';
+
+  eventBus.on('pagechanging', ({ pageNumber }) => reportView({ pageNumber }));
+  eventBus.on('updatefindmatchescount', ({ matchesCount }) =>
+    reportView({ matches: matchesCount }),
+  );
+  eventBus.on('updatefindcontrolstate', ({ state, matchesCount }) => {
+    if (state !== FindState.PENDING) {
+      reportView({ matches: matchesCount });
+    }
+  });
+
+  function showPage(pageNumber) {
+    pdfViewer.currentPageNumber = Math.min(pageNumber, pdfViewer.pagesCount);
+  }
+
+  /** Keeps the content under focus, a viewport position, stationary. */
+  function setZoom(requestedZoom, focus = { x: innerWidth / 2, y: innerHeight / 2 }) {
+    const scaleFactor = clampZoom(requestedZoom) / zoom;
+    const pageElement = pdfViewer.getPageView(pdfViewer.currentPageNumber - 1).div;
+    const before = pageElement.getBoundingClientRect();
+    zoom = clampZoom(requestedZoom);
+    pdfViewer.currentScale *= scaleFactor;
+    const after = pageElement.getBoundingClientRect();
+    container.scrollBy(
+      after.left + (focus.x - before.left) * scaleFactor - focus.x,
+      after.top + (focus.y - before.top) * scaleFactor - focus.y,
+    );
+    reportView({ zoom });
+  }
+
+  function fitPageWidth() {
+    pdfViewer.currentScaleValue = 'page-width';
+    zoom = MIN_ZOOM;
+    reportView({ zoom });
+  }
+
+  function fitOnWidthChange() {
+    let width = container.offsetWidth;
+    window.addEventListener('resize', () => {
+      if (container.offsetWidth > 0 && container.offsetWidth !== width) {
+        width = container.offsetWidth;
+        fitPageWidth();
+      }
+    });
+  }
+
+  function dispatchFind(options) {
+    eventBus.dispatch('find', { query: currentQuery, highlightAll: true, ...options });
+  }
+
+  return {
+    showPage,
+    setZoom,
+
+    async showDocument(pdf, pageNumber) {
+      const pagesInitialized = new Promise((resolve) => eventBus.on('pagesinit', resolve));
+      pdfViewer.setDocument(pdf);
+      linkService.setDocument(pdf);
+      // pagesPromise rejects if the first page is damaged, in which case pagesinit never fires.
+      await Promise.race([pagesInitialized, pdfViewer.pagesPromise]);
+      fitPageWidth();
+      showPage(pageNumber);
+      fitOnWidthChange();
+      addZoomGestures(container, { getZoom: () => zoom, setZoom });
+    },
+
+    highlightQuery(query) {
+      currentQuery = query;
+      findController.getHighlights = createQueryHighlighter(query);
+      dispatchFind({ type: '' });
+    },
+
+    showMatch(direction) {
+      dispatchFind({ type: 'again', findPrevious: direction === 'previous' });
+    },
+  };
+}

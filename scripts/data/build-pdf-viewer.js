@@ -1,0 +1,68 @@
+/** Bundles pdf-viewer/ and pdf.js into one HTML asset that needs no other file and no network. */
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+import { resolveProjectPath, writeProjectFile } from '../projectFiles';
+
+const OUTPUT_PATH = 'src/services/documents/generated/pdfViewer.html';
+const BROWSER_TARGETS = ['chrome103', 'safari16.4'];
+const FONT_FILE_NAMES = ['FoxitSymbol.pfb', 'FoxitDingbats.pfb'];
+
+async function bundleFile(entryPath) {
+  const { outputFiles } = await build({
+    entryPoints: [entryPath],
+    bundle: true,
+    minify: true,
+    write: false,
+    format: 'iife',
+    target: BROWSER_TARGETS,
+    // The style sheet of pdf.js refers to the icons of its annotation editor, which is disabled.
+    loader: { '.svg': 'empty', '.gif': 'empty' },
+    // pdf.js reads import.meta only under Node.
+    logOverride: { 'empty-import-meta': 'silent' },
+  });
+  return outputFiles[0].text;
+}
+
+function createContentSecurityPolicy(script) {
+  return [
+    "default-src 'none'",
+    `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+    'worker-src blob:',
+    "style-src 'unsafe-inline'",
+    'img-src blob: data:',
+    'font-src data:',
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
+
+function createFontElement(fileName) {
+  const fontPath = require.resolve(`pdfjs-dist/standard_fonts/${fileName}`);
+  return `<script type="text/plain" id="${fileName}">${readFileSync(fontPath, 'base64')}</script>`;
+}
+
+export async function buildData() {
+  const [script, workerScript, styles] = await Promise.all([
+    bundleFile(resolveProjectPath('pdf-viewer/main.js')),
+    bundleFile(require.resolve('pdfjs-dist/legacy/build/pdf.worker.mjs')),
+    bundleFile(resolveProjectPath('pdf-viewer/styles.css')),
+  ]);
+  const html = `<!doctype html>
+<html>
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${createContentSecurityPolicy(script)}">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
+<style>${styles}</style>
+</head>
+<body>
+<div id="viewer-container"><div class="pdfViewer"></div></div>
+${FONT_FILE_NAMES.map(createFontElement).join('\n')}
+<script type="text/plain" id="worker-source">${workerScript}</script>
+<script>${script}</script>
+</body>
+</html>
+`;
+  writeProjectFile(OUTPUT_PATH, html);
+}

@@ -1,0 +1,41 @@
+import { removeRecordFiles } from '../storage/storedFiles';
+import { isPdfDocument, MAX_TITLE_LENGTH } from './documentSchema';
+
+export function normalizeTitle(title) {
+  // iOS reports file names with decomposed accents.
+  return title.normalize('NFC').replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH);
+}
+
+/** Returns the record with the given id, or null. */
+export function findDocument(records, id) {
+  return records.find((record) => record.id === id) ?? null;
+}
+
+/** Returns a copy of records with the most recently imported first. */
+export function sortByImportTime(records) {
+  return [...records].sort((first, second) => {
+    if (first.createdAt === second.createdAt) {
+      return first.id < second.id ? -1 : 1;
+    }
+    return first.createdAt < second.createdAt ? 1 : -1;
+  });
+}
+
+export function renameDocument({ stores }, id, title) {
+  return stores.documents.getState().updateRecord(id, { title: normalizeTitle(title) });
+}
+
+export async function deleteDocument({ services, stores }, id) {
+  await stores.documents.getState().removeRecord(id);
+  await removeRecordFiles(services.files, id);
+}
+
+/** Returns whether a second extraction can end differently. OCR can, since it may time out. */
+export function canRetryExtraction(userDocument) {
+  const { ocrState, failureReason } = userDocument;
+  return ocrState === 'failed' && (failureReason === 'interrupted' || !isPdfDocument(userDocument));
+}
+
+export function retryExtraction({ stores }, id) {
+  return stores.documents.getState().updateRecord(id, { ocrState: 'pending', failureReason: null });
+}

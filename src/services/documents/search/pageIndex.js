@@ -1,0 +1,75 @@
+/**
+ * The page index of a document has one fixed-size entry per page: the position of the page's text
+ * in its segment, and a Bloom filter of the 3-grams and 4-grams of its search key. A page can
+ * contain a term only if all of the term's bits are set, so a query reads the text of few pages.
+ *
+ * This layout and hash are stored and backed up. A change needs a new schema version.
+ */
+import { getSearchKey } from '../../catalog/searchKey';
+
+const HEADER_BYTES = 8;
+const FILTER_BYTES = 1024;
+const ENTRY_BYTES = HEADER_BYTES + FILTER_BYTES;
+/** The largest prime that fits in FILTER_BYTES. */
+const FILTER_BIT_COUNT = 8191;
+const GRAM_LENGTHS = [3, 4];
+const HASH_MULTIPLIER = 131;
+
+/** A shorter key has no gram, so the index cannot exclude any page for it. */
+export const MIN_INDEXED_KEY_LENGTH = GRAM_LENGTHS[0];
+
+/** Returns the filter bit of each gram of key. */
+export function getFilterBits(key) {
+  const bits = [];
+  for (const gramLength of GRAM_LENGTHS) {
+    for (let start = 0; start + gramLength <= key.length; start += 1) {
+      let hash = 0;
+      for (let index = start; index < start + gramLength; index += 1) {
+        hash = hash * HASH_MULTIPLIER + key.charCodeAt(index);
+      }
+      bits.push(hash % FILTER_BIT_COUNT);
+    }
+  }
+  return bits;
+}
+
+/** @param {number} textOffset The start of pageText in its segment, in UTF-16 code units. */
+export function createIndexEntry(pageText, textOffset) {
+  const entry = new Uint8Array(ENTRY_BYTES);
+  const header = new DataView(entry.buffer);
+  header.setUint32(0, textOffset);
+  header.setUint32(4, textOffset + pageText.length);
+  for (const bit of getFilterBits(getSearchKey(pageText))) {
+    entry[HEADER_BYTES + (bit >> 3)] |= 1 << (bit & 7);
+  }
+  return entry;
+}
+
+export function getIndexSizeBytes(pageCount) {
+  return pageCount * ENTRY_BYTES;
+}
+
+function hasAllBits(indexBytes, filterOffset, bits) {
+  for (let index = 0; index < bits.length; index += 1) {
+    const bit = bits[index];
+    if ((indexBytes[filterOffset + (bit >> 3)] & (1 << (bit & 7))) === 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Returns { pageIndex, textStart, textEnd } for each page whose filter has all of bits. */
+export function findCandidatePages(indexBytes, bits) {
+  const view = new DataView(indexBytes.buffer, indexBytes.byteOffset, indexBytes.length);
+  const pageCount = Math.floor(indexBytes.length / ENTRY_BYTES);
+  const pages = [];
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const offset = pageIndex * ENTRY_BYTES;
+    if (hasAllBits(indexBytes, offset + HEADER_BYTES, bits)) {
+      const textStart = view.getUint32(offset);
+      pages.push({ pageIndex, textStart, textEnd: view.getUint32(offset + 4) });
+    }
+  }
+  return pages;
+}
