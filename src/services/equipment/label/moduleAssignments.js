@@ -1,0 +1,105 @@
+/** An assignment maps some of the five module ratings to one candidate each. */
+import { isInWindow } from './isInWindow';
+
+/** Rounding Vmp and Imp to three digits moves their product by up to about 0.3%. */
+const EXACT_PRODUCT_TOLERANCE = 0.003;
+/** More candidates than this in one unit indicate a datasheet with several power classes. */
+const MAX_CANDIDATE_COUNT = 8;
+const MAX_UNVERIFIED_CANDIDATE_COUNT = 30;
+
+// Each window holds more than 95% of the modules in the CEC list.
+const VOLTAGE_RATIO_WINDOW = [0.76, 0.88];
+const CURRENT_RATIO_WINDOW = [0.88, 0.98];
+const CROSS_CHECKS = [
+  { dividend: 'vmpV', divisors: ['vocV'], window: VOLTAGE_RATIO_WINDOW },
+  { dividend: 'impA', divisors: ['iscA'], window: CURRENT_RATIO_WINDOW },
+  { dividend: 'pmaxW', divisors: ['vmpV', 'impA'], window: [0.988, 1.008] },
+  { dividend: 'pmaxW', divisors: ['vocV', 'impA'], window: VOLTAGE_RATIO_WINDOW },
+  { dividend: 'pmaxW', divisors: ['vmpV', 'iscA'], window: CURRENT_RATIO_WINDOW },
+  { dividend: 'pmaxW', divisors: ['vocV', 'iscA'], window: [0.68, 0.84] },
+];
+
+export function isLegible(candidate) {
+  return candidate.quality === 'clean' || candidate.quality === 'repaired';
+}
+
+function getApplicableChecks(assignment) {
+  return CROSS_CHECKS.filter(
+    ({ dividend, divisors }) => assignment[dividend] && divisors.every((key) => assignment[key]),
+  );
+}
+
+function passesCrossChecks(assignment) {
+  return getApplicableChecks(assignment).every(({ dividend, divisors, window }) => {
+    const ratio = divisors.reduce(
+      (quotient, key) => quotient / assignment[key].value,
+      assignment[dividend].value,
+    );
+    return isInWindow(ratio, window);
+  });
+}
+
+export function isCrossChecked(assignment, key) {
+  return getApplicableChecks(assignment).some(
+    ({ dividend, divisors }) => dividend === key || divisors.includes(key),
+  );
+}
+
+/** Returns true if Vmp × Imp equals Pmax to the printed precision, which confirms their digits. */
+export function hasExactProduct({ pmaxW, vmpV, impA }) {
+  if (!pmaxW || !vmpV || !impA) {
+    return false;
+  }
+  return Math.abs((vmpV.value * impA.value) / pmaxW.value - 1) <= EXACT_PRODUCT_TOLERANCE;
+}
+
+/** Round numbers in the small print multiply by coincidence: 25 (°C) × 9 = 225. */
+function isDistinctiveFactor(candidate) {
+  return isLegible(candidate) || !Number.isInteger(candidate.value);
+}
+
+function findExactProducts(candidatesByKey) {
+  const voltages = candidatesByKey.vmpV.filter(isDistinctiveFactor);
+  const currents = candidatesByKey.impA.filter(isDistinctiveFactor);
+  return candidatesByKey.pmaxW.flatMap((pmaxW) =>
+    voltages.flatMap((vmpV) =>
+      currents
+        .filter((impA) => impA.reading !== vmpV.reading)
+        .map((impA) => ({ pmaxW, vmpV, impA }))
+        .filter(hasExactProduct),
+    ),
+  );
+}
+
+/** Returns each assignment without key and with each legible candidate that fits it. */
+function extendAssignments(assignments, key, candidates) {
+  return assignments.flatMap((assignment) => {
+    if (assignment[key]) {
+      return [assignment];
+    }
+    const usedReadings = Object.values(assignment).map(({ reading }) => reading);
+    const extensions = candidates
+      .filter((candidate) => isLegible(candidate) && !usedReadings.includes(candidate.reading))
+      .map((candidate) => ({ ...assignment, [key]: candidate }));
+    return [assignment, ...extensions.filter(passesCrossChecks)];
+  });
+}
+
+/**
+ * Returns every assignment that passes the cross-checks. A weak or damaged candidate takes part
+ * only in an exact product.
+ */
+export function findAssignments(candidatesByKey) {
+  const hasTooManyCandidates = Object.values(candidatesByKey).some(
+    (candidates) =>
+      candidates.length > MAX_UNVERIFIED_CANDIDATE_COUNT ||
+      candidates.filter(isLegible).length > MAX_CANDIDATE_COUNT,
+  );
+  if (hasTooManyCandidates) {
+    return [{}];
+  }
+  return Object.entries(candidatesByKey).reduce(
+    (assignments, [key, candidates]) => extendAssignments(assignments, key, candidates),
+    [{}, ...findExactProducts(candidatesByKey)],
+  );
+}

@@ -1,0 +1,126 @@
+import { MODULE_CAPTIONS } from './captions';
+import { findReadings, hasRowSkew } from './findReadings';
+import { getOnlyValue } from './getOnlyValue';
+import { isInWindow } from './isInWindow';
+import { findAssignments, hasExactProduct, isCrossChecked, isLegible } from './moduleAssignments';
+import { getCandidates } from './moduleCandidates';
+import { readModelName } from './readModelName';
+
+const FUSE_RATINGS_A = [10, 12, 15, 16, 20, 25, 30, 35, 40];
+const SYSTEM_VOLTAGES_V = [600, 1000, 1500];
+const FUSE_TO_ISC_WINDOW = [1.25, 3.6];
+const RATING_COUNT = 5;
+// One more rating outweighs all captions together, as row skew displaces captions.
+const RATING_SCORE = 20;
+
+/** Most model names contain the power class, which is a second printing of Pmax. */
+function getPowerCandidates(readings, modelNumbers) {
+  const printedPowers = getCandidates(readings, 'W')
+    .filter(({ value, reading }) => Number.isInteger(value) || reading.unit === 'W')
+    .map((candidate) =>
+      candidate.reading.isIntact && modelNumbers.includes(candidate.value)
+        ? { ...candidate, quality: 'clean' }
+        : candidate,
+    );
+  const modelPowers = modelNumbers.map((value) => ({ value, quality: 'weak', reading: {} }));
+  return [...printedPowers, ...modelPowers];
+}
+
+function getCandidatesByKey(readings, { modelNumbers }) {
+  const voltages = getCandidates(readings, 'V');
+  const currents = getCandidates(readings, 'A').filter(
+    ({ reading }) => !FUSE_RATINGS_A.map(String).includes(reading.numbers[0]),
+  );
+  const powers = getPowerCandidates(readings, modelNumbers);
+  return { pmaxW: powers, vmpV: voltages, impA: currents, vocV: voltages, iscA: currents };
+}
+
+function scoreAssignment(assignment, { modelNumbers, isSkewed }) {
+  return Object.entries(assignment).reduce((score, [key, candidate]) => {
+    const { unit, caption } = candidate.reading;
+    const evidence = [
+      isLegible(candidate),
+      !isSkewed && unit !== null && caption?.key === key,
+      key === 'pmaxW' && modelNumbers.includes(candidate.value),
+    ];
+    return score + RATING_SCORE + evidence.filter(Boolean).length;
+  }, 0);
+}
+
+function findBestAssignments(readings, label) {
+  const assignments = findAssignments(getCandidatesByKey(readings, label));
+  const scores = assignments.map((assignment) => scoreAssignment(assignment, label));
+  const bestScore = scores.reduce((best, score) => Math.max(best, score));
+  return assignments.filter((assignment, index) => scores[index] === bestScore);
+}
+
+function isConfirmed(assignment, key, { modelNumbers }) {
+  const candidate = assignment[key];
+  const isProductExact = hasExactProduct(assignment);
+  if (key === 'pmaxW' && modelNumbers.includes(candidate.value)) {
+    return true;
+  }
+  if (candidate.isInLaterColumn || candidate.quality === 'damaged') {
+    return false;
+  }
+  if (key === 'pmaxW') {
+    return Boolean(assignment.vmpV && assignment.impA);
+  }
+  // "9 A" is more often 9.53 A behind a reflection than a whole number.
+  if (/^\d$/.test(candidate.reading.numbers[0])) {
+    return isProductExact && candidate.reading.caption?.key === key;
+  }
+  // Neither a product nor a unit shows that the last digit survived, so the label must be complete.
+  if (['vocV', 'iscA'].includes(key) && candidate.reading.unit === null) {
+    return Object.keys(assignment).length === RATING_COUNT;
+  }
+  return candidate.quality === 'clean' ? isCrossChecked(assignment, key) : isProductExact;
+}
+
+function readStandardValue(readings, key, unit, standardValues) {
+  const values = readings
+    .filter((reading) => reading.isIntact)
+    .filter((reading) => (reading.unit ? reading.unit === unit : reading.caption?.key === key))
+    .flatMap(({ numbers }) => numbers.filter((number) => /^\d+$/.test(number)).map(Number));
+  return getOnlyValue(values.filter((value) => standardValues.includes(value)));
+}
+
+function readFuseRating(readings, iscA) {
+  const fuseA = readStandardValue(readings, 'maxSeriesFuseA', 'A', FUSE_RATINGS_A);
+  return isInWindow(fuseA / iscA, FUSE_TO_ISC_WINDOW) ? fuseA : null;
+}
+
+/**
+ * Returns the ratings in the OCR text of a module label. A value that is missing, ambiguous or not
+ * confirmed by another value is null.
+ *
+ * Numbers are assigned to ratings by their physical relations (Vmp × Imp ≈ Pmax, Vmp / Voc,
+ * Imp / Isc). Captions only break ties, because a skewed photo pairs them with the wrong row.
+ */
+export function readModuleValues(text) {
+  const model = readModelName(text) ?? '';
+  const readings = findReadings(text.replace(model, ''), MODULE_CAPTIONS);
+  const label = {
+    modelNumbers: (model.match(/\d+/g) ?? []).filter((digits) => digits.length === 3).map(Number),
+    isSkewed: hasRowSkew(readings),
+  };
+  const assignments = findBestAssignments(readings, label);
+
+  function readRating(key) {
+    const value = getOnlyValue(assignments.map((assignment) => assignment[key]?.value ?? null));
+    const isOffered =
+      value !== null && assignments.some((assignment) => isConfirmed(assignment, key, label));
+    return isOffered ? value : null;
+  }
+
+  const iscA = readRating('iscA');
+  return {
+    pmaxW: readRating('pmaxW'),
+    vocV: readRating('vocV'),
+    vmpV: readRating('vmpV'),
+    iscA,
+    impA: readRating('impA'),
+    maxSeriesFuseA: readFuseRating(readings, iscA),
+    maxSystemVoltageV: readStandardValue(readings, 'maxSystemVoltageV', 'V', SYSTEM_VOLTAGES_V),
+  };
+}
