@@ -7,4 +7,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: require.resolve('../assets/splash-icon.png') },
 };

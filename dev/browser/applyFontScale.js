@@ -11,7 +11,9 @@ export function applyFontScale(fontScale) {
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  // As on a phone, text inside a drawing keeps its size.
+  // As on a phone, icons and text inside a drawing keep their size.
   const style = document.head.appendChild(document.createElement('style'));
-  style.textContent = `#root * { text-size-adjust: ${fontScale * 100}% } #root svg * { text-size-adjust: 100% }`;
+  style.textContent = `
+    #root * { text-size-adjust: ${fontScale * 100}% }
+    #root svg *, #root [style*=MaterialDesignIcons] { text-size-adjust: 100% }`;
 }

@@ -43,7 +43,7 @@ export function collectPageErrors(page) {
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') {
-      errorMessages.push(message.text());
+      errorMessages.push(`${message.text()} (${message.location().url})`);
     }
   });
   return errorMessages;

@@ -11,7 +11,7 @@ const OUTPUT_DIRECTORY = resolveProjectPath('dev/.expo/preview');
 
 /** Exports dev/ as a production web build. Metro's cache limits the work to changed files. */
 export function buildPreview() {
-  runExpo(['export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY]);
+  runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY, 'dev']);
 }
 
 /** Serves the last build on a free loopback port. */
