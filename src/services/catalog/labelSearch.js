@@ -3,7 +3,7 @@ import { createEvidenceCollector } from './label/evidence';
 import { parseLabelText } from './label/labelText';
 import { findNameCandidates } from './label/nameCandidates';
 import { findRatingCandidates } from './label/ratingCandidates';
-import { isMatch, isSimilar, scoreEvidence } from './label/scoring';
+import { hasSimilarName, isMatch, isSimilar, scoreEvidence } from './label/scoring';
 import { findLabelManufacturer } from './labelManufacturer';
 
 const CANDIDATE_LIMIT = 60;
@@ -83,14 +83,12 @@ export function findModelsInText(indexes, text, { kind, manufacturer, limit }) {
     ...matches,
     ...results.map(({ evidence }) => evidence.entry),
   ]);
-  const topEvidence = results[0]?.evidence;
-  const isModelReadable =
-    topEvidence !== undefined && topEvidence.editCost < topEvidence.key.length / 2;
+  const nameResult = results.find((result) => result.isMatch || hasSimilarName(result.evidence));
   return {
     bestMatch: matches.length === 1 ? matches[0] : null,
     matches: matches.length > 1 ? matches : [],
     similar: rankedEntries.slice(matches.length, matches.length + SIMILAR_LIMIT),
-    modelRange: isModelReadable ? topEvidence.range : null,
+    modelRange: nameResult?.evidence.range ?? null,
   };
 }
 

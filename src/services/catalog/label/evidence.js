@@ -1,6 +1,6 @@
 import { getEntry } from '../catalogIndex';
-import { hasPlusSign } from '../entry';
-import { createManufacturerLocator } from '../labelManufacturer';
+import { ENTRY_KINDS, hasPlusSign } from '../entry';
+import { locateManufacturer } from '../labelManufacturer';
 import { foldHomoglyphs } from '../searchKey';
 import { TRIGRAM_LENGTH } from '../trigrams';
 import { alignKey } from './alignment';
@@ -10,6 +10,12 @@ import { getModelContext } from './modelContext';
 
 /** Leaves room for characters that OCR inserted. */
 const WINDOW_MARGIN = 2;
+/** Match the search key of a label of that kind, in the app's languages. */
+const KIND_WORD_PATTERNS = {
+  module: /voltaicmodul|solarmodul|pvmodul|opencircuit|leerlauf|circuitoabi?erto|openklem/,
+  inverter: /verter|wechselrichter|inversor|omvormer|[56]0hz/,
+  optimizer: /ptimi[sz]|optimierer|otimizador/,
+};
 
 /** Aligns key with the part of label.key that surrounds the candidate's trigram hits. */
 function alignNearHits(label, key, { hitCount, end }) {
@@ -30,7 +36,7 @@ function hasUnlistedPlusSign(text, range, entry) {
 /** Returns a function that collects what label says for and against a candidate name of index. */
 export function createEvidenceCollector(index, label) {
   const labelNumbers = findLabelNumbers(label.text);
-  const locateManufacturer = createManufacturerLocator(label);
+  const labelKinds = ENTRY_KINDS.filter((kind) => KIND_WORD_PATTERNS[kind].test(label.key));
   const manufacturersByName = new Map();
 
   function getManufacturer(name) {
@@ -38,7 +44,7 @@ export function createEvidenceCollector(index, label) {
       const { keys } = index.manufacturers.find((manufacturer) => manufacturer.name === name);
       manufacturersByName.set(name, {
         keys,
-        isOnLabel: keys.some((key) => locateManufacturer(key) !== -1),
+        isOnLabel: keys.some((key) => locateManufacturer(label, key) !== -1),
       });
     }
     return manufacturersByName.get(name);
@@ -64,6 +70,8 @@ export function createEvidenceCollector(index, label) {
         foldHomoglyphs(printedKey) === foldHomoglyphs(key) &&
         !hasUnlistedPlusSign(label.text, range, entry),
       hasLineBreak: label.text.slice(range.start, range.end).includes('\n'),
+      hasKindWord: labelKinds.includes(entry.kind),
+      isAlias: index.rowIndexes[candidate.nameIndex] === index.rowIndexes[candidate.nameIndex - 1],
       hasManufacturer: manufacturer.isOnLabel,
       ratingCount: countRatingsOnLabel(entry, labelNumbers),
       ...getModelContext(label.text, range, { entry, key, manufacturerKeys: manufacturer.keys }),

@@ -1,11 +1,11 @@
-import { getSearchKey } from '../searchKey';
+import { foldHomoglyphs, getSearchKey } from '../searchKey';
 
 /** Matches a run of ASCII letters and digits, or one character that may normalize to some. */
 const KEY_PART_PATTERN = /[a-z0-9]+|[\u00c0-\uffff]/gi;
 
 /**
- * Returns { text, key, offsets }. key is the search key of the whole text, because OCR adds and
- * drops spaces. offsets holds the position in text of each character of key.
+ * Returns { text, key, foldedKey, offsets }. key is the search key of the whole text, because OCR
+ * adds and drops spaces. offsets holds the position in text of each character of key.
  */
 export function parseLabelText(text) {
   const keyParts = [];
@@ -17,7 +17,8 @@ export function parseLabelText(text) {
       offsets.push(match.index + Math.min(position, match[0].length - 1));
     }
   }
-  return { text, key: keyParts.join(''), offsets };
+  const key = keyParts.join('');
+  return { text, key, foldedKey: foldHomoglyphs(key), offsets };
 }
 
 /** Converts a non-empty range of label.key to the range of label.text that it came from. */

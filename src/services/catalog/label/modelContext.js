@@ -2,7 +2,7 @@ import { getSearchKey } from '../searchKey';
 
 const CONTEXT_LENGTH = 24;
 const MODEL_CAPTION_PATTERN =
-  /(mode[l1]l?o?|typ[eo]?|tipo|m.dul[eo]?|\bp\/?n|mode[l1]\W?(no|name|number))[\s.:;]*$/i;
+  /(m[o0]de[li1]l?o?|typ[eo]?|tipo|m.dul[eo]?|\bp\/?n|m[o0]de[li1]\W?(no|name|number))[\s.:;]*$/i;
 const ATTACHED_PREFIX_PATTERN = /[a-z0-9]+[-/_.]?$/i;
 const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
 /** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
@@ -10,7 +10,7 @@ const VARIANT_WORD_PATTERN =
   /^\)? \(?([a-z0-9]{1,3}|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid)\b/i;
 /** Matches the start of the label's next item: a quantity, a caption or a conformity mark. */
 const NEXT_ITEM_PATTERN =
-  /^( \d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(photovolt|fotovolt|pm[ap]|serial)| ([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
+  /^( \d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(ph[o0]t[o0]v|fotov|grid|power ?opt|pm[ap]|serial)| ([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
 /** Matches the options that follow an optimizer's model in its part number: 'P370-5RM4MRM'. */
 const PART_NUMBER_OPTIONS_PATTERN = /^[- ]*[0-9sil][a-z] ?[a-z0-9]{3} ?[a-z0-9]{2}/i;
 

@@ -1,6 +1,6 @@
 import { getEntry } from '../catalogIndex';
 import { countRatingsOnLabel, findLabelNumbers } from './labelRatings';
-import { IDENTIFYING_RATING_COUNT } from './scoring';
+import { SIMILAR_RATING_COUNT } from './scoring';
 
 /**
  * Returns the name indexes of the manufacturer's modules whose ratings are in text, for a label
@@ -15,7 +15,7 @@ export function findRatingCandidates(index, text, { manufacturer, limit }) {
   for (const { start, end } of groups) {
     for (let nameIndex = start; nameIndex < end; nameIndex++) {
       const ratingCount = countRatingsOnLabel(getEntry(index, nameIndex), labelNumbers);
-      if (ratingCount >= IDENTIFYING_RATING_COUNT) {
+      if (ratingCount >= SIMILAR_RATING_COUNT) {
         candidates.push({ nameIndex, ratingCount });
       }
     }

@@ -2,35 +2,46 @@
 const EDIT_PENALTY = 3.5;
 const CONTINUATION_PENALTY = 2;
 const MAX_PENALIZED_EXTRA_LENGTH = 3;
-const LINE_BREAK_PENALTY = 2.5;
-const MANUFACTURER_BONUS = 5;
-const MODEL_MARK_BONUS = 2;
 const RATING_BONUS = 1.3;
+const SCORES_BY_FLAG = {
+  hasManufacturer: 5,
+  isMarkedAsModel: 2,
+  hasKindWord: 2,
+  hasLineBreak: -2.5,
+  isAlias: -0.1,
+};
 
-/** This many ratings on the label identify a module's electrical type without its name. */
-export const IDENTIFYING_RATING_COUNT = 3;
+/** With this many ratings on the label, a module of the same manufacturer is similar. */
+export const SIMILAR_RATING_COUNT = 2;
+/** With this many, the ratings confirm a name without its manufacturer. */
+const CONFIRMING_RATING_COUNT = 3;
 const MIN_DISTINCTIVE_KEY_LENGTH = 7;
-const MAX_SIMILAR_COST_SHARE = 0.25;
-const MAX_SIMILAR_COST_SHARE_OF_MANUFACTURER = 0.4;
+/** The highest edit cost per character of a similar name, by the number of supporting signs. */
+const MAX_SIMILAR_COST_SHARES = [0.25, 0.35, 0.5];
 
 export function scoreEvidence(evidence) {
   const { key, editCost, extraLength, ratingCount } = evidence;
-  const nameScore =
+  const continuationPenalty =
+    extraLength === 0
+      ? 0
+      : CONTINUATION_PENALTY + Math.min(extraLength, MAX_PENALIZED_EXTRA_LENGTH);
+  const flagScore = Object.keys(SCORES_BY_FLAG)
+    .filter((flag) => evidence[flag])
+    .reduce((sum, flag) => sum + SCORES_BY_FLAG[flag], 0);
+  return (
     key.length -
     editCost * EDIT_PENALTY -
-    (extraLength > 0
-      ? CONTINUATION_PENALTY + Math.min(extraLength, MAX_PENALIZED_EXTRA_LENGTH)
-      : 0) -
-    (evidence.hasLineBreak ? LINE_BREAK_PENALTY : 0) +
-    (evidence.isMarkedAsModel ? MODEL_MARK_BONUS : 0);
-  return (
-    nameScore + (evidence.hasManufacturer ? MANUFACTURER_BONUS : 0) + ratingCount * RATING_BONUS
+    continuationPenalty +
+    flagScore +
+    ratingCount * RATING_BONUS
   );
 }
 
-/** A bare number is a rating or a serial number, even where it reads as a name: '5500', 'S500'. */
-function isBareNumber({ printedKey, isMarkedAsModel }) {
-  return !isMarkedAsModel && !/[a-z]/.test(printedKey);
+/** Text without any letter of the name is a rating or a serial number: '5500' is not 'S500'. */
+function isBareNumber({ key, printedKey, isMarkedAsModel }) {
+  return (
+    !isMarkedAsModel && !(key.match(/[a-z]/g) ?? []).some((letter) => printedKey.includes(letter))
+  );
 }
 
 function isDistinctive(key) {
@@ -45,25 +56,29 @@ export function isMatch(evidence, labelManufacturer) {
   if (!evidence.isSameName || evidence.extraLength > 0 || isBareNumber(evidence)) {
     return false;
   }
-  if (evidence.hasManufacturer || evidence.ratingCount >= IDENTIFYING_RATING_COUNT) {
+  if (evidence.hasManufacturer || evidence.ratingCount >= CONFIRMING_RATING_COUNT) {
     return true;
   }
   const hasOtherManufacturer = labelManufacturer !== null && evidence.entry.manufacturer !== '';
   return !hasOtherManufacturer && (evidence.isMarkedAsModel || isDistinctive(evidence.key));
 }
 
-/** Returns whether the entry is close enough to the label to be listed as a similar model. */
+/** Returns whether the label has text that reads nearly as the entry's name. */
+export function hasSimilarName(evidence) {
+  const { key, editCost } = evidence;
+  const signCount = [evidence.hasManufacturer, evidence.isMarkedAsModel].filter(Boolean).length;
+  const isSupported =
+    signCount > 0 ||
+    (isDistinctive(key) && !evidence.hasLineBreak) ||
+    (evidence.isSameName && evidence.range.start === 0);
+  return (
+    isSupported &&
+    editCost <= key.length * MAX_SIMILAR_COST_SHARES[signCount] &&
+    !isBareNumber(evidence)
+  );
+}
+
 export function isSimilar(evidence) {
-  const { key, editCost, hasManufacturer, isMarkedAsModel, ratingCount } = evidence;
-  if (hasManufacturer && ratingCount >= IDENTIFYING_RATING_COUNT) {
-    return true;
-  }
-  if (isBareNumber(evidence)) {
-    return false;
-  }
-  return hasManufacturer
-    ? editCost <= key.length * MAX_SIMILAR_COST_SHARE_OF_MANUFACTURER
-    : editCost <= key.length * MAX_SIMILAR_COST_SHARE &&
-        !evidence.hasLineBreak &&
-        (isMarkedAsModel || isDistinctive(key) || (editCost === 0 && evidence.range.start === 0));
+  const minRatingCount = evidence.hasManufacturer ? SIMILAR_RATING_COUNT : CONFIRMING_RATING_COUNT;
+  return evidence.ratingCount >= minRatingCount || hasSimilarName(evidence);
 }
