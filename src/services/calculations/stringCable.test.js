@@ -19,10 +19,11 @@ describe('rateStringCable', () => {
   });
 
   it('rates NEC wire on a roof apart from its 60 °C terminals', () => {
+    // 30 °C + 33 °C falls in the 61–65 °C row of Table 310.15(B)(1).
     const cable = { standard: 'nec', crossSectionMm2: getNecArea('10'), isOnRoof: true };
 
     expect(rateStringCable(cable)).toMatchObject({
-      deratedAmpacityA: expect.closeTo(40 * 0.58),
+      deratedAmpacityA: expect.closeTo(40 * 0.65),
       terminalAmpacityA: 30,
     });
   });
