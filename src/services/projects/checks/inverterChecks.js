@@ -1,0 +1,86 @@
+import { getArrayPowerW, getModuleCount, getUnitCount, scaleValue } from '../systemModel';
+import { createCheck, isViolated, listMissingFields } from './createCheck';
+import { checkOptimizerInverter } from './optimizerChecks';
+
+const MAX_DC_AC_RATIO = 1.5;
+
+/** Returns the STC power in W that one inverter takes; null if its power ratings are unknown. */
+export function getMaxArrayPowerW({ maxPvPowerW, acPowerW }) {
+  return maxPvPowerW ?? scaleValue(acPowerW, MAX_DC_AC_RATIO);
+}
+
+/** Returns the STC power in W on the inverter, or on the fullest microinverter of a branch. */
+function getUnitArrayPowerW({ topology, inputs, modulesPerUnit }) {
+  if (topology !== 'micro') {
+    return getArrayPowerW(inputs);
+  }
+  const modulePowerW = Math.max(...inputs.map((input) => input.module.specs.pmaxW));
+  return modulePowerW * Math.min(modulesPerUnit, getModuleCount(inputs));
+}
+
+/** Exceeding the manufacturer's PV power fails; exceeding the customary ratio is a warning. */
+export function checkDcAcRatio({ inverter }) {
+  const { specs } = inverter.equipment;
+  const input = inverter.inputs.find(({ module }) => module.specs.pmaxW === null);
+  const missing = [
+    ...(input ? listMissingFields('module', input.module.specs, ['pmaxW']) : []),
+    ...listMissingFields('inverter', specs, ['acPowerW']),
+  ];
+  if (missing.length > 0) {
+    return createCheck('dcAcRatio', { inverter, input }, { missing });
+  }
+  return createCheck(
+    'dcAcRatio',
+    { inverter },
+    {
+      value: getUnitArrayPowerW(inverter) / specs.acPowerW,
+      max: getMaxArrayPowerW(specs) / specs.acPowerW,
+      severity: specs.maxPvPowerW === null ? 'warning' : 'fail',
+    },
+  );
+}
+
+function checkBranchSize(context) {
+  const { inverter } = context;
+  const unitCount = getUnitCount(inverter);
+  return createCheck('branchSize', context, {
+    value: unitCount,
+    max: inverter.maxUnitsPerBranch,
+    missing: listMissingFields('setup', inverter, ['maxUnitsPerBranch']),
+    findFix: () => ({
+      code: 'splitBranch',
+      values: { branchCount: Math.ceil(unitCount / inverter.maxUnitsPerBranch) },
+    }),
+  });
+}
+
+function checkInputCount(context) {
+  const { inputs, equipment } = context.inverter;
+  return createCheck('inputCount', context, {
+    value: inputs.length,
+    max: equipment.specs.mpptCount,
+    missing: listMissingFields('inverter', equipment.specs, ['mpptCount']),
+  });
+}
+
+export function checkSupplyPhases(context) {
+  return createCheck('supplyPhases', context, {
+    value: context.inverter.equipment.specs.phaseCount,
+    max: context.system.supply.phaseCount,
+  });
+}
+
+/** Checks an inverter, or a microinverter branch, against its array and its supply. */
+export function checkInverter(context) {
+  const { topology, inputs } = context.inverter;
+  const checks = [checkDcAcRatio(context), ...[checkSupplyPhases(context)].filter(isViolated)];
+  if (topology === 'micro') {
+    checks.push(checkBranchSize(context));
+  } else if (inputs.length > 1) {
+    checks.push(checkInputCount(context));
+  }
+  if (topology === 'optimizer') {
+    checks.push(...checkOptimizerInverter(context));
+  }
+  return checks;
+}

@@ -1,0 +1,77 @@
+import { checkOptimizerString } from '../../optimizers/stringCheck';
+import { getOptimizerRuleInputs, getRegulatedStringLimits } from '../layout/stringLimits';
+import { getStringCount, scaleValue } from '../systemModel';
+import { createCheck, listMissingFields } from './createCheck';
+import { findLengthFix } from './stringFixes';
+
+const RATING_CHECKS_BY_QUANTITY = {
+  power: { code: 'optimizerPower', moduleFields: ['pmaxW'], optimizerField: 'maxInputW' },
+  coldVoc: {
+    code: 'optimizerVoltage',
+    moduleFields: ['vocV', 'vocCoefficientPercentPerC'],
+    optimizerField: 'maxInputVoltageV',
+  },
+  isc: { code: 'optimizerIsc', moduleFields: ['iscA'], optimizerField: 'maxIscA' },
+};
+
+const INVERTER_FINDING_CODES = ['optimizerInverterMismatch', 'optimizerNeedsThreePhase'];
+
+function checkInputString(context) {
+  return checkOptimizerString({
+    ...getOptimizerRuleInputs(context),
+    module: context.input.module,
+    moduleCount: context.input.moduleCount,
+    minTempC: context.system.minTempC,
+  });
+}
+
+/** Checks the module of one input against the optimizer's input ratings. */
+export function checkOptimizerRatings(context) {
+  const { inverter, input } = context;
+  return checkInputString(context).moduleCheck.checks.map(({ quantity, value, limit, status }) => {
+    const { code, moduleFields, optimizerField } = RATING_CHECKS_BY_QUANTITY[quantity];
+    const missing = [
+      ...listMissingFields('module', input.module.specs, moduleFields),
+      ...listMissingFields('optimizer', inverter.optimizer.specs, [optimizerField]),
+    ];
+    return createCheck(code, context, { value, max: limit, status, missing });
+  });
+}
+
+/** Checks the length and the power of the regulated strings on one input. */
+export function checkRegulatedString(context) {
+  const { inverter, input } = context;
+  const limits = getRegulatedStringLimits(context, getStringCount(inverter.inputs));
+  const findFix = () => findLengthFix(context);
+  return [
+    createCheck('stringLength', context, {
+      value: input.moduleCount,
+      min: limits.minStringModuleCount,
+      max: limits.maxStringModuleCount,
+      missing: listMissingFields('setup', limits, ['minStringModuleCount', 'maxStringModuleCount']),
+      findFix,
+    }),
+    createCheck('stringPower', context, {
+      value: scaleValue(input.module.specs.pmaxW, input.moduleCount),
+      max: limits.maxStringPowerW,
+      missing: [
+        ...listMissingFields('module', input.module.specs, ['pmaxW']),
+        ...listMissingFields('setup', limits, ['maxStringPowerW']),
+      ],
+      findFix,
+    }),
+  ];
+}
+
+/**
+ * Returns a failed check if the optimizer is known not to work with the inverter. It returns no
+ * passed check: the tables list conflicts and do not prove compatibility.
+ */
+export function checkOptimizerInverter(context) {
+  const { findings } = checkInputString({ ...context, input: context.inverter.inputs[0] });
+  return findings
+    .filter(({ code }) => INVERTER_FINDING_CODES.includes(code))
+    .map((finding) =>
+      createCheck('optimizerInverter', context, { status: 'fail', values: { finding } }),
+    );
+}

@@ -1,0 +1,49 @@
+import { MAX_TEXT_LENGTHS } from './projectSchema';
+
+export function getProjectCalculations(calculations, projectId) {
+  return calculations.filter((calculation) => calculation.projectId === projectId);
+}
+
+/** Returns "name (2)", or the next number that no project has, within the maximum name length. */
+export function getCopyName(name, projects) {
+  const existingNames = new Set(projects.map((project) => project.name));
+  // Code points, so that shortening does not cut a surrogate pair.
+  const baseCharacters = [...name.replace(/ \(\d{1,3}\)$/, '')];
+  for (let copyNumber = 2; ; copyNumber++) {
+    const getName = () => `${baseCharacters.join('')} (${copyNumber})`;
+    while (getName().length > MAX_TEXT_LENGTHS.name) {
+      baseCharacters.pop();
+    }
+    if (!existingNames.has(getName())) {
+      return getName();
+    }
+  }
+}
+
+/**
+ * Stores a copy of the project's details and system in one write, and returns it. Measurements and
+ * calculations belong to the original installation and are not copied.
+ */
+export function duplicateProject(stores, { name, client, address, notes, location, system }) {
+  const { records, createRecord } = stores.projects.getState();
+  return createRecord({
+    name: getCopyName(name, records),
+    client,
+    address,
+    notes,
+    location,
+    system,
+  });
+}
+
+/**
+ * Deletes a project and keeps its calculations, without a project. They are detached first, so an
+ * interruption leaves no calculation that refers to a missing project.
+ */
+export async function deleteProject(stores, projectId) {
+  const { records, updateRecord } = stores.calculations.getState();
+  for (const calculation of getProjectCalculations(records, projectId)) {
+    await updateRecord(calculation.id, { projectId: null });
+  }
+  await stores.projects.getState().removeRecord(projectId);
+}
