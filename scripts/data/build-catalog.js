@@ -2,59 +2,21 @@
  * Builds the search index of the bundled catalog. To use a newer CEC list, add it to data/catalog
  * as cec-modules-YYYY-MM-DD.csv or cec-inverters-YYYY-MM-DD.csv.
  */
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import Papa from 'papaparse';
 import { buildCatalogIndex } from '../../src/services/catalog/catalogIndex';
-import { convertCecModuleRow } from '../../src/services/catalog/cecModules';
-import { getSearchKey } from '../../src/services/catalog/searchKey';
-import { readProjectFile, resolveProjectPath, writeProjectFile } from '../projectFiles';
-import { convertCecInverterRows } from './catalog/cecInverters';
+import { readProjectFile, writeProjectFile } from '../projectFiles';
+import { readCecLists } from './catalog/cecLists';
 import { convertDatasheetRow } from './catalog/datasheets';
 import { convertOptimizer } from './catalog/optimizers';
+import { readCsvRows } from './readCsvRows';
 
 const INPUT_DIRECTORY = 'data/catalog';
 const OUTPUT_FILE = 'src/services/catalog/generated/catalogIndex.json';
 const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
-function readCsvRows(filePath) {
-  return Papa.parse(readProjectFile(filePath), { header: true, skipEmptyLines: true }).data;
-}
-
-function convertCecRows(kind, rows, source) {
-  return kind === 'inverter'
-    ? convertCecInverterRows(rows, source)
-    : rows.map((row) => convertCecModuleRow(row, source)).filter(Boolean);
-}
-
-/**
- * Returns the entries of every CEC list of kind in inputDirectory. The newest list that has a
- * model wins. A delisted model stays, because it is still installed on roofs.
- */
-export function readCecLists(inputDirectory, kind) {
-  const fileNames = readdirSync(resolveProjectPath(inputDirectory))
-    .filter((fileName) => fileName.startsWith(`cec-${kind}s-`))
-    .sort();
-  let entries = [];
-  for (const fileName of fileNames) {
-    const date = /\d{4}-\d{2}-\d{2}/.exec(fileName)?.[0];
-    if (date === undefined) {
-      throw new Error(`File name ${fileName} must contain the list date as YYYY-MM-DD`);
-    }
-    const rows = readCsvRows(path.join(inputDirectory, fileName));
-    const listEntries = convertCecRows(kind, rows, { type: 'cec', date });
-    if (listEntries.length === 0) {
-      throw new Error(`${fileName} has no ${kind} rows in the CSV layout of SAM`);
-    }
-    const listKeys = new Set(listEntries.map((entry) => getSearchKey(entry.id)));
-    entries = [...entries.filter((entry) => !listKeys.has(getSearchKey(entry.id))), ...listEntries];
-  }
-  return entries;
-}
-
 function readDatasheets(kind) {
   const rows = readCsvRows(path.join(INPUT_DIRECTORY, `datasheet-${kind}s.csv`));
-  return rows.map((row) => convertDatasheetRow(row, kind));
+  return sortByManufacturerSize(rows.map((row) => convertDatasheetRow(row, kind)));
 }
 
 function readOptimizers() {

@@ -11,6 +11,9 @@ const COLUMNS_BY_SPEC_KEY = {
 /** Matches a revision note that the label does not print, as in 'X1-Hybrid-3.0-D (G4)'. */
 const REVISION_NOTE_PATTERN = / \(.+\)$/;
 
+/** Sources that are not a document of the manufacturer. */
+const LISTING_SOURCE_KINDS = ['reseller', 'directory'];
+
 function getSpecValue(row, key) {
   const text = row[COLUMNS_BY_SPEC_KEY[key] ?? key];
   if (text === '') {
@@ -34,8 +37,7 @@ export function convertDatasheetRow(row, kind) {
     aliases: getAliases(row),
     specs: Object.fromEntries(SPEC_KEYS_BY_KIND[kind].map((key) => [key, getSpecValue(row, key)])),
     source: {
-      type:
-        row.sourceKind === 'reseller' || row.sourceKind === 'directory' ? 'listing' : 'datasheet',
+      type: LISTING_SOURCE_KINDS.includes(row.sourceKind) ? 'listing' : 'datasheet',
       date: row.sourceDate || null,
     },
   });

@@ -5,9 +5,10 @@ import { findNameCandidates } from './label/nameCandidates';
 import { findRatingCandidates } from './label/ratingCandidates';
 import { hasSimilarName, isMatch, isSimilar, scoreEvidence } from './label/scoring';
 import { findLabelManufacturer } from './labelManufacturer';
+import { selectSimilar } from './searchResult';
 
 const CANDIDATE_LIMIT = 60;
-const SIMILAR_LIMIT = 6;
+
 /** A match is the best match only if it leads every other match by more than this score. */
 const DECISIVE_SCORE_LEAD = 0.3;
 
@@ -30,9 +31,7 @@ function rankIndex(index, label, { kind, manufacturer, limit }) {
       }))
       .filter((result) => result.isMatch || isSimilar(result.evidence));
 
-  const results = sortByScore(
-    assessCandidates(findNameCandidates(index, label.key, { kind, limit })),
-  );
+  const results = sortByScore(assessCandidates(findNameCandidates(index, label, { kind, limit })));
   if (results[0]?.isMatch || manufacturer === null || (kind ?? 'module') !== 'module') {
     return results;
   }
@@ -47,29 +46,35 @@ function isOverlapping(firstRange, secondRange) {
   return firstRange.start < secondRange.end && secondRange.start < firstRange.end;
 }
 
+/** Returns whether result is a revision that scores as top does, or a further model of a datasheet. */
+function isAlternative({ evidence, score }, top) {
+  if (isOverlapping(evidence.range, top.evidence.range)) {
+    return score >= top.score - DECISIVE_SCORE_LEAD;
+  }
+  const { kind, manufacturer } = top.evidence.entry;
+  return evidence.entry.kind === kind && evidence.entry.manufacturer === manufacturer;
+}
+
 /**
- * Returns the matches that the label leaves open: revisions of one name that score alike, and the
- * further models of a datasheet. An earlier index overrides a later one for the same name.
+ * Returns the entries that the label names. An entry of an earlier index, such as the user's
+ * completed copy, replaces one with the same name unless its ratings fit the label worse.
  */
 function selectMatches(indexes, results) {
-  const [top] = results;
-  if (!top?.isMatch) {
+  if (!results[0]?.isMatch) {
     return [];
   }
-  const matches = results
-    .filter(({ evidence, score, isMatch }) => {
-      const isRival = isOverlapping(evidence.range, top.evidence.range)
-        ? score >= top.score - DECISIVE_SCORE_LEAD
-        : evidence.entry.kind === top.evidence.entry.kind &&
-          evidence.entry.manufacturer === top.evidence.entry.manufacturer;
-      return isMatch && isRival;
-    })
-    .map(({ evidence }) => evidence);
-  const isOverridden = ({ index, key }) =>
-    matches.some(
-      (other) => other.key === key && indexes.indexOf(other.index) < indexes.indexOf(index),
+  const matchResults = results.filter((result) => result.isMatch);
+  const findReplacement = ({ index, key, entry, ratingCount }) =>
+    matchResults.find(
+      ({ evidence }) =>
+        indexes.indexOf(evidence.index) < indexes.indexOf(index) &&
+        evidence.key === key &&
+        evidence.entry.kind === entry.kind &&
+        evidence.ratingCount >= ratingCount,
     );
-  return matches.filter((match) => !isOverridden(match));
+  return matchResults
+    .filter((result) => isAlternative(result, results[0]))
+    .map((result) => (findReplacement(result.evidence) ?? result).evidence.entry);
 }
 
 /** Finds the entries that text names, given its manufacturer or null. See searchLabel. */
@@ -78,16 +83,13 @@ export function findModelsInText(indexes, text, { kind, manufacturer, limit }) {
   const results = sortByScore(
     indexes.flatMap((index) => rankIndex(index, label, { kind, manufacturer, limit })),
   );
-  const matches = getUniqueEntries(selectMatches(indexes, results).map(({ entry }) => entry));
-  const rankedEntries = getUniqueEntries([
-    ...matches,
-    ...results.map(({ evidence }) => evidence.entry),
-  ]);
+  const matches = getUniqueEntries(selectMatches(indexes, results));
+  const rankedEntries = results.map(({ evidence }) => evidence.entry);
   const nameResult = results.find((result) => result.isMatch || hasSimilarName(result.evidence));
   return {
     bestMatch: matches.length === 1 ? matches[0] : null,
     matches: matches.length > 1 ? matches : [],
-    similar: rankedEntries.slice(matches.length, matches.length + SIMILAR_LIMIT),
+    similar: selectSimilar(rankedEntries, matches),
     modelRange: nameResult?.evidence.range ?? null,
   };
 }

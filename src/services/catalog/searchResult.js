@@ -1,3 +1,15 @@
+import { getUniqueEntries } from './entry';
+
+export const SIMILAR_LIMIT = 6;
+
+/** Returns the first distinct entries of candidates that are not among matches. */
+export function selectSimilar(candidates, matches) {
+  const matchIds = new Set(matches.map((entry) => entry.id));
+  return getUniqueEntries(candidates)
+    .filter((entry) => !matchIds.has(entry.id))
+    .slice(0, SIMILAR_LIMIT);
+}
+
 /** Returns the entries of a typed or label search result in the order in which they are shown. */
 export function getResultEntries({ bestMatch, matches, similar }) {
   return [...(bestMatch === null ? [] : [bestMatch]), ...matches, ...similar];

@@ -1,16 +1,18 @@
 import { getGroup } from './catalogIndex';
 import { getUniqueEntries, hasPlusSign } from './entry';
 import { findModelsInText } from './labelSearch';
-import { getSearchWords } from './searchKey';
+import { getSearchKey } from './searchKey';
+import { selectSimilar, SIMILAR_LIMIT } from './searchResult';
 import { findContainingHits, findWordHits, getHitEntries, RANKS, sortHits } from './typed/hits';
 import { getScopes } from './typed/scopes';
 import { correctManufacturer, findTypoHits } from './typed/typos';
 
 export const DEFAULT_RESULT_LIMIT = 30;
-const SIMILAR_LIMIT = 6;
+
 /** With more matches than this, the query is still being typed and similar models are noise. */
 const MAX_MATCH_COUNT_WITH_SIMILAR = 4;
 const TEXT_CANDIDATE_LIMIT = 10;
+/** Matches the search key of an optimizer part number, which may be one typo from an alias. */
 const PART_NUMBER_PATTERN = /[a-z]\d{3,4}[a-z]?\d[a-z][a-z0-9]{5}/;
 
 function findHits(scopes, queryWords, limit) {
@@ -32,16 +34,13 @@ function selectBestMatch(hits, query) {
   return [entries, literalEntries].find((candidates) => candidates.length === 1)?.[0] ?? null;
 }
 
-/** Returns the models that are one typo away from a query with few hits, by the same maker. */
+/** Returns the models of the first hit's manufacturer that are one typo away from the query. */
 function findSiblings(scopes, hits) {
   const getManufacturer = ({ index, nameIndex }) => getGroup(index, nameIndex).manufacturer;
   const typoHits = scopes.flatMap((scope) =>
     findTypoHits({ ...scope, manufacturer: getManufacturer(hits[0]) }),
   );
-  const listedHits = hits.map((hit) => ({ ...hit, rank: 0 }));
-  return getHitEntries(
-    sortHits([...listedHits, ...typoHits]).slice(hits.length, hits.length + SIMILAR_LIMIT),
-  );
+  return getHitEntries(sortHits(typoHits).slice(0, hits.length + SIMILAR_LIMIT));
 }
 
 function findCorrections(indexes, scopes, { queryKey, kind }) {
@@ -70,9 +69,7 @@ function searchWithoutHits(indexes, scopes, { query, queryKey, kind }) {
   return {
     bestMatch,
     matches,
-    similar: isMatched
-      ? similar
-      : getUniqueEntries([...corrections, ...similar]).slice(0, SIMILAR_LIMIT),
+    similar: isMatched ? similar : selectSimilar([...corrections, ...similar], []),
     hasMore: false,
   };
 }
@@ -85,7 +82,7 @@ function searchWithoutHits(indexes, scopes, { query, queryKey, kind }) {
  *   off further matches.
  */
 export function searchCatalog(indexes, query, { kind = null, limit = DEFAULT_RESULT_LIMIT } = {}) {
-  const queryWords = getSearchWords(query);
+  const queryWords = query.split(/\s+/).map(getSearchKey).filter(Boolean);
   const queryKey = queryWords.join('');
   if (queryKey === '') {
     return { bestMatch: null, matches: [], similar: [], hasMore: false };
@@ -96,10 +93,13 @@ export function searchCatalog(indexes, query, { kind = null, limit = DEFAULT_RES
     return searchWithoutHits(indexes, scopes, { query, queryKey, kind });
   }
   const bestMatch = selectBestMatch(hits, query);
+  const hitEntries = getUniqueEntries(getHitEntries(hits.slice(0, limit)));
+  const siblings =
+    hitEntries.length <= MAX_MATCH_COUNT_WITH_SIMILAR ? findSiblings(scopes, hits) : [];
   return {
     bestMatch,
-    matches: getHitEntries(hits.slice(0, limit)).filter((entry) => entry.id !== bestMatch?.id),
-    similar: hits.length <= MAX_MATCH_COUNT_WITH_SIMILAR ? findSiblings(scopes, hits) : [],
+    matches: hitEntries.filter((entry) => entry.id !== bestMatch?.id),
+    similar: selectSimilar(siblings, hitEntries),
     hasMore: hits.length > limit,
   };
 }

@@ -7,10 +7,10 @@ const ATTACHED_PREFIX_PATTERN = /[a-z0-9]+[-/_.]?$/i;
 const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
 /** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
 const VARIANT_WORD_PATTERN =
-  /^\)? \(?([a-z0-9]{1,3}|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid)\b/i;
+  /^\)? {1,2}\(?([a-z0-9]{1,3}|blk\w+|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid)\b/i;
 /** Matches the start of the label's next item: a quantity, a caption or a conformity mark. */
 const NEXT_ITEM_PATTERN =
-  /^( \d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(ph[o0]t[o0]v|fotov|grid|power ?opt|pm[ap]|serial)| ([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
+  /^( +\d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(ph[o0]t[o0]v|fotov|grid|power ?opt|pm[ap]|serial)| +([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
 /** Matches the options that follow an optimizer's model in its part number: 'P370-5RM4MRM'. */
 const PART_NUMBER_OPTIONS_PATTERN = /^[- ]*[0-9sil][a-z] ?[a-z0-9]{3} ?[a-z0-9]{2}/i;
 
@@ -38,9 +38,9 @@ function getSuffix(textAfter, { entry, key, manufacturerKeys }) {
 /**
  * Describes what surrounds a name that was found at range in text.
  *
- * @returns {{ extraLength: number, isMarkedAsModel: boolean }} extraLength is the number of
- *   characters by which the printed model continues beyond the name: 1 for 'CS6K-300M' in
- *   'CS6K-300MS'. isMarkedAsModel is true after a model caption and in a part number.
+ * @returns {{ extraLength: number, isPartNumber: boolean, isMarkedAsModel: boolean }} extraLength
+ *   is the number of characters by which the printed model continues beyond the name: 1 for
+ *   'CS6K-300M' in 'CS6K-300MS'. isMarkedAsModel is true after a model caption and in a part number.
  */
 export function getModelContext(text, range, { entry, key, manufacturerKeys }) {
   const textBefore = text.slice(Math.max(0, range.start - CONTEXT_LENGTH), range.start);
@@ -51,6 +51,7 @@ export function getModelContext(text, range, { entry, key, manufacturerKeys }) {
   const suffix = isPartNumber ? '' : getSuffix(textAfter, { entry, key, manufacturerKeys });
   return {
     extraLength: prefix.length + suffix.length,
+    isPartNumber,
     isMarkedAsModel: hasCaption || isPartNumber,
   };
 }

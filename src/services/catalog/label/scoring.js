@@ -4,6 +4,7 @@ const CONTINUATION_PENALTY = 2;
 const MAX_PENALIZED_EXTRA_LENGTH = 3;
 const RATING_BONUS = 1.3;
 const SCORES_BY_FLAG = {
+  isPartNumber: 7,
   hasManufacturer: 5,
   isMarkedAsModel: 2,
   hasKindWord: 2,
@@ -54,6 +55,10 @@ function isDistinctive(key) {
  */
 export function isMatch(evidence, labelManufacturer) {
   if (!evidence.isSameName || evidence.extraLength > 0 || isBareNumber(evidence)) {
+    return false;
+  }
+  // A series name above a power rating, as in 'Tiger Neo' and '450', is not that alias.
+  if (evidence.isAlias && evidence.hasLineBreak) {
     return false;
   }
   if (evidence.hasManufacturer || evidence.ratingCount >= CONFIRMING_RATING_COUNT) {

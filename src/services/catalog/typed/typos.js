@@ -51,20 +51,14 @@ export function findTypoHits(scope) {
 
 /** Returns queryKey with its mistyped leading manufacturer corrected, for each one that fits. */
 export function correctManufacturer(index, queryKey) {
-  const correctedKeys = [];
-  index.manufacturers.forEach(({ keys }) => {
-    keys.forEach((key) => {
-      if (
-        key[0] === queryKey[0] &&
-        key.length >= MIN_MANUFACTURER_KEY_LENGTH &&
-        !queryKey.startsWith(key)
-      ) {
-        const typedLength = matchPrefixWithTypo(queryKey, key);
-        if (typedLength !== -1) {
-          correctedKeys.push(key + queryKey.slice(typedLength));
-        }
-      }
-    });
-  });
-  return correctedKeys;
+  const isPossibleTypo = (key) =>
+    key.length >= MIN_MANUFACTURER_KEY_LENGTH &&
+    (key[0] === queryKey[0] || queryKey.includes(key.slice(2))) &&
+    !queryKey.startsWith(key);
+  return index.manufacturers
+    .flatMap(({ keys }) => keys)
+    .filter(isPossibleTypo)
+    .map((key) => ({ key, typedLength: matchPrefixWithTypo(queryKey, key) }))
+    .filter(({ typedLength }) => typedLength !== -1)
+    .map(({ key, typedLength }) => key + queryKey.slice(typedLength));
 }
