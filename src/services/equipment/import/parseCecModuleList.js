@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { createIndexBuilder, getEntryCount } from '../../catalog/catalogIndex';
 import { CEC_MODULE_COLUMNS, convertCecModuleRow } from '../../catalog/cecModules';
+import { getSearchKey } from '../../catalog/searchKey';
 import { AppError } from '../../errors/AppError';
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { createTimeSlicer } from '../../scheduling/createTimeSlicer';
@@ -11,7 +12,7 @@ const CHUNK_LENGTH = 8192;
 const MAX_PREAMBLE_LENGTH = 8192;
 const TEXT_COLUMNS = ['Name', 'Manufacturer'];
 const COLUMNS = [...CEC_MODULE_COLUMNS, 'Manufacturer', 'Length', 'Width'];
-const HEADER_PATTERN = /[iv]_(sc|oc|mp)_ref/i;
+const HEADER_PATTERN = /\b[iv][_ ](sc|oc|mp)[_ ]ref/i;
 const INVERTER_HEADER_PATTERN = /\bPaco\b/i;
 /** The Name cells of the unit line and the variable line below the header. */
 const SUBHEADER_NAMES = ['units', '[0]'];
@@ -27,9 +28,9 @@ function parseHeader(text) {
   }
 
   const { data, meta } = Papa.parse(headerLine);
-  const names = data[0].map((name) => name.trim().toLowerCase());
-  const columns = COLUMNS.map((name) => ({ name, index: names.indexOf(name.toLowerCase()) }));
-  const missingNames = CEC_MODULE_COLUMNS.filter((name) => !names.includes(name.toLowerCase()));
+  const names = data[0].map(getSearchKey);
+  const columns = COLUMNS.map((name) => ({ name, index: names.indexOf(getSearchKey(name)) }));
+  const missingNames = CEC_MODULE_COLUMNS.filter((name) => !names.includes(getSearchKey(name)));
   if (missingNames.length > 0) {
     throw new AppError('equipment.errors.missingColumns', `Missing columns: ${missingNames}`, {
       values: { columns: missingNames.join(', ') },
@@ -62,6 +63,7 @@ function parseInChunks(text, delimiter, onChunk) {
   return new Promise((resolve, reject) => {
     Papa.parse(text, {
       delimiter,
+      newline: '\n',
       chunkSize: CHUNK_LENGTH,
       skipEmptyLines: 'greedy',
       chunk({ data, meta }, parser) {
@@ -88,7 +90,8 @@ export async function parseCecModuleList(text, { source, onProgress, signal }) {
   const builder = createIndexBuilder();
   let skippedRowCount = 0;
 
-  await parseInChunks(text.slice(bodyOffset), delimiter, (cellRows, progress) => {
+  const body = text.slice(bodyOffset).replace(/\r\n?/g, '\n');
+  await parseInChunks(body, delimiter, (cellRows, progress) => {
     throwIfAborted(signal);
     const rows = cellRows
       .map((cells) => createRow(cells, columns))

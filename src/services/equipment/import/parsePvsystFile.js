@@ -1,3 +1,4 @@
+import { STC_TEMP_C } from '../../calculations/moduleVoltage';
 import { getTradeName } from '../../catalog/manufacturers';
 import { AppError } from '../../errors/AppError';
 import { parseDecimal } from '../../i18n/parseDecimal';
@@ -8,7 +9,6 @@ const PHASE_COUNTS = new Map([
   ['tri', 3],
 ]);
 const STC_IRRADIANCE_W_PER_M2 = 1000;
-const STC_TEMP_C = 25;
 
 export function isPvsystText(text) {
   return HEADER_PATTERN.test(text);

@@ -43,7 +43,7 @@ function findLineReadings(line, lineIndex, captions) {
 
     const followsCaption = caption !== null && unit !== null && /[a-z]$/.test(textBefore);
     const hasIntactStart = /(^|[\s:=|()[\]])$/.test(textBefore) || followsCaption;
-    const hasIntactEnd = (unit ? /^($|[^\d/])/ : /^($|[\s|\]])/).test(line.slice(end));
+    const hasIntactEnd = (unit ? /^(?!\/?\w)/ : /^($|[\s|\]])/).test(line.slice(end));
     return {
       numbers: numbersText.match(NUMBER_PATTERN),
       shape: getShape(numbersText),
@@ -91,12 +91,12 @@ export function findReadings(text, captions) {
   }));
 }
 
-/** Returns the keys of the captions in OCR text, with or without a value, in reading order. */
-export function findCaptionKeys(text, captions) {
+/** Returns the captions in OCR text, with or without a value, in reading order. */
+export function findCaptions(text, captions) {
   return splitNormalizedLines(text)
     .flatMap((line) => line.split(/\d[\d.,]* ?[a-z]*/))
     .filter((segment) => segment.length <= MAX_CAPTION_LENGTH)
-    .flatMap((segment) => findCaption(segment, captions)?.key ?? []);
+    .flatMap((segment) => findCaption(segment, captions) ?? []);
 }
 
 /** Returns true if a unit contradicts its caption, which shows that the rows are shifted. */

@@ -2,7 +2,7 @@
 import { isInWindow } from './isInWindow';
 
 /** Rounding Vmp and Imp to three digits moves their product by up to about 0.3%. */
-const EXACT_PRODUCT_TOLERANCE = 0.003;
+const EXACT_POWER_RATIO_WINDOW = [0.997, 1.003];
 /** More candidates than this in one unit indicate a datasheet with several power classes. */
 const MAX_CANDIDATE_COUNT = 8;
 const MAX_UNVERIFIED_CANDIDATE_COUNT = 30;
@@ -13,7 +13,7 @@ const CURRENT_RATIO_WINDOW = [0.88, 0.98];
 const CROSS_CHECKS = [
   { dividend: 'vmpV', divisors: ['vocV'], window: VOLTAGE_RATIO_WINDOW },
   { dividend: 'impA', divisors: ['iscA'], window: CURRENT_RATIO_WINDOW },
-  { dividend: 'pmaxW', divisors: ['vmpV', 'impA'], window: [0.988, 1.008] },
+  { dividend: 'pmaxW', divisors: ['vmpV', 'impA'], window: [0.97, 1.03] },
   { dividend: 'pmaxW', divisors: ['vocV', 'impA'], window: VOLTAGE_RATIO_WINDOW },
   { dividend: 'pmaxW', divisors: ['vmpV', 'iscA'], window: CURRENT_RATIO_WINDOW },
   { dividend: 'pmaxW', divisors: ['vocV', 'iscA'], window: [0.68, 0.84] },
@@ -45,30 +45,39 @@ export function isCrossChecked(assignment, key) {
   );
 }
 
-/** Returns true if Vmp × Imp equals Pmax to the printed precision, which confirms their digits. */
-export function hasExactProduct({ pmaxW, vmpV, impA }) {
-  if (!pmaxW || !vmpV || !impA) {
-    return false;
-  }
-  return Math.abs((vmpV.value * impA.value) / pmaxW.value - 1) <= EXACT_PRODUCT_TOLERANCE;
+/** Returns Pmax / (Vmp × Imp), or null if one of them is unassigned. */
+export function getPowerRatio({ pmaxW, vmpV, impA }) {
+  return pmaxW && vmpV && impA ? pmaxW.value / (vmpV.value * impA.value) : null;
 }
 
-/** Round numbers in the small print multiply by coincidence: 25 (°C) × 9 = 225. */
-function isDistinctiveFactor(candidate) {
-  return isLegible(candidate) || !Number.isInteger(candidate.value);
+/** Returns true if Vmp × Imp equals Pmax to the printed precision, which confirms their digits. */
+export function hasExactProduct(assignment) {
+  return isInWindow(getPowerRatio(assignment), EXACT_POWER_RATIO_WINDOW);
+}
+
+/** Stray integers multiply by coincidence: 25 (°C) × 9.6 = 240. */
+function getFactors(candidatesByKey, key) {
+  return candidatesByKey[key].filter(
+    (candidate) =>
+      isLegible(candidate) ||
+      !Number.isInteger(candidate.value) ||
+      candidate.reading.caption?.key === key,
+  );
+}
+
+function isIndependentProduct({ pmaxW, vmpV, impA }) {
+  return (
+    new Set([pmaxW.reading, vmpV.reading, impA.reading]).size === 3 &&
+    !(Number.isInteger(vmpV.value) && Number.isInteger(impA.value))
+  );
 }
 
 function findExactProducts(candidatesByKey) {
-  const voltages = candidatesByKey.vmpV.filter(isDistinctiveFactor);
-  const currents = candidatesByKey.impA.filter(isDistinctiveFactor);
-  return candidatesByKey.pmaxW.flatMap((pmaxW) =>
-    voltages.flatMap((vmpV) =>
-      currents
-        .filter((impA) => impA.reading !== vmpV.reading)
-        .map((impA) => ({ pmaxW, vmpV, impA }))
-        .filter(hasExactProduct),
-    ),
-  );
+  const voltages = getFactors(candidatesByKey, 'vmpV');
+  const currents = getFactors(candidatesByKey, 'impA');
+  return candidatesByKey.pmaxW
+    .flatMap((pmaxW) => voltages.flatMap((vmpV) => currents.map((impA) => ({ pmaxW, vmpV, impA }))))
+    .filter((product) => hasExactProduct(product) && isIndependentProduct(product));
 }
 
 /** Returns each assignment without key and with each legible candidate that fits it. */

@@ -1,8 +1,9 @@
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { INVERTER_CAPTIONS } from './captions';
-import { findCaptionKeys, findReadings, hasRowSkew } from './findReadings';
+import { findCaptions, findReadings } from './findReadings';
 import { getOnlyValue } from './getOnlyValue';
 import { isInWindow } from './isInWindow';
+import { pairCaptions } from './pairCaptions';
 
 const MPPT_MAX_TO_DC_MAX_WINDOW = [0.78, 1];
 const MPPT_MIN_TO_MAX_WINDOW = [0.07, 0.85];
@@ -34,11 +35,10 @@ function getOnlySingleValue(readings) {
   return getOnlyValue(singleReadings.flatMap(getValues));
 }
 
-/** Returns no reading for a label with row skew, whose captions stand beside the wrong values. */
-function getCaptionedReadings({ readings, isSkewed }, key) {
+function getCaptionedReadings({ readings }, key) {
   return readings.filter(
     ({ caption, unit, isUnitMissing }) =>
-      !isSkewed && caption?.key === key && (unit === caption.unit || (!unit && !isUnitMissing)),
+      caption?.key === key && (unit === caption.unit || (!unit && !isUnitMissing)),
   );
 }
 
@@ -75,13 +75,7 @@ function readDcVoltages(label) {
   }
   const [mpptMinV, mpptMaxV] = getValues(range);
 
-  // Row skew keeps the order of the rows, so the caption above the range still identifies its value.
-  const keyAboveRange = label.captionKeys[label.captionKeys.indexOf('mpptRange') - 1];
-  const readingAboveRange = label.readings[label.readings.indexOf(range) - 1];
-  const maxDcVoltageV =
-    keyAboveRange === 'maxDcVoltageV' && readingAboveRange?.unit === 'V'
-      ? getOnlySingleValue([readingAboveRange])
-      : readCaptionedValue(label, 'maxDcVoltageV');
+  const maxDcVoltageV = readCaptionedValue(label, 'maxDcVoltageV');
   const isMaxDcVoltageConfirmed =
     isRoundVoltage(maxDcVoltageV) &&
     isInWindow(maxDcVoltageV, MAX_DC_VOLTAGE_WINDOW_V) &&
@@ -154,10 +148,10 @@ function readDcCurrents(label) {
  */
 export function readInverterValues(text) {
   const readings = findReadings(text, INVERTER_CAPTIONS).filter(({ isIntact }) => isIntact);
+  const captions = findCaptions(text, INVERTER_CAPTIONS);
   const label = {
-    readings,
-    captionKeys: findCaptionKeys(text, INVERTER_CAPTIONS),
-    isSkewed: hasRowSkew(readings),
+    readings: pairCaptions(readings, captions),
+    captionKeys: captions.map(({ key }) => key),
   };
   return {
     acPowerW: null,

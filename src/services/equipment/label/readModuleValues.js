@@ -2,14 +2,14 @@ import { MODULE_CAPTIONS } from './captions';
 import { findReadings, hasRowSkew } from './findReadings';
 import { getOnlyValue } from './getOnlyValue';
 import { isInWindow } from './isInWindow';
-import { findAssignments, hasExactProduct, isCrossChecked, isLegible } from './moduleAssignments';
+import { isRatingConfirmed } from './isRatingConfirmed';
+import { findAssignments, isLegible } from './moduleAssignments';
 import { getCandidates } from './moduleCandidates';
 import { readModelName } from './readModelName';
 
 const FUSE_RATINGS_A = [10, 12, 15, 16, 20, 25, 30, 35, 40];
 const SYSTEM_VOLTAGES_V = [600, 1000, 1500];
 const FUSE_TO_ISC_WINDOW = [1.25, 3.6];
-const RATING_COUNT = 5;
 // One more rating outweighs all captions together, as row skew displaces captions.
 const RATING_SCORE = 20;
 
@@ -54,29 +54,6 @@ function findBestAssignments(readings, label) {
   return assignments.filter((assignment, index) => scores[index] === bestScore);
 }
 
-function isConfirmed(assignment, key, { modelNumbers }) {
-  const candidate = assignment[key];
-  const isProductExact = hasExactProduct(assignment);
-  if (key === 'pmaxW' && modelNumbers.includes(candidate.value)) {
-    return true;
-  }
-  if (candidate.isInLaterColumn || candidate.quality === 'damaged') {
-    return false;
-  }
-  if (key === 'pmaxW') {
-    return Boolean(assignment.vmpV && assignment.impA);
-  }
-  // "9 A" is more often 9.53 A behind a reflection than a whole number.
-  if (/^\d$/.test(candidate.reading.numbers[0])) {
-    return isProductExact && candidate.reading.caption?.key === key;
-  }
-  // Neither a product nor a unit shows that the last digit survived, so the label must be complete.
-  if (['vocV', 'iscA'].includes(key) && candidate.reading.unit === null) {
-    return Object.keys(assignment).length === RATING_COUNT;
-  }
-  return candidate.quality === 'clean' ? isCrossChecked(assignment, key) : isProductExact;
-}
-
 function readStandardValue(readings, key, unit, standardValues) {
   const values = readings
     .filter((reading) => reading.isIntact)
@@ -109,7 +86,8 @@ export function readModuleValues(text) {
   function readRating(key) {
     const value = getOnlyValue(assignments.map((assignment) => assignment[key]?.value ?? null));
     const isOffered =
-      value !== null && assignments.some((assignment) => isConfirmed(assignment, key, label));
+      value !== null &&
+      assignments.some((assignment) => isRatingConfirmed(assignment, key, label.modelNumbers));
     return isOffered ? value : null;
   }
 
