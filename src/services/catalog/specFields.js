@@ -37,7 +37,7 @@ export const SPEC_FIELDS = {
 };
 
 export const KIND_ICONS = {
-  module: 'solar-panel-large',
+  module: 'solar-panel',
   inverter: 'sine-wave',
   optimizer: 'swap-horizontal',
 };

@@ -1,0 +1,47 @@
+import { formatSpec, getKindLabel } from './specFields';
+
+/** The first spec of each kind is its rated power. */
+const KEY_SPEC_LABEL_KEYS = {
+  module: {
+    pmaxW: 'catalog.keySpecs.pmaxW',
+    vocV: 'catalog.keySpecs.vocV',
+    iscA: 'catalog.keySpecs.iscA',
+  },
+  inverter: {
+    acPowerW: 'catalog.keySpecs.acPowerW',
+    maxDcVoltageV: 'catalog.keySpecs.maxDcVoltageV',
+    mpptMinV: 'catalog.keySpecs.mpptMinV',
+  },
+  optimizer: {
+    maxInputW: 'catalog.keySpecs.maxInputW',
+    maxInputVoltageV: 'catalog.keySpecs.maxInputVoltageV',
+    maxIscA: 'catalog.specs.maxIscA',
+  },
+};
+
+function joinParts(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the three figures that an installer compares with the label, as { label, value }. */
+export function getKeySpecRows({ kind, specs }, i18n) {
+  return Object.entries(KEY_SPEC_LABEL_KEYS[kind]).map(([key, labelKey]) => ({
+    label: i18n.t(labelKey),
+    value: formatSpec(key, specs[key], i18n),
+  }));
+}
+
+/** Returns 'Canadian Solar · Module'. */
+export function getEntryCaption({ kind, manufacturer }, i18n) {
+  return joinParts([manufacturer, getKindLabel(kind, i18n)]);
+}
+
+/** Returns 'Canadian Solar · Module · 300 W'. An unknown power is left out. */
+export function getEntrySummary(entry, i18n) {
+  const [powerKey] = Object.keys(KEY_SPEC_LABEL_KEYS[entry.kind]);
+  const powerW = entry.specs[powerKey];
+  return joinParts([
+    getEntryCaption(entry, i18n),
+    powerW === null ? null : formatSpec(powerKey, powerW, i18n),
+  ]);
+}
