@@ -24,6 +24,7 @@ export function createBrowserServices(options, { valuesByKey, bytesByUri }) {
     recognizedText: options.recognizedText ?? label.text,
     valuesByKey,
     bytesByUri,
+    readAsset: readAssetBytes,
     chooseFile,
     showShareSheet: (sharedFile) =>
       showShareSheet(sharedFile, services.printing.findPrintJob(sharedFile.bytes)),
@@ -34,7 +35,6 @@ export function createBrowserServices(options, { valuesByKey, bytesByUri }) {
     ...services,
     files: {
       ...services.files,
-      getAssetUri: async (assetModule) => Asset.fromModule(assetModule).uri,
       getDisplayUri: async (uri) =>
         disk.hasFile(uri) ? URL.createObjectURL(new Blob([disk.readFile(uri)])) : uri,
     },
@@ -46,6 +46,6 @@ export function createBrowserServices(options, { valuesByKey, bytesByUri }) {
       previewSource: label.image,
       readPhoto: () => readAssetBytes(label.image),
     }),
-    WebView: createIframeWebView({ faults }),
+    WebView: createIframeWebView(services),
   };
 }

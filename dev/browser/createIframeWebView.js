@@ -7,11 +7,10 @@ const BRIDGE_SCRIPT =
 const IFRAME_STYLE = { width: '100%', height: '100%', border: 0, position: 'absolute' };
 
 /** Returns a stand-in for WebView that loads the page in an iframe. */
-export function createIframeWebView({ faults }) {
+export function createIframeWebView({ faults, files }) {
   async function loadPage(iframe, sourceUri) {
     faults.throwIfFailing('webViewFails');
-    const response = await fetch(sourceUri);
-    iframe.srcdoc = BRIDGE_SCRIPT + (await response.text());
+    iframe.srcdoc = BRIDGE_SCRIPT + (await files.readText(sourceUri));
   }
 
   return function WebView({ ref, style, sourceUri, onMessage, onError }) {

@@ -13,11 +13,17 @@ function concatenateChunks(chunks) {
   return bytes;
 }
 
-/** Returns a stand-in for the file system adapter on top of disk. */
-export function createFiles({ faults, disk }) {
-  function readFile(uri) {
+/**
+ * Returns a stand-in for the file system adapter on top of disk.
+ *
+ * @param {(assetModule: *) => Promise<Uint8Array>} options.readAsset Content of a bundled asset.
+ */
+export function createFiles({ faults, disk, readAsset = async () => new Uint8Array() }) {
+  const assetModulesByUri = new Map();
+
+  async function readFile(uri) {
     faults.throwIfFailing('fileReadFails');
-    return disk.readFile(uri);
+    return assetModulesByUri.has(uri) ? readAsset(assetModulesByUri.get(uri)) : disk.readFile(uri);
   }
 
   function throwIfWriteFails() {
@@ -27,13 +33,18 @@ export function createFiles({ faults, disk }) {
   return {
     getStoredUri: (name) => resolveFileUri(STORED_DIRECTORY_URI, name),
     getTemporaryUri: (name) => resolveFileUri(TEMPORARY_DIRECTORY_URI, name),
-    getAssetUri: async (assetModule) => `file:///assets/${assetModule}`,
     getDisplayUri: async (uri) => uri,
     getSize: async (uri) => (disk.hasFile(uri) ? disk.readFile(uri).length : null),
-    readText: async (uri) => strFromU8(readFile(uri)),
-    readBase64: async (uri) => fromByteArray(readFile(uri)),
+    readText: async (uri) => strFromU8(await readFile(uri)),
+    readBase64: async (uri) => fromByteArray(await readFile(uri)),
     readBytes: async (uri, offset, length) =>
-      new Uint8Array(readFile(uri).subarray(offset, offset + length)),
+      new Uint8Array((await readFile(uri)).subarray(offset, offset + length)),
+
+    async getAssetUri(assetModule) {
+      const uri = `file:///assets/${assetModule}`;
+      assetModulesByUri.set(uri, assetModule);
+      return uri;
+    },
 
     async listStoredNames() {
       const storedUris = disk.listUris().filter((uri) => uri.startsWith(STORED_DIRECTORY_URI));

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_NAME_LENGTH } from '../calculators/calculationSchema';
 import { locationSchema } from '../climate/locationSchema';
 import { RECORD_ENTRIES } from '../storage/recordEntries';
+import { testRecordSchema } from '../testRecords/testRecordSchema';
 import { systemSchema } from './systemSchema';
 
 export const MAX_TEXT_LENGTHS = { name: MAX_NAME_LENGTH, client: 80, address: 160, notes: 2000 };
@@ -19,5 +20,5 @@ export const projectSchema = v.object({
   notes: createOptionalTextSchema(MAX_TEXT_LENGTHS.notes),
   location: v.nullish(locationSchema, null),
   system: v.nullish(systemSchema, null),
-  testRecord: v.nullish(v.looseObject({}), null),
+  testRecord: v.nullish(testRecordSchema, null),
 });
