@@ -3,6 +3,7 @@ import { getPowerRatio, hasExactProduct, isCrossChecked } from './moduleAssignme
 
 /** Outside it, a misread digit is more likely than a nameplate that differs from Vmp × Imp. */
 const POWER_RATIO_WINDOW = [0.988, 1.008];
+const CURVE_END_KEYS = ['vocV', 'iscA'];
 
 /** No relation confirms the last digits of Voc and Isc, so the rest of the label must be legible. */
 function isCurveEndConfirmed(assignment, candidate) {
@@ -12,7 +13,6 @@ function isCurveEndConfirmed(assignment, candidate) {
   );
   return (
     !isBlurred &&
-    Boolean(assignment.vmpV && assignment.impA) &&
     Object.keys(assignment).length >= minRatingCount &&
     (candidate.quality === 'clean' || hasExactProduct(assignment))
   );
@@ -26,7 +26,8 @@ function isProductTermConfirmed(assignment, key) {
   if (powerRatio !== null) {
     return isInWindow(powerRatio, POWER_RATIO_WINDOW);
   }
-  return key !== 'pmaxW' && isCrossChecked(assignment, key);
+  const hasCurveEndCaption = CURVE_END_KEYS.includes(assignment[key].reading.caption?.key);
+  return key !== 'pmaxW' && !hasCurveEndCaption && isCrossChecked(assignment, key);
 }
 
 /**
@@ -46,7 +47,7 @@ export function isRatingConfirmed(assignment, key, modelNumbers) {
   if (/^\d$/.test(candidate.reading.numbers[0])) {
     return key === 'impA' && candidate.reading.caption?.key === key && hasExactProduct(assignment);
   }
-  return key === 'vocV' || key === 'iscA'
+  return CURVE_END_KEYS.includes(key)
     ? isCurveEndConfirmed(assignment, candidate)
     : isProductTermConfirmed(assignment, key);
 }

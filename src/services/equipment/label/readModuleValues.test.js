@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import {
+  createModuleLabelArbitrary,
+  RATING_KEYS,
+} from '../../../../test/equipment/labelArbitraries';
+import labels from '../../../../test/fixtures/labels.json';
+import { getBundledIndex } from '../../catalog/bundledIndex';
+import { getAllEntries } from '../../catalog/catalogIndex';
+import { readModuleValues } from './readModuleValues';
+
+const RATINGS = { pmaxW: 445, vocV: 40.2, vmpV: 33.51, iscA: 14.07, impA: 13.28 };
+const LABEL = `Model: EX-445N
+Maximum Power (Pmax) 445 W
+Open Circuit Voltage (Voc) 40.2 V
+Voltage at Pmax (Vmp) 33.51 V
+Short Circuit Current (Isc) 14.07 A
+Current at Pmax (Imp) 13.28 A
+Power Tolerance 0~+5 W
+Maximum System Voltage 1500 V
+Maximum Series Fuse 25 A
+STC: 1000 W/m², AM 1.5, 25 °C. IEC 61215, UL 1703`;
+
+/** Returns `{ value, expected, text }` for each of the five ratings of each label. */
+function readRatings(labelCases) {
+  return labelCases.flatMap(({ text, specs }) => {
+    const values = readModuleValues(text);
+    return RATING_KEYS.map((key) => ({ value: values[key], expected: specs[key], text }));
+  });
+}
+
+describe('readModuleValues', () => {
+  it('reads every value of a clean label', () => {
+    expect(readModuleValues(LABEL)).toEqual({
+      ...RATINGS,
+      maxSeriesFuseA: 25,
+      maxSystemVoltageV: 1500,
+    });
+  });
+
+  it.each([
+    ['decimal commas', LABEL.replace(/\./g, ',')],
+    ['dropped spaces', LABEL.replace(/ /g, '')],
+    ['a dropped decimal point', LABEL.replace('33.51', '3351')],
+    ['no captions', '445W | 14.07A | 40.2V | 13.28A | 33.51V'],
+    [
+      'units in the captions',
+      'Pmax [W] 445\nVoc [V] 40.2\nVmp [V] 33.51\nIsc [A] 14.07\nImp [A] 13.28',
+    ],
+    ['row skew', '445W\nPmax 40.2V\nVoc 33.51V\nVmp 14.07A\nIsc 13.28A\nImp 1500V'],
+  ])('reads a label with %s', (description, text) => {
+    expect(readModuleValues(text)).toMatchObject(RATINGS);
+  });
+
+  it('reads the STC column of a bifacial label', () => {
+    const text =
+      'Type: EX-445N\nPmax 445W 490W\nVoc 40.2V 40.3V\nVmp 33.51V 33.55V\nIsc 14.07A 15.48A\nImp 13.28A 14.61A';
+
+    expect(readModuleValues(text)).toMatchObject(RATINGS);
+  });
+
+  it('takes an illegible Pmax from the model name when it equals Vmp × Imp', () => {
+    expect(readModuleValues(LABEL.replace('445 W', 'aa5 W')).pmaxW).toBe(445);
+  });
+
+  it('returns null for Vmp and Imp when their product contradicts Pmax', () => {
+    const values = readModuleValues(LABEL.replace('33.51', '32.51'));
+
+    expect(values).toMatchObject({ pmaxW: 445, vmpV: null, impA: null });
+  });
+
+  it.each([
+    ['vocV', 'is below Vmp', '40.2 V', '30.2 V'],
+    ['iscA', 'is below Imp', '14.07 A', '12.07 A'],
+    ['vocV', 'has a letter for a digit', '40.2 V', '40.Z V'],
+    ['iscA', 'may end in a misread unit', '14.07 A', '14.14'],
+    ['maxSystemVoltageV', 'differs between IEC and UL', '1500 V', '1500 V (IEC) 1000 V (UL)'],
+  ])('returns null for %s when it %s', (key, description, printed, recognized) => {
+    expect(readModuleValues(LABEL.replace(printed, recognized))[key]).toBeNull();
+  });
+
+  it('does not take the fuse rating for a lost Isc', () => {
+    const text = LABEL.replace('14.07 A', '').replace('25 A', '15 A');
+
+    expect(readModuleValues(text).iscA).toBeNull();
+  });
+
+  it('returns null for a value that no other value confirms', () => {
+    expect(readModuleValues('Open Circuit Voltage (Voc) 40.2 V').vocV).toBeNull();
+  });
+
+  it('returns no rating for a datasheet with several power classes', () => {
+    const text = `Pmax 435W 440W 445W 450W 455W
+      Voc 39.8V 40.0V 40.2V 40.4V 40.6V
+      Vmp 33.11V 33.31V 33.51V 33.71V 33.91V
+      Isc 13.93A 14.00A 14.07A 14.14A 14.21A
+      Imp 13.14A 13.21A 13.28A 13.35A 13.42A`;
+
+    expect(Object.values(readModuleValues(text)).filter(Boolean)).toEqual([]);
+  });
+});
+
+function getRecordedLabels() {
+  return labels
+    .filter(({ kind }) => kind === 'panel')
+    .map(({ ocrText, expectedSpecs: { pmax, voc, vmp, isc, imp } }) => ({
+      text: ocrText,
+      specs: { pmaxW: pmax, vocV: voc, vmpV: vmp, iscA: isc, impA: imp },
+    }));
+}
+
+function generateLabels() {
+  const modules = getAllEntries(getBundledIndex()).filter(({ kind }) => kind === 'module');
+  const arbitrary = createModuleLabelArbitrary(modules, { intactWeight: 5 });
+  return fc.sample(arbitrary, { seed: 1, numRuns: 3000, unbiased: true });
+}
+
+describe.each([
+  ['recorded OCR output', getRecordedLabels],
+  ['generated labels with row skew and character faults', generateLabels],
+])('readModuleValues on %s', (description, getLabels) => {
+  let ratings;
+  let offeredRatings;
+
+  beforeAll(() => {
+    ratings = readRatings(getLabels());
+    offeredRatings = ratings.filter(({ value }) => value !== null);
+  });
+
+  it('offers no wrong value', () => {
+    expect(offeredRatings.filter(({ value, expected }) => value !== expected)).toEqual([]);
+  });
+
+  it('reads at least half of the values', () => {
+    expect(offeredRatings.length / ratings.length).toBeGreaterThanOrEqual(0.5);
+  });
+});

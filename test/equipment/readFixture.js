@@ -1,0 +1,5 @@
+import { readProjectFile } from '../../scripts/projectFiles';
+
+export function readFixture(fileName) {
+  return readProjectFile(`test/fixtures/equipment/${fileName}`);
+}
