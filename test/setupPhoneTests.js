@@ -24,3 +24,7 @@ afterEach(() => {
     throw new Error(`Unexpected console.error:\n${messages[0]}`);
   }
 });
+
+afterEach(() => {
+  jest.useRealTimers();
+});

@@ -1,6 +1,6 @@
 /**
- * The tools whose results can be saved, in Home's order.
- * tone is the Home section and its color; routeName defaults to the shared calculator screen.
+ * The tools whose results can be saved.
+ * tone is the icon's color; routeName defaults to the shared calculator screen.
  */
 export const TOOLS = [
   {
@@ -53,7 +53,6 @@ export const TOOLS = [
     nameKey: 'common.tools.busbar',
     icon: 'view-split-vertical',
     tone: 'electrical',
-    region: 'US',
   },
   {
     id: 'inverterAdvice',

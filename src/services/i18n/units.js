@@ -1,6 +1,6 @@
 const METRES_PER_FOOT = 0.3048;
 
-function createScaledUnit(symbol, metricPerUnit, inputDecimals) {
+export function createScaledUnit(symbol, metricPerUnit, inputDecimals) {
   return {
     symbol,
     inputDecimals,

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { FittedText } from './FittedText';
+import { useLayout } from './hooks/useLayout';
+import { useOpenRoute } from './hooks/useOpenRoute';
+import { IconButton } from './IconButton';
+import { useI18n } from './providers/ServicesProvider';
+import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
+
+/**
+ * @param {{ icon: string, label: string, onPress: Function }[]} [props.actions]
+ * @param {string} [props.helpTopicId] Adds the Help button.
+ */
+export function ScreenHeader({ title, actions = [], helpTopicId }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const openRoute = useOpenRoute();
+  const { contentWidth } = useLayout();
+  const buttonCount = 1 + actions.length + (helpTopicId ? 1 : 0);
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="arrow-left"
+        label={t('common.actions.back')}
+        onPress={() => (navigation.isFocused() ? navigation.goBack() : undefined)}
+      />
+      <FittedText
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        availableWidth={contentWidth + SPACING.lg - buttonCount * MIN_TOUCH_SIZE}
+        style={styles.title}
+      >
+        {title}
+      </FittedText>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+      {helpTopicId ? (
+        <IconButton
+          icon="help-circle-outline"
+          label={t('common.actions.help')}
+          onPress={() => openRoute('Help', { topicId: helpTopicId })}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1, marginLeft: SPACING.xs },
+});

@@ -1,0 +1,70 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FittedText } from '../FittedText';
+import { useLayout } from '../hooks/useLayout';
+import { IconButton } from '../IconButton';
+import { useI18n } from '../providers/ServicesProvider';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/useTheme';
+
+/** A modal panel at the bottom edge, within reach of one thumb. It holds no text input. */
+export function Sheet({ title, onDismiss, children }) {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { contentWidth } = useLayout();
+  const { height } = useWindowDimensions();
+  // Absolute sizes: on iOS, Paper splits this style over two nested views.
+  const sizeStyle = {
+    width: contentWidth + 2 * SPACING.lg,
+    maxHeight: height - insets.top - MIN_TOUCH_SIZE,
+  };
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.actions.dismiss')}
+        style={styles.wrapper}
+        contentContainerStyle={[styles.sheet, sizeStyle]}
+      >
+        <View style={styles.header}>
+          <FittedText
+            role="heading"
+            variant="title"
+            availableWidth={contentWidth - MIN_TOUCH_SIZE}
+            style={styles.title}
+          >
+            {title}
+          </FittedText>
+          <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
+        </View>
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          {children}
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    alignSelf: 'center',
+    backgroundColor: colors.background,
+    borderTopLeftRadius: RADIUS.resultCard,
+    borderTopRightRadius: RADIUS.resultCard,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { SegmentedControl } from '../SegmentedControl';
+import { FieldHeading, FieldMessage } from './FieldFrame';
+
+/** Two to four short options, all visible. */
+export function ChoiceField({ field, actions }) {
+  return (
+    <View>
+      {field.isLabelHidden ? null : <FieldHeading field={field} />}
+      <SegmentedControl
+        label={field.label}
+        options={field.options}
+        value={field.value}
+        onChange={(value) => actions.changeValue(field.id, value)}
+      />
+      <FieldMessage field={field} />
+    </View>
+  );
+}

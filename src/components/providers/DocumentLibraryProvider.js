@@ -1,0 +1,3 @@
+export function DocumentLibraryProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,69 @@
+import { FittedText } from '../../components/FittedText';
+import { Grid } from '../../components/Grid';
+import { useLayout } from '../../components/hooks/useLayout';
+import { useOpenRoute } from '../../components/hooks/useOpenRoute';
+import { IconTile } from '../../components/IconTile';
+import { useI18n } from '../../components/providers/ServicesProvider';
+import { SectionTitle } from '../../components/SectionTitle';
+import { RADIUS, SPACING } from '../../components/theme/metrics';
+import { createStylesHook } from '../../components/theme/useTheme';
+import { Touchable } from '../../components/Touchable';
+
+const TILE_PADDING = 10;
+// A label wraps below the icon unless the tile spans enough columns to offer this width beside it.
+const LABEL_BASIS = 140;
+
+/** @param {{ nameKey: string, icon: string, route: { name: string, params?: object } }[]} props.tiles */
+export function TileSection({ title, tone, tiles }) {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const openRoute = useOpenRoute();
+  const { contentWidth, getLongestWordWidth } = useLayout();
+  const labelWidth = getLongestWordWidth(
+    tiles.map((tile) => t(tile.nameKey)),
+    'captionStrong',
+  );
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Grid maxColumnCount={3} minColumnWidth={labelWidth + 2 * TILE_PADDING} shouldFillLastRow>
+        {tiles.map(({ nameKey, icon, route }) => (
+          <Touchable
+            key={nameKey}
+            aria-label={t(nameKey)}
+            onPress={() => openRoute(route.name, route.params)}
+            style={styles.tile}
+          >
+            <IconTile icon={icon} tone={tone} />
+            <FittedText
+              variant="captionStrong"
+              availableWidth={contentWidth - 2 * TILE_PADDING}
+              style={styles.label}
+            >
+              {t(nameKey)}
+            </FittedText>
+          </Touchable>
+        ))}
+      </Grid>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'space-between',
+    gap: SPACING.sm + 2,
+    paddingLeft: TILE_PADDING,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.md - 1,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  label: { flexBasis: LABEL_BASIS, flexGrow: 1, flexShrink: 1 },
+}));

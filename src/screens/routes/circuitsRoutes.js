@@ -1,0 +1,1 @@
+export const CIRCUITS_ROUTES = {};

@@ -1,0 +1,98 @@
+import { createScaledUnit } from '../../i18n/units';
+import { getAnnualKwhField, getPanelWpField, getSpecificYieldField } from '../systemFields';
+import {
+  getBatteryPresets,
+  getHouseholdPresets,
+  getPanelPresets,
+  getRegionPresets,
+} from './advicePresets';
+import { pvAdviceCalculator } from './pvAdviceCalculator';
+
+const KWH_PER_MONTH = createScaledUnit('kWh', 12, 1);
+
+function getConsumptionFields(inputs, i18n) {
+  const { t } = i18n;
+  const monthlyOverrides =
+    inputs.billingPeriod === 'month'
+      ? { label: t('advice.fields.monthlyKwh'), unit: KWH_PER_MONTH }
+      : {};
+  const consumptionField = { ...getAnnualKwhField(i18n), ...monthlyOverrides, isMainAnswer: true };
+  return [
+    {
+      id: 'billingPeriod',
+      type: 'choice',
+      label: t('advice.fields.billingPeriod.label'),
+      isLabelHidden: true,
+      options: [
+        { value: 'year', label: t('advice.fields.billingPeriod.year') },
+        { value: 'month', label: t('advice.fields.billingPeriod.month') },
+      ],
+    },
+    consumptionField,
+    {
+      id: 'presets',
+      type: 'presets',
+      label: t('advice.steps.consumption.presets'),
+      options: getHouseholdPresets(inputs, consumptionField.unit, i18n),
+    },
+  ];
+}
+
+function getPanelFields(inputs, i18n) {
+  return [
+    { ...getPanelWpField(i18n), isMainAnswer: true },
+    {
+      id: 'presets',
+      type: 'presets',
+      label: i18n.t('advice.steps.panel.presets'),
+      options: getPanelPresets(i18n),
+    },
+  ];
+}
+
+function getYieldFields(inputs, i18n) {
+  return [
+    { ...getSpecificYieldField(i18n), isMainAnswer: true },
+    {
+      id: 'presets',
+      type: 'presets',
+      label: i18n.t('advice.steps.yield.presets'),
+      options: getRegionPresets(i18n),
+    },
+  ];
+}
+
+function getBatteryFields(inputs, i18n) {
+  return [{ id: 'presets', type: 'presets', label: null, options: getBatteryPresets(i18n) }];
+}
+
+/** The wizard's steps: form definitions that share the inputs and the draft of pvAdviceCalculator. */
+export const ADVICE_STEPS = [
+  {
+    getFields: getConsumptionFields,
+    getQuestionKey: ({ billingPeriod }) =>
+      billingPeriod === 'month'
+        ? 'advice.steps.consumption.monthlyQuestion'
+        : 'advice.steps.consumption.question',
+    tipKey: 'advice.steps.consumption.tip',
+  },
+  {
+    getFields: getPanelFields,
+    getQuestionKey: () => 'advice.steps.panel.question',
+    tipKey: 'advice.fields.panelWp.tooltip',
+  },
+  {
+    getFields: getYieldFields,
+    getQuestionKey: () => 'advice.steps.yield.question',
+    tipKey: 'advice.fields.specificYield.tooltip',
+  },
+  {
+    getFields: getBatteryFields,
+    getQuestionKey: () => 'advice.steps.battery.question',
+    tipKey: 'advice.steps.battery.tip',
+  },
+].map((step) => ({
+  ...step,
+  id: pvAdviceCalculator.id,
+  getDefaultValues: pvAdviceCalculator.getDefaultValues,
+}));
