@@ -7,11 +7,13 @@ import { createStores, loadStores } from '../src/services/storage/createStores';
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 // Covers a screen transition and every debounce, but not the lifetime of a toast.
 const SETTLE_TIME_MS = 1000;
+const TIME_STEP_MS = 100;
 
 /** Advances the fake timers and runs the promises that they resolve. */
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+    await act(async () => jest.advanceTimersByTime(TIME_STEP_MS));
+  }
 }
 
 /**
@@ -35,7 +37,7 @@ export async function renderApp({
     await stores.settings.getState().updateSettings(settings ?? {});
     await seedStores?.(stores, services);
   }
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
   render(<App services={services} />);
   await advanceTime();

@@ -10,6 +10,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The stack navigator imports InteractionManager, whose deprecation notice would print per file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 let consoleErrorSpy;
 
 beforeEach(() => {

@@ -1,22 +1,36 @@
 import { StyleSheet } from 'react-native';
+import { Button } from '../Button';
+import { useOpenPicker } from '../fields/PickerField';
 import { Icon } from '../Icon';
 import { useI18n } from '../providers/ServicesProvider';
 import { ResultSurface } from '../results/ResultCard';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 
-/** Stands in for the result card, at its height, and names the invalid field. */
-export function InvalidInputCard({ message, minHeight }) {
+/** Stands in for the result card, at its height. It names the invalid field or opens its picker. */
+export function InvalidInputCard({ field, actions, errorText, minHeight }) {
   const { t } = useI18n();
+  const openPicker = useOpenPicker(field, actions);
+  const isPicker = field.type === 'picker';
   return (
-    <ResultSurface accessible style={[styles.card, { minHeight }]}>
-      <Icon name="pencil-circle" size={40} color="primary" />
-      <Text variant="title" color="onResultCard" style={styles.text}>
-        {t('common.calculator.checkInput')}
-      </Text>
+    <ResultSurface style={[styles.card, { minHeight }]}>
+      <Icon name={isPicker ? field.icon : 'pencil-circle'} size={40} color="primary" />
+      {isPicker ? null : (
+        <Text variant="title" color="onResultCard" style={styles.text}>
+          {t('common.calculator.checkInput')}
+        </Text>
+      )}
       <Text color="onResultCardSecondary" style={styles.text}>
-        {message}
+        {isPicker ? field.error : errorText}
       </Text>
+      {isPicker ? (
+        <Button
+          isCompact
+          label={field.title}
+          onPress={() => openPicker(field.route)}
+          style={styles.button}
+        />
+      ) : null}
     </ResultSurface>
   );
 }
@@ -24,4 +38,5 @@ export function InvalidInputCard({ message, minHeight }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   text: { textAlign: 'center' },
+  button: { marginTop: SPACING.sm },
 });

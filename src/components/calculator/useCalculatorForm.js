@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getInitialInputs } from '../../services/calculators/getInitialInputs';
+import { getDefaultsKey, getInitialInputs } from '../../services/calculators/getInitialInputs';
 import { useForm } from '../fields/useForm';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { useRecord, useSettings, useStores } from '../providers/ServicesProvider';
@@ -11,36 +11,34 @@ import { useRecord, useSettings, useStores } from '../providers/ServicesProvider
  * @param {{ inputs?: object, calculationId?: string }} routeParams
  */
 export function useCalculatorForm(calculator, { inputs: handedInputs, calculationId }) {
-  const { drafts } = useStores();
+  const draftStore = useStores().drafts;
   const settings = useSettings();
   const record = useRecord('calculations', calculationId);
-  const [{ defaultInputs, initialInputs, isReopened }] = useState(() => {
-    const defaults = calculator.getDefaultValues(settings);
-    const draft = drafts.getState().drafts[calculator.id];
-    return {
-      defaultInputs: defaults,
-      initialInputs: getInitialInputs(defaults, {
-        savedInputs: record?.inputs,
-        handedInputs,
-        draft,
-      }),
-      isReopened: record !== null,
-    };
-  });
+
+  function readInputs(sources) {
+    return getInitialInputs(calculator, {
+      settings,
+      drafts: draftStore.getState().drafts,
+      ...sources,
+    });
+  }
+
+  const [isReopened] = useState(record !== null);
+  const [initialInputs] = useState(() => readInputs({ savedInputs: record?.inputs, handedInputs }));
   const form = useForm(calculator, initialInputs);
-  const { inputs, isValid } = form;
+  const { inputs, isValid, actions } = form;
+  const defaultsKey = getDefaultsKey(settings);
 
   // A reopened calculation may use other units than Settings, so it does not become the draft.
   useEffect(() => {
     if (isValid && !isReopened) {
-      drafts.getState().setDraft(calculator.id, { defaultInputs, inputs });
+      draftStore.getState().setDraft(calculator.id, { defaultsKey, inputs });
     }
-  }, [calculator, defaultInputs, drafts, inputs, isReopened, isValid]);
+  }, [calculator, defaultsKey, draftStore, inputs, isReopened, isValid]);
 
-  const reloadDraft = useStableCallback(() => {
-    const draft = drafts.getState().drafts[calculator.id];
-    form.actions.resetInputs(getInitialInputs(defaultInputs, { draft }));
-  });
-
-  return { ...form, reloadDraft, resetToDefaults: () => form.actions.resetInputs(defaultInputs) };
+  return {
+    ...form,
+    reloadDraft: useStableCallback(() => actions.resetInputs(readInputs())),
+    resetToDefaults: () => actions.resetInputs(readInputs({ handedInputs: {} })),
+  };
 }

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
-import { FieldHeading, FieldMessage } from './FieldFrame';
+import { FieldHeading } from './FieldFrame';
 
 const CARD_WIDTH = 74;
 
@@ -86,7 +86,6 @@ export function CardsField({ field, actions }) {
           />
         ))}
       </ChipRow>
-      <FieldMessage field={field} />
     </View>
   );
 }

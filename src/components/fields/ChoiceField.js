@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { SegmentedControl } from '../SegmentedControl';
-import { FieldHeading, FieldMessage } from './FieldFrame';
+import { FieldHeading } from './FieldFrame';
 
 /** Two to four short options, all visible. */
 export function ChoiceField({ field, actions }) {
@@ -13,7 +13,6 @@ export function ChoiceField({ field, actions }) {
         value={field.value}
         onChange={(value) => actions.changeValue(field.id, value)}
       />
-      <FieldMessage field={field} />
     </View>
   );
 }

@@ -7,9 +7,11 @@ import { TooltipButton } from './TooltipButton';
 export const FIELD_PADDING = SPACING.lg - 3;
 
 /** The error of a field, or else its hint. */
-export function FieldMessage({ field: { error, hint } }) {
+export function FieldMessage({ field: { type, value, error, hint } }) {
   const styles = useStyles();
-  if (!error && !hint) {
+  // An empty picker's own title asks for the value.
+  const isEmptyPicker = type === 'picker' && value === null;
+  if (isEmptyPicker || (!error && !hint)) {
     return null;
   }
   return (
@@ -24,22 +26,19 @@ export function FieldMessage({ field: { error, hint } }) {
   );
 }
 
-/** The outlined box of a field, with its message below. */
+/** The outlined box of a field. */
 export function FieldFrame({ field, isFocused = false, style, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View
-        style={[
-          styles.frame,
-          isFocused && styles.focusedFrame,
-          field.error && styles.invalidFrame,
-          style,
-        ]}
-      >
-        {children}
-      </View>
-      <FieldMessage field={field} />
+    <View
+      style={[
+        styles.frame,
+        isFocused && styles.focusedFrame,
+        field.error && styles.invalidFrame,
+        style,
+      ]}
+    >
+      {children}
     </View>
   );
 }
@@ -58,7 +57,6 @@ export function FieldHeading({ field }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexGrow: 1 },
   frame: {
     flexGrow: 1,
     backgroundColor: colors.surface,

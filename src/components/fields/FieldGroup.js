@@ -1,58 +1,70 @@
 import { StyleSheet, View } from 'react-native';
-import { Grid } from '../Grid';
 import { useLayout } from '../hooks/useLayout';
 import { SPACING } from '../theme/metrics';
+import { FieldMessage } from './FieldFrame';
 import { FormField } from './FormField';
 
 const MIN_NUMBER_FIELD_WIDTH = 132;
 const LABEL_MARGINS = 46;
 
-function isGridField(field) {
-  return field.type === 'number' && !field.isFullWidth;
-}
-
-/** Splits fields into runs of adjacent number fields, and runs of one other field. */
-function splitIntoRuns(fields) {
-  const runs = [];
+/** Splits fields into rows of one field, or of two adjacent fields that both fit half a row. */
+function splitIntoRows(fields, fitsHalfRow) {
+  const rows = [];
   for (const field of fields) {
-    const lastRun = runs[runs.length - 1];
-    if (lastRun && isGridField(lastRun[0]) && isGridField(field)) {
-      lastRun.push(field);
+    const lastRow = rows[rows.length - 1];
+    if (lastRow?.length === 1 && fitsHalfRow(lastRow[0]) && fitsHalfRow(field)) {
+      lastRow.push(field);
     } else {
-      runs.push([field]);
+      rows.push([field]);
     }
   }
-  return runs;
+  return rows;
 }
 
-/** Lays fields out in order, with adjacent number fields in two columns where their labels fit. */
+function renderColumns(fields, renderField) {
+  return (
+    <View style={styles.row}>
+      {fields.map((field) => (
+        <View key={field.id} style={styles.column}>
+          {renderField(field)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Lays fields out in order, each with its error or hint below it. */
 export function FieldGroup({ fields, actions }) {
-  const { fontScale, getLongestWordWidth } = useLayout();
+  const { contentWidth, fontScale, getLongestWordWidth } = useLayout();
+  const halfRowWidth = (contentWidth - SPACING.sm) / 2;
 
-  function renderRun(run) {
-    const elements = run.map((field) => (
-      <FormField key={field.id} field={field} actions={actions} />
-    ));
-    if (!isGridField(run[0])) {
-      return elements[0];
-    }
-    const labelWidth = getLongestWordWidth(
-      run.map((field) => field.label),
-      'caption',
-    );
+  function fitsHalfRow({ type, label, isFullWidth }) {
     return (
-      <Grid
-        key={run[0].id}
-        maxColumnCount={2}
-        minColumnWidth={Math.max(MIN_NUMBER_FIELD_WIDTH * fontScale, labelWidth + LABEL_MARGINS)}
-        shouldFillLastRow
-      >
-        {elements}
-      </Grid>
+      type === 'number' &&
+      !isFullWidth &&
+      MIN_NUMBER_FIELD_WIDTH * fontScale <= halfRowWidth &&
+      getLongestWordWidth([label], 'caption') + LABEL_MARGINS <= halfRowWidth
     );
   }
 
-  return <View style={styles.group}>{splitIntoRuns(fields).map(renderRun)}</View>;
+  return (
+    <View style={styles.group}>
+      {splitIntoRows(fields, fitsHalfRow).map((rowFields) => (
+        <View key={rowFields[0].id}>
+          {renderColumns(rowFields, (field) => (
+            <FormField field={field} actions={actions} />
+          ))}
+          {rowFields.some((field) => field.error || field.hint)
+            ? renderColumns(rowFields, (field) => <FieldMessage field={field} />)
+            : null}
+        </View>
+      ))}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ group: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  group: { gap: SPACING.md - 2 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1, minWidth: 0 },
+});

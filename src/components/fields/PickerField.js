@@ -1,20 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../IconButton';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { useSelectionRequest } from '../providers/SelectionProvider';
 import { useI18n } from '../providers/ServicesProvider';
 import { SPACING } from '../theme/metrics';
-import { FieldMessage } from './FieldFrame';
+
+/** Returns openPicker(route), whose selection becomes the value of field. */
+export function useOpenPicker(field, actions) {
+  const requestSelection = useSelectionRequest();
+  return ({ name, params }) =>
+    requestSelection(name, params, (selection) => actions.changeValue(field.id, selection));
+}
 
 /** A value chosen on another route, such as a module or a location. */
 export function PickerField({ field, actions }) {
   const { t } = useI18n();
-  const requestSelection = useSelectionRequest();
-
-  function openPicker({ name, params }) {
-    requestSelection(name, params, (selection) => actions.changeValue(field.id, selection));
-  }
+  const openPicker = useOpenPicker(field, actions);
 
   function getActionProps() {
     if (field.value !== null && field.isOptional) {
@@ -32,21 +34,18 @@ export function PickerField({ field, actions }) {
 
   const actionProps = getActionProps();
   return (
-    <View>
-      <ListCard>
-        <ListRow
-          icon={field.icon}
-          tone={field.tone}
-          title={field.title}
-          subtitle={field.subtitle}
-          onPress={() => openPicker(field.route)}
-          action={
-            actionProps ? <IconButton {...actionProps} size={22} style={styles.action} /> : null
-          }
-        />
-      </ListCard>
-      <FieldMessage field={field} />
-    </View>
+    <ListCard>
+      <ListRow
+        icon={field.icon}
+        tone={field.tone}
+        title={field.title}
+        subtitle={field.subtitle}
+        onPress={() => openPicker(field.route)}
+        action={
+          actionProps ? <IconButton {...actionProps} size={22} style={styles.action} /> : null
+        }
+      />
+    </ListCard>
   );
 }
 

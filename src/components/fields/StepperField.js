@@ -40,7 +40,7 @@ export function StepperField({ field, actions }) {
           icon="minus"
           isFilled
           label={t('common.form.decrease', { label })}
-          isDisabled={value !== null && value <= min}
+          isDisabled={value === min}
           onPress={() => stepValue(-1)}
         />
         <View style={{ width: INPUT_WIDTH * fontScale }}>
@@ -56,7 +56,7 @@ export function StepperField({ field, actions }) {
           icon="plus"
           isFilled
           label={t('common.form.increase', { label })}
-          isDisabled={value !== null && value >= max}
+          isDisabled={value === max}
           onPress={() => stepValue(1)}
         />
       </View>

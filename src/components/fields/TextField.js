@@ -1,17 +1,16 @@
 import { useRef, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Input } from '../Input';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { FIELD_PADDING, FieldFrame } from './FieldFrame';
 
-/** A labelled text input, for use on its own. Other props go to the TextInput. */
-export function TextField({ label, error = null, hint, onBlur, ...inputProps }) {
+function TextFrame({ label, error = null, hint, onBlur, ...inputProps }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()}>
-      <FieldFrame field={{ error, hint }} isFocused={isFocused} style={styles.frame}>
+      <FieldFrame field={{ error }} isFocused={isFocused} style={styles.frame}>
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
@@ -33,9 +32,19 @@ export function TextField({ label, error = null, hint, onBlur, ...inputProps }) 
   );
 }
 
+/** A labelled text input outside a form. Other props go to the TextInput. */
+export function TextField({ error, hint, ...frameProps }) {
+  return (
+    <View>
+      <TextFrame error={error} hint={hint} {...frameProps} />
+      <FieldMessage field={{ error, hint }} />
+    </View>
+  );
+}
+
 export function FormTextField({ field, actions }) {
   return (
-    <TextField
+    <TextFrame
       label={field.label}
       error={field.error}
       hint={field.hint}

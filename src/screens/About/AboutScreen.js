@@ -40,6 +40,7 @@ export function AboutScreen() {
           title={t('common.credits.standardsTitle')}
           subtitle={t('common.credits.standards')}
         />
+        <ListRow title={t('common.credits.climateTitle')} subtitle={t('common.credits.climate')} />
         <ListRow title={t('common.credits.designTitle')} subtitle={t('common.credits.design')} />
       </ListCard>
     </Screen>

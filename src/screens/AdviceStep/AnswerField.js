@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { FieldFrame } from '../../components/fields/FieldFrame';
+import { StyleSheet, View } from 'react-native';
+import { FieldFrame, FieldMessage } from '../../components/fields/FieldFrame';
 import { NumberInput } from '../../components/fields/NumberInput';
 import { useLayout } from '../../components/hooks/useLayout';
 import { Text } from '../../components/Text';
@@ -12,16 +12,19 @@ export function AnswerField({ field, actions }) {
   const [isFocused, setIsFocused] = useState(false);
   const { getTextWidth } = useLayout();
   return (
-    <FieldFrame field={field} isFocused={isFocused} style={styles.frame}>
-      <NumberInput
-        field={field}
-        actions={actions}
-        onFocusChange={setIsFocused}
-        variant="result"
-        style={[styles.input, { minWidth: getTextWidth('0000', 'result') }]}
-      />
-      <Text color="textSecondary">{resolveUnit(field.unit).symbol}</Text>
-    </FieldFrame>
+    <View>
+      <FieldFrame field={field} isFocused={isFocused} style={styles.frame}>
+        <NumberInput
+          field={field}
+          actions={actions}
+          onFocusChange={setIsFocused}
+          variant="result"
+          style={[styles.input, { minWidth: getTextWidth('0000', 'result') }]}
+        />
+        <Text color="textSecondary">{resolveUnit(field.unit).symbol}</Text>
+      </FieldFrame>
+      <FieldMessage field={field} />
+    </View>
   );
 }
 

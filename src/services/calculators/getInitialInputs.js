@@ -1,10 +1,18 @@
+/** Identifies the settings that a calculator's default values depend on. */
+export function getDefaultsKey({ region, countryCode, defaultConductor, specificYieldDefault }) {
+  return [region, countryCode, defaultConductor, specificYieldDefault].join('/');
+}
+
 /**
- * Returns the inputs with which a calculator opens. The defaults are overridden by the first of:
+ * Returns the inputs with which a calculator opens. Its defaults are overridden by the first of:
  * a saved calculation, values handed over by another screen, the draft of the last visit.
- * A draft made under other defaults (another region, country or conductor) is ignored.
+ * A draft made under other settings is ignored.
  */
-export function getInitialInputs(defaultInputs, { savedInputs, handedInputs, draft }) {
-  const isDraftCurrent = JSON.stringify(draft?.defaultInputs) === JSON.stringify(defaultInputs);
-  const draftInputs = isDraftCurrent ? draft.inputs : null;
-  return { ...defaultInputs, ...(savedInputs ?? handedInputs ?? draftInputs) };
+export function getInitialInputs(calculator, { settings, drafts, savedInputs, handedInputs }) {
+  const draft = drafts[calculator.id];
+  const draftInputs = draft?.defaultsKey === getDefaultsKey(settings) ? draft.inputs : null;
+  return {
+    ...calculator.getDefaultValues(settings, drafts),
+    ...(savedInputs ?? handedInputs ?? draftInputs),
+  };
 }

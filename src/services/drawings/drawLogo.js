@@ -8,8 +8,8 @@ export function drawLogo({ width }) {
   const scale = (percent) => (percent * width) / 100;
   const { background, letter, sun } = LOGO_COLORS;
   const legPoints = [
-    [40, 60],
-    [51, 51],
+    [35, 55],
+    [46, 46],
     [77, 79],
     [58, 79],
   ];

@@ -29,5 +29,8 @@ export function validateField(field, i18n) {
   if (isOptionField(field) && !field.isOptional && !findSelectedOption(field)) {
     return i18n.t('common.validation.choose');
   }
+  if (field.type === 'picker' && !field.isOptional && field.value === null) {
+    return field.requiredMessage;
+  }
   return field.type === 'text' && !field.value?.trim() ? emptyError : null;
 }

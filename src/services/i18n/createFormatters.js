@@ -4,6 +4,8 @@ import { resolveUnit } from './units';
 
 export const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00a0';
+const MONTH_OPTIONS = { month: 'short', year: 'numeric' };
+const DATE_OPTIONS = { day: 'numeric', ...MONTH_OPTIONS };
 
 /** Creates the number and date formatters of a language. No other module uses Intl. */
 export function createFormatters(language) {
@@ -66,8 +68,18 @@ export function createFormatters(language) {
 
   /** @param {Date|string} date An instant, shown in the device's time zone. */
   function formatDate(date) {
-    const options = { day: 'numeric', month: 'short', year: 'numeric' };
-    return getFormat('date', Intl.DateTimeFormat, options).format(new Date(date));
+    return getFormat('date', Intl.DateTimeFormat, DATE_OPTIONS).format(new Date(date));
+  }
+
+  /** @param {string} isoDate 'YYYY', 'YYYY-MM' or 'YYYY-MM-DD'; the same in every time zone. */
+  function formatCalendarDate(isoDate) {
+    const [year, month, day] = isoDate.split('-').map(Number);
+    if (!month) {
+      return isoDate;
+    }
+    const options = { ...(day ? DATE_OPTIONS : MONTH_OPTIONS), timeZone: 'UTC' };
+    const format = getFormat(day ? 'utcDate' : 'utcMonth', Intl.DateTimeFormat, options);
+    return format.format(new Date(Date.UTC(year, month - 1, day ?? 1)));
   }
 
   return {
@@ -77,5 +89,6 @@ export function createFormatters(language) {
     joinQuantityParts,
     formatCurrency,
     formatDate,
+    formatCalendarDate,
   };
 }

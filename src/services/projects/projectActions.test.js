@@ -16,16 +16,14 @@ async function createProjectWithTwoCalculations() {
     .getState()
     .createRecord({ name: 'Barn', client: 'De Vries', system: buildSystem() });
   for (const name of ['DC', 'AC']) {
-    await stores.calculations
-      .getState()
-      .createRecord({
-        tool: 'voltageDrop',
-        name,
-        projectId: project.id,
-        inputs: {},
-        outputs: {},
-        status: 'ok',
-      });
+    await stores.calculations.getState().createRecord({
+      tool: 'voltageDrop',
+      name,
+      projectId: project.id,
+      inputs: {},
+      outputs: {},
+      status: 'ok',
+    });
   }
   return { services, stores, project };
 }

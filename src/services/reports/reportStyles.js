@@ -1,7 +1,7 @@
 export const REPORT_STYLES = `
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { margin: 0; font: 11px/1.35 Inter, sans-serif; color: #111C2B; overflow-wrap: break-word; }
+body { margin: 0 1px; font: 11px/1.35 Inter, sans-serif; color: #111C2B; overflow-wrap: break-word; }
 p { margin: 0; }
 svg { display: block; flex: none; max-width: 100%; break-inside: avoid; }
 .secondary { color: #586273; }

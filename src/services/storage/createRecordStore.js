@@ -18,10 +18,15 @@ export function createRecordStore({ keyValueStorage, clock }, kind, schema) {
       return getState().records.filter((record) => record.id !== id);
     }
 
-    async function writeRecord(candidate) {
+    async function persistRecord(candidate) {
       // The JSON round trip validates the record as it will be read back.
       const record = v.parse(schema, JSON.parse(JSON.stringify(candidate)));
       await keyValueStorage.setItem(keyPrefix + record.id, JSON.stringify(record));
+      return record;
+    }
+
+    async function writeRecord(candidate) {
+      const record = await persistRecord(candidate);
       setState({ records: [...getOtherRecords(record.id), record] });
       return record;
     }
@@ -62,6 +67,20 @@ export function createRecordStore({ keyValueStorage, clock }, kind, schema) {
       /** Stores a complete record with its own id and timestamps. */
       putRecord(record) {
         return enqueueTask(() => writeRecord(record));
+      },
+
+      /** Stores complete records with their own ids and timestamps, in one state change. */
+      putRecords(candidates) {
+        return enqueueTask(async () => {
+          const recordsById = new Map(getState().records.map((record) => [record.id, record]));
+          try {
+            for (const candidate of candidates) {
+              recordsById.set(candidate.id, await persistRecord(candidate));
+            }
+          } finally {
+            setState({ records: [...recordsById.values()] });
+          }
+        });
       },
 
       removeRecord(id) {
