@@ -20,9 +20,11 @@ export const SAMPLE_AREAS = Object.keys(SAMPLE_WRITERS);
  * @param {string[]} options.samples Areas whose sample records are added.
  * @param {object} [options.settings] Stored settings.
  * @param {Object<string, object[]>} [options.records] Complete records by store name.
+ * @param {Object<string, string>} [options.storedValues] Unvalidated key-value entries.
  * @param {Object<string, string>} [options.storedTexts] Content of stored files by file name.
  */
-export async function addInitialData(services, { samples, settings, records, storedTexts }) {
+export async function addInitialData(services, options) {
+  const { samples, settings, records, storedValues, storedTexts } = options;
   const stores = createStores(services);
   if (settings) {
     await stores.settings.getState().updateSettings(settings);
@@ -32,6 +34,9 @@ export async function addInitialData(services, { samples, settings, records, sto
   }
   for (const [storeName, storeRecords] of Object.entries(records ?? {})) {
     await Promise.all(storeRecords.map(stores[storeName].getState().putRecord));
+  }
+  for (const [key, value] of Object.entries(storedValues ?? {})) {
+    await services.keyValueStorage.setItem(key, value);
   }
   for (const [name, text] of Object.entries(storedTexts ?? {})) {
     await services.files.writeText(services.files.getStoredUri(name), text);

@@ -1,4 +1,4 @@
-const TRANSITION_DURATION_MS = 350;
+const TRANSITION_DURATION_MS = 600;
 const MAX_HEIGHT_PX = 5000;
 
 /** Runs in the page. Returns the largest height that a visible scroll view hides. */
