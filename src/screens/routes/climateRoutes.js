@@ -1,1 +1,3 @@
-export const CLIMATE_ROUTES = {};
+export const CLIMATE_ROUTES = {
+  LocationPicker: () => require('../LocationPicker/LocationPickerScreen').LocationPickerScreen,
+};

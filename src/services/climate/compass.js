@@ -51,3 +51,14 @@ export function getCompassPoint(azimuthDeg) {
 export function getEquatorAzimuthDeg(latitude) {
   return latitude >= 0 ? 180 : 0;
 }
+
+/**
+ * Returns azimuthDeg with north and south exchanged if the two locations are in different
+ * hemispheres, so that a roof keeps facing the sun. A null location counts as northern.
+ */
+export function adaptAzimuthToHemisphere(azimuthDeg, previousLocation, nextLocation) {
+  const isSouthern = (location) => location !== null && location.latitude < 0;
+  return isSouthern(previousLocation) === isSouthern(nextLocation)
+    ? azimuthDeg
+    : normalizeAngleDeg(180 - azimuthDeg);
+}

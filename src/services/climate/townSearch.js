@@ -6,13 +6,13 @@ export const MAX_TOWN_RESULT_COUNT = 40;
 const RANK_FACTORS = { wholeName: 1, nameStart: 30, words: 300 };
 const FOREIGN_RANK_FACTOR = 20;
 
-/** The table that scripts/data/build-towns.js writes, in descending order of population. */
-function getTownTable() {
+/** Returns the table of scripts/data/build-towns.js, in descending order of population. */
+export function loadTownTable() {
   return require('./generated/towns.json');
 }
 
 function readLocation(townIndex) {
-  const { names, areaIndices, areas, latitudeHundredths, longitudeHundredths } = getTownTable();
+  const { names, areaIndices, areas, latitudeHundredths, longitudeHundredths } = loadTownTable();
   const { region, countryCode } = areas[areaIndices[townIndex]];
   return {
     name: names[townIndex],
@@ -65,7 +65,7 @@ export function searchTowns(query, { homeCountryCode = null } = {}) {
   if (indexedWord === null) {
     return [];
   }
-  const { searchKeys, areaIndices, areas, townIndicesByPrefix } = getTownTable();
+  const { searchKeys, areaIndices, areas, townIndicesByPrefix } = loadTownTable();
   const getRankFactor = createMatcher(words);
   const matches = [];
   const matchCountsByFactor = new Map();
