@@ -1,1 +1,3 @@
-export const EQUIPMENT_ROUTES = {};
+export const EQUIPMENT_ROUTES = {
+  Scan: () => require('../Scan/ScanScreen').ScanScreen,
+};
