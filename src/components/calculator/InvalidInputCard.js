@@ -12,6 +12,10 @@ export function InvalidInputCard({ field, actions, errorText, minHeight }) {
   const { t } = useI18n();
   const openPicker = useOpenPicker(field, actions);
   const isPicker = field.type === 'picker';
+  const { errorAction } = field;
+  const buttonProps = errorAction
+    ? { label: errorAction.label, onPress: () => actions.applyChanges(errorAction.changes) }
+    : { label: field.title, onPress: () => openPicker(field.route) };
   return (
     <ResultSurface style={[styles.card, { minHeight }]}>
       <Icon name={isPicker ? field.icon : 'pencil-circle'} size={40} color="primary" />
@@ -23,14 +27,7 @@ export function InvalidInputCard({ field, actions, errorText, minHeight }) {
       <Text color="onResultCardSecondary" style={styles.text}>
         {isPicker ? field.error : errorText}
       </Text>
-      {isPicker ? (
-        <Button
-          isCompact
-          label={field.title}
-          onPress={() => openPicker(field.route)}
-          style={styles.button}
-        />
-      ) : null}
+      {isPicker ? <Button isCompact {...buttonProps} style={styles.button} /> : null}
     </ResultSurface>
   );
 }

@@ -39,6 +39,7 @@ export function useCalculatorForm(calculator, { inputs: handedInputs, calculatio
   return {
     ...form,
     reloadDraft: useStableCallback(() => actions.resetInputs(readInputs())),
-    resetToDefaults: () => actions.resetInputs(readInputs({ handedInputs: {} })),
+    resetToDefaults: () =>
+      actions.resetInputs(calculator.getDefaultValues(settings, draftStore.getState().drafts)),
   };
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Input } from '../Input';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
-import { FIELD_PADDING, FieldFrame } from './FieldFrame';
+import { FIELD_PADDING, FieldFrame, FieldMessage } from './FieldFrame';
 
 function TextFrame({ label, error = null, hint, onBlur, ...inputProps }) {
   const inputRef = useRef(null);

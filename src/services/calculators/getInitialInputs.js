@@ -11,8 +11,10 @@ export function getDefaultsKey({ region, countryCode, defaultConductor, specific
 export function getInitialInputs(calculator, { settings, drafts, savedInputs, handedInputs }) {
   const draft = drafts[calculator.id];
   const draftInputs = draft?.defaultsKey === getDefaultsKey(settings) ? draft.inputs : null;
+  const keptInputs = handedInputs && draftInputs ? calculator.getKeptInputs?.(draftInputs) : null;
   return {
     ...calculator.getDefaultValues(settings, drafts),
+    ...keptInputs,
     ...(savedInputs ?? handedInputs ?? draftInputs),
   };
 }

@@ -1,6 +1,6 @@
 import { resolveUnit } from '../i18n/units';
 
-const NUMERIC_TYPES = ['number', 'stepper'];
+const NUMERIC_TYPES = ['number', 'stepper', 'compass'];
 const OPTION_TYPES = ['choice', 'select', 'cards'];
 
 export function isNumericField(field) {

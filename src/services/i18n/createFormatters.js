@@ -82,6 +82,12 @@ export function createFormatters(language) {
     return format.format(new Date(Date.UTC(year, month - 1, day ?? 1)));
   }
 
+  function formatMonthName(monthIndex) {
+    return getFormat('month', Intl.DateTimeFormat, { month: 'long' }).format(
+      new Date(2000, monthIndex, 15),
+    );
+  }
+
   return {
     formatNumber,
     formatQuantity,
@@ -90,5 +96,6 @@ export function createFormatters(language) {
     formatCurrency,
     formatDate,
     formatCalendarDate,
+    formatMonthName,
   };
 }

@@ -64,7 +64,7 @@ export function buildCalculationReport(calculator, { inputs, result, name, proje
     body: [
       renderHeadline(view.primaryRow, badge, picture),
       renderFindings(view.findings),
-      renderCharts(view.charts),
+      renderCharts(view.charts.filter((chart) => !chart.isScreenOnly)),
       renderColumns([
         renderSection(
           t('common.report.inputs'),
