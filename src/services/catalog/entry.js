@@ -42,6 +42,8 @@ export const SPEC_KEYS_BY_KIND = {
   ],
 };
 
+const USER_SOURCE_TYPES = ['user', 'label', 'pvsyst'];
+
 export function getDefaultEntryId({ kind, manufacturer, model }) {
   return `${kind}:${manufacturer}:${model}`;
 }
@@ -62,6 +64,11 @@ export function createEntry({ id, kind, manufacturer, model, aliases = [], specs
     source,
     docRef: null,
   };
+}
+
+/** Returns whether entry is a single entry of My equipment, or a copy of one. */
+export function isUserEntry({ source }) {
+  return USER_SOURCE_TYPES.includes(source.type);
 }
 
 export function getEntryName({ manufacturer, model }) {
