@@ -144,3 +144,9 @@ export function listStrings(system) {
     inverter.topology === 'micro' ? [] : listInverterStrings(inverter, index + 1),
   );
 }
+
+/** Returns the inverter and the input that path names by id; each is null if there is none. */
+export function findSystemPart(system, { inverterId, inputId }) {
+  const inverter = system.inverters.find(({ id }) => id === inverterId) ?? null;
+  return { inverter, input: inverter?.inputs.find(({ id }) => id === inputId) ?? null };
+}

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IEC_AMPACITIES_A } from '../calculations/iecTables';
-import { SPEC_KEYS_BY_KIND } from '../catalog/entry';
+import { SPEC_SCHEMAS_BY_KIND } from '../equipment/equipmentSchema';
 
 export const MAX_INPUT_COUNT = 40;
 export const MAX_STRING_COUNT = 40;
@@ -19,9 +19,7 @@ function createEquipmentSchema(kind) {
   return v.object({
     manufacturer: v.string(),
     model: v.string(),
-    specs: v.object(
-      v.entriesFromList(SPEC_KEYS_BY_KIND[kind], v.nullable(v.union([v.number(), v.string()]))),
-    ),
+    specs: SPEC_SCHEMAS_BY_KIND[kind],
   });
 }
 

@@ -1,8 +1,7 @@
+import { MAX_DC_AC_RATIO } from '../../calculations/inverter';
 import { getArrayPowerW, getModuleCount, getUnitCount, scaleValue } from '../systemModel';
 import { createCheck, isViolated, listMissingFields } from './createCheck';
 import { checkOptimizerInverter } from './optimizerChecks';
-
-const MAX_DC_AC_RATIO = 1.5;
 
 /** Returns the STC power in W that one inverter takes; null if its power ratings are unknown. */
 export function getMaxArrayPowerW({ maxPvPowerW, acPowerW }) {

@@ -1,0 +1,127 @@
+import { formatConductorSizeParts } from '../../calculators/circuits/formatConductorSize';
+import { getStatusName } from '../../calculators/getStatusName';
+import { SPEC_FIELDS } from '../../catalog/specFields';
+import { findSystemPart } from '../systemModel';
+import { CHECK_TEXT_KEYS } from './checkTextKeys';
+import { describeFix } from './describeFix';
+import { getInputName, getMainFuseName } from './describeParts';
+
+const FIELD_NAME_KEYS = {
+  lengthM: 'projects.fields.cableLength',
+  crossSectionMm2: 'projects.fields.cableSize',
+  breakerA: 'projects.fields.breaker',
+  busbarA: 'projects.fields.busbar',
+  maxUnitsPerBranch: 'projects.fields.maxUnitsPerBranch',
+  minStringModuleCount: 'projects.fields.minStringModuleCount',
+  maxStringModuleCount: 'projects.fields.maxStringModuleCount',
+  maxStringPowerW: 'projects.fields.maxStringPower',
+  stringVoltageV: 'projects.fields.stringVoltage',
+};
+
+const UNKNOWN_VALUE_PARTS = { value: '–', unit: '' };
+
+/** Returns the names of the missing values as one list. */
+export function describeMissingFields(missing, standard, i18n) {
+  const getName = ({ field }) =>
+    field === 'mainFuseA'
+      ? getMainFuseName(standard, i18n)
+      : i18n.t(FIELD_NAME_KEYS[field] ?? SPEC_FIELDS[field].labelKey);
+  return missing.map(getName).join(', ');
+}
+
+function formatParts({ code, unit }, number, options, i18n) {
+  if (unit === 'mm²') {
+    return formatConductorSizeParts(number, i18n);
+  }
+  const precision =
+    unit === '%' || code === 'dcAcRatio' || unit === 'kW' ? { decimals: 2 } : { decimals: 1 };
+  return i18n.formatQuantityParts(number, unit, { ...precision, ...options });
+}
+
+/** Returns `{ value, unit }` as text. A value beyond a limit never reads as equal to it. */
+export function formatCheckValueParts(check, i18n) {
+  if (check.value !== null) {
+    return formatParts(check, check.value, { lowerLimit: check.min, upperLimit: check.max }, i18n);
+  }
+  return check.code === 'stringFuse'
+    ? { value: i18n.t('projects.values.noFuse'), unit: '' }
+    : UNKNOWN_VALUE_PARTS;
+}
+
+/** A limit rounds inward, unless a value that meets it would then appear to exceed it. */
+function formatLimit(check, limit, inwardRounding, i18n) {
+  const format = (number, rounding) =>
+    i18n.joinQuantityParts(formatParts(check, number, { rounding }, i18n));
+  const isShownAsEqual =
+    check.status === 'ok' && format(check.value, 'nearest') === format(limit, 'nearest');
+  return format(limit, isShownAsEqual ? 'nearest' : inwardRounding);
+}
+
+function describeLimit(check, i18n) {
+  const { t } = i18n;
+  const min = check.min === null ? null : formatLimit(check, check.min, 'up', i18n);
+  const max = check.max === null ? null : formatLimit(check, check.max, 'down', i18n);
+  if (min !== null && max !== null) {
+    return t('projects.limits.range', { min, max });
+  }
+  if (min !== null || max !== null) {
+    return min === null ? t('projects.limits.max', { max }) : t('projects.limits.min', { min });
+  }
+  return check.values.isFuseRequired === false ? t('projects.limits.notRequired') : null;
+}
+
+function getProblemKey({ code, status, value, values }) {
+  if (code === 'inputIsc' && status === 'warning') {
+    return 'projects.checks.inputIsc.marginProblem';
+  }
+  if (code === 'stringFuse' && !values.hasFittingRating) {
+    return 'projects.checks.stringFuse.noRatingProblem';
+  }
+  if (code === 'stringFuse' && value === null) {
+    return 'projects.checks.stringFuse.absentProblem';
+  }
+  return CHECK_TEXT_KEYS[code].problem;
+}
+
+function describeProblem(check, i18n) {
+  const isBelowMin = check.min !== null && (check.max === null || check.value <= check.min);
+  const limit = isBelowMin ? check.min : check.max;
+  return i18n.t(getProblemKey(check), {
+    limit: limit === null ? '' : formatLimit(check, limit, isBelowMin ? 'up' : 'down', i18n),
+  });
+}
+
+function describeUncheckedCause({ code, missing }, system, i18n) {
+  if (missing.length > 0) {
+    return i18n.t('projects.unchecked.missing', {
+      fields: describeMissingFields(missing, system.standard, i18n),
+    });
+  }
+  return i18n.t(
+    code === 'stringFuse' ? 'projects.unchecked.seeManual' : 'projects.unchecked.supplyMismatch',
+  );
+}
+
+function describeStatus(check, system, i18n) {
+  if (check.status === null) {
+    return describeUncheckedCause(check, system, i18n);
+  }
+  return check.status === 'ok' ? null : describeProblem(check, i18n);
+}
+
+/**
+ * Returns the texts of a check, for the screen and the report. subject, limitText, message (the
+ * problem, or why it is not checked) and fixLabel are null where they do not apply.
+ */
+export function describeCheck(check, system, i18n) {
+  const { inverter, input } = findSystemPart(system, check);
+  return {
+    title: i18n.t(CHECK_TEXT_KEYS[check.code].title),
+    subject: input === null ? null : getInputName(inverter, input, i18n),
+    valueText: i18n.joinQuantityParts(formatCheckValueParts(check, i18n)),
+    limitText: describeLimit(check, i18n),
+    statusLabel: getStatusName(check.status, i18n),
+    message: describeStatus(check, system, i18n),
+    fixLabel: check.fix === null ? null : describeFix(check.fix, i18n),
+  };
+}

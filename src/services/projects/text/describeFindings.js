@@ -1,0 +1,76 @@
+import { applyFix } from '../applyFix';
+import { isViolated } from '../checks/createCheck';
+import { checkSystem, countStatuses, getOverallStatus } from '../checkSystem';
+import { CHECK_TEXT_KEYS } from './checkTextKeys';
+import { describeCheck } from './describeCheck';
+
+/** Returns the violated checks, failures first, grouped so that checks with one fix are together. */
+function groupByFix(checks) {
+  const groupsByKey = new Map();
+  const sortedChecks = ['fail', 'warning'].flatMap((status) =>
+    checks.filter((check) => check.status === status),
+  );
+  for (const check of sortedChecks) {
+    const key = check.fix === null ? check.id : JSON.stringify(check.fix);
+    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), check]);
+  }
+  return [...groupsByKey.values()];
+}
+
+/** Returns what the fix does to a drop or rise, or a consequence to know of; otherwise null. */
+function describeFixEffect(check, system, i18n) {
+  const { code, inverterId } = check.fix;
+  if (code === 'setMainFuse') {
+    return i18n.t('projects.fixes.loadCalculation');
+  }
+  if (code === 'setModuleCount' || code === 'setStringCount') {
+    return i18n.t('projects.fixes.changesArraySize');
+  }
+  if (check.unit !== '%') {
+    return null;
+  }
+  const inverters = system.inverters.filter(({ id }) => id === inverterId);
+  const fixedCheck = checkSystem(applyFix({ ...system, inverters }, check.fix)).checks.find(
+    ({ id }) => id === check.id,
+  );
+  return i18n.t('projects.fixes.effect', {
+    value: describeCheck(fixedCheck, system, i18n).valueText,
+  });
+}
+
+/** Returns one { check, severity, title, message, fixLabel } per change that checks call for. */
+export function describeFindings(checks, system, i18n) {
+  return groupByFix(checks).map(([check, ...relatedChecks]) => {
+    const { subject, message, fixLabel } = describeCheck(check, system, i18n);
+    const sentences = [
+      check.fix === null
+        ? i18n.t(CHECK_TEXT_KEYS[check.code].advice)
+        : describeFixEffect(check, system, i18n),
+      ...relatedChecks.map((relatedCheck) => describeCheck(relatedCheck, system, i18n).message),
+    ];
+    return {
+      check,
+      severity: check.status,
+      title: check.stage === 'array' ? `${subject}: ${message}` : message,
+      message: sentences.filter(Boolean).join(' '),
+      fixLabel,
+    };
+  });
+}
+
+/** Returns { status, statusLabel } for a set of checks: how many have the worst status. */
+export function summarizeChecks(checks, { t }) {
+  const status = getOverallStatus(checks);
+  const counts = countStatuses(checks);
+  if (isViolated({ status })) {
+    const key = status === 'fail' ? 'projects.summary.failures' : 'projects.summary.warnings';
+    return { status, statusLabel: t(key, { count: counts[status] }) };
+  }
+  return {
+    status,
+    statusLabel:
+      status === 'ok'
+        ? t('projects.summary.allOk')
+        : t('projects.summary.unchecked', { count: counts.unchecked }),
+  };
+}
