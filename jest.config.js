@@ -26,6 +26,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: { '\\.mjs$': 'babel-jest' },
+    // Metro resolves this entry to its source. The precompiled build that Jest picks has no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setupPhoneTests.js'],
     testMatch: [
       '<rootDir>/test/**/*.test.js',

@@ -93,7 +93,12 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
             <ResultCard {...view} />
           </View>
         ) : (
-          <InvalidInputCard message={errorText} minHeight={resultCardHeight} />
+          <InvalidInputCard
+            field={invalidField}
+            actions={form.actions}
+            errorText={errorText}
+            minHeight={resultCardHeight}
+          />
         )}
         {renderFindings(['fail', 'warning'])}
         {hasChartsFirst ? chartCards : null}
