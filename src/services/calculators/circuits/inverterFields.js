@@ -1,0 +1,44 @@
+import { createEquipmentField } from '../../catalog/equipmentField';
+import { hasMicroinverters, validateLoad } from './loadFields';
+import { getSystemChanges } from './supplyFields';
+
+// No inverter is this small, so a lower value was typed in kW.
+const MIN_INVERTER_POWER_W = 150;
+
+export const DEFAULT_INVERTER_INPUTS = { inverter: null, inverterCount: 1 };
+
+/** Prefers the maximum output current, which exceeds rated power over nominal voltage. */
+function getInverterInputs({ phaseCount, maxAcCurrentA, acPowerW }, inputs) {
+  const isThreePhase = phaseCount === null ? inputs.system === 'ac3' : phaseCount === 3;
+  const load =
+    maxAcCurrentA === null
+      ? { loadInput: 'power', powerW: acPowerW }
+      : { loadInput: 'current', currentA: maxAcCurrentA };
+  return { ...getSystemChanges(isThreePhase ? 'ac3' : 'ac1', inputs), ...load };
+}
+
+/** Returns the inverter picker and, for a microinverter, the number of them. */
+export function getInverterFields(inputs, i18n) {
+  const getEntryInputs = (specs) => getInverterInputs(specs, inputs);
+  const pickerField = createEquipmentField({ kind: 'inverter', inputs, getEntryInputs }, i18n);
+  if (!hasMicroinverters(inputs)) {
+    return [pickerField];
+  }
+  return [
+    pickerField,
+    {
+      id: 'inverterCount',
+      type: 'stepper',
+      label: i18n.t('circuits.fields.inverterCount.label'),
+      tooltip: i18n.t('circuits.fields.inverterCount.tooltip'),
+      max: 999,
+    },
+  ];
+}
+
+export function validateInverterLoad(inputs, i18n) {
+  if (inputs.loadInput === 'power' && inputs.powerW < MIN_INVERTER_POWER_W) {
+    return { powerW: i18n.t('circuits.validation.powerInWatts') };
+  }
+  return validateLoad(inputs, i18n);
+}

@@ -1,0 +1,87 @@
+/** Fields that describe the load. loadInput selects whether currentA or powerW is entered. */
+import { convertPower } from '../../calculations/power';
+import { isAtMost } from '../../calculations/tolerance';
+
+export const MAX_CURRENT_A = 1000;
+// The three-phase power at the highest voltage and current, rounded up.
+const MAX_POWER_W = 2600000;
+
+export function getCurrentField({ t }) {
+  return {
+    id: 'currentA',
+    type: 'number',
+    label: t('circuits.fields.current.label'),
+    tooltip: t('circuits.fields.current.tooltip'),
+    unit: 'A',
+    max: MAX_CURRENT_A,
+    decimals: 3,
+  };
+}
+
+export function getPowerField({ t }) {
+  return {
+    id: 'powerW',
+    type: 'number',
+    label: t('circuits.fields.power.label'),
+    tooltip: t('circuits.fields.power.tooltip'),
+    unit: 'W',
+    max: MAX_POWER_W,
+    decimals: 2,
+    allowsGrouping: true,
+  };
+}
+
+/** Returns currentA and powerW of the entered load; both null while an input is missing. */
+function convertLoad({ system, voltageV, powerFactor, loadInput, currentA, powerW }) {
+  const enteredValue = loadInput === 'power' ? powerW : currentA;
+  if (!enteredValue || !voltageV) {
+    return { currentA: null, powerW: null };
+  }
+  const load = loadInput === 'power' ? { powerW } : { currentA };
+  const converted = convertPower({ system, voltageV, powerFactor: powerFactor || 1, ...load });
+  return { currentA: converted.currentA, powerW: converted.powerW };
+}
+
+/** Returns the current or the power field, whose label switches to the other. */
+export function getLoadField(inputs, i18n) {
+  const load = convertLoad(inputs);
+  if (inputs.loadInput === 'power') {
+    const label = i18n.t('circuits.fields.current.switchTo');
+    return {
+      ...getPowerField(i18n),
+      alternative: { label, changes: { loadInput: 'current', ...load } },
+    };
+  }
+  const label = i18n.t('circuits.fields.power.switchTo');
+  return {
+    ...getCurrentField(i18n),
+    alternative: { label, changes: { loadInput: 'power', ...load } },
+  };
+}
+
+export function hasMicroinverters({ inverter }) {
+  return inverter?.specs.inverterType === 'micro';
+}
+
+/** Returns how many times the entered load is on the circuit. */
+export function getLoadCount(inputs) {
+  return hasMicroinverters(inputs) ? inputs.inverterCount : 1;
+}
+
+/** Returns the circuit's current in A. */
+export function getLoadCurrent(inputs) {
+  return convertLoad(inputs).currentA * getLoadCount(inputs);
+}
+
+/** Returns the error message for a derived current above MAX_CURRENT_A, or null. */
+export function validateDerivedCurrent(currentA, { t, formatQuantity }) {
+  if (isAtMost(currentA, MAX_CURRENT_A)) {
+    return null;
+  }
+  return t('circuits.validation.derivedTooHigh', { limit: formatQuantity(MAX_CURRENT_A, 'A') });
+}
+
+export function validateLoad(inputs, i18n) {
+  const fieldId = inputs.loadInput === 'power' ? 'powerW' : 'currentA';
+  return { [fieldId]: validateDerivedCurrent(getLoadCurrent(inputs), i18n) };
+}
