@@ -1,13 +1,16 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAction } from '../hooks/useAction';
-import { useServices } from '../providers/ServicesProvider';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useI18n, useServices } from '../providers/ServicesProvider';
 
 /** permission is 'undetermined' until requestPermission(), which resolves to whether it is granted. */
 export function useCameraPermission() {
+  const { t } = useI18n();
   const { camera } = useServices();
   const [permission, setPermission] = useState('undetermined');
   const [openSettings] = useAction(camera.openSettings);
+  useAnnouncement(permission === 'denied' ? t('scan.deniedTitle') : null);
 
   // A grant in the system settings sends no event to the app.
   useEffect(() => {

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useForm } from '../../components/fields/useForm';
+import { useRecord } from '../../components/providers/ServicesProvider';
+import { createDraft } from '../../services/equipment/entryDraft';
+import { getFormSpecs, SPEC_FORM } from '../../services/equipment/specForm';
+
+/** Holds the draft for the editor's route params and the user's edits of it. */
+export function useEntryForm(params) {
+  const record = useRecord('equipment', params.entryId);
+  const [{ draft, labelKeys }, setDraftState] = useState(() =>
+    record ? { draft: record, labelKeys: [] } : createDraft(params),
+  );
+  const [manufacturer, setManufacturer] = useState(draft.manufacturer);
+  const [model, setModel] = useState(draft.model);
+  const specForm = useForm(SPEC_FORM, { kind: draft.kind, ...draft.specs });
+  const specs = getFormSpecs(specForm.inputs);
+
+  /** Reads the label again as kind. Values that are already in the form stay. */
+  function changeKind(kind) {
+    const draftState = createDraft({ ...params, kind });
+    setDraftState(draftState);
+    specForm.actions.applyChanges({ ...draftState.draft.specs, ...specForm.inputs, kind });
+  }
+
+  return {
+    edits: { kind: draft.kind, manufacturer, model, specs },
+    hasEdits:
+      manufacturer !== draft.manufacturer ||
+      model !== draft.model ||
+      Object.keys(specs).some((key) => specs[key] !== draft.specs[key]),
+    draft,
+    labelKeys,
+    specForm,
+    setManufacturer,
+    setModel,
+    changeKind,
+  };
+}

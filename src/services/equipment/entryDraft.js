@@ -1,0 +1,67 @@
+/** A draft is the entry that the editor opens with. Its model may still be empty. */
+import { v4 as createUuid } from 'uuid';
+import { createEntry, getEntryName } from '../catalog/entry';
+import { getSearchKey } from '../catalog/searchKey';
+import { readLabel } from './label/readLabel';
+
+export const MAX_NAME_LENGTH = 80;
+
+function getKnownSpecs(specs) {
+  return Object.fromEntries(Object.entries(specs).filter(([, value]) => value !== null));
+}
+
+/**
+ * Returns `{ draft, labelKeys }` for a new entry. labelKeys names the specs that came from the label.
+ *
+ * @param {object} origin kind, manufacturer and model, each optional, and:
+ * @param {object} [origin.copyOf] A catalog entry to complete.
+ * @param {object} [origin.imported] The content of a PVsyst file, with its source.
+ * @param {string} [origin.labelText] OCR text. Its values fill only the specs that are unknown.
+ */
+export function createDraft({ copyOf, imported, labelText = '', ...names }) {
+  const template = copyOf ?? imported ?? names;
+  const label = readLabel(labelText, template.kind);
+  const templateSpecs = getKnownSpecs(template.specs ?? {});
+  const labelKeys = Object.keys(getKnownSpecs(label.specs)).filter(
+    (key) => !(key in templateSpecs),
+  );
+  const draft = createEntry({
+    id: createUuid(),
+    kind: label.kind,
+    manufacturer: template.manufacturer ?? '',
+    model: template.model ?? label.model ?? '',
+    aliases: template.aliases,
+    specs: { ...label.specs, ...templateSpecs },
+    source: imported?.source ?? { type: labelText && !copyOf ? 'label' : 'user' },
+  });
+  return { draft, labelKeys };
+}
+
+function normalizeName(name) {
+  return name.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the entry to store for draft with the user's edits. */
+export function applyEdits(draft, { kind, manufacturer, model, specs }, date) {
+  const hasChangedValue = Object.entries(getKnownSpecs(draft.specs)).some(
+    ([key, value]) => specs[key] !== value,
+  );
+  // A file is no longer the source of an entry whose values differ from it.
+  const source =
+    draft.source.type === 'pvsyst' && hasChangedValue ? { type: 'user' } : draft.source;
+  return createEntry({
+    id: draft.id,
+    kind,
+    manufacturer: normalizeName(manufacturer),
+    model: normalizeName(model),
+    // The aliases of a copy would make a renamed entry match the original model.
+    aliases: normalizeName(model) === draft.model ? draft.aliases : [],
+    specs,
+    source: { ...source, date: date.toISOString() },
+  });
+}
+
+/** Returns the name of entry in the form that ignores case, spaces and punctuation. */
+export function getNameKey(entry) {
+  return getSearchKey(getEntryName(entry));
+}
