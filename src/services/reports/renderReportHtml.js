@@ -10,6 +10,15 @@ export function getPageFormat(region) {
   return region === 'US' ? LETTER_PAGE : A4_PAGE;
 }
 
+/** Returns @font-face rules with inlined data; the print engine cannot load app assets. */
+function getFontStyles(fontDataByWeight) {
+  const rules = Object.entries(fontDataByWeight).map(
+    ([weight, data]) =>
+      `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${data}); }`,
+  );
+  return rules.join('\n');
+}
+
 /**
  * Returns the complete HTML document of a report.
  *
@@ -19,9 +28,9 @@ export function getPageFormat(region) {
  * @param {{ label: string, text: string }[]} [report.details] Shown beside the title, with the date.
  * @param {*} report.body Markup from the html tag.
  * @param {string} [report.styles] Additional CSS.
- * @param {string} [fontStyles] CSS with the inlined fonts.
+ * @param {Record<number, string>} [fontDataByWeight] Base64 TrueType files of Inter.
  */
-export function renderReportHtml(report, { i18n, settings, date }, fontStyles = '') {
+export function renderReportHtml(report, { i18n, settings, date }, fontDataByWeight = {}) {
   const { title, subtitle, details = [], body, styles = '' } = report;
   const { widthPt, heightPt, marginPt } = getPageFormat(settings.region);
   const pageStyles = `@page { size: ${widthPt}pt ${heightPt}pt; margin: ${marginPt}pt; }`;
@@ -36,7 +45,7 @@ export function renderReportHtml(report, { i18n, settings, date }, fontStyles = 
   <meta charset="utf-8" />
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <title>${title}</title>
-  <style>${createTrustedMarkup(fontStyles + pageStyles + REPORT_STYLES + styles)}</style>
+  <style>${createTrustedMarkup(getFontStyles(fontDataByWeight) + pageStyles + REPORT_STYLES + styles)}</style>
 </head>
 <body>
   <header>

@@ -3,22 +3,14 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { createFileName } from './createFileName';
 import { getPageFormat, renderReportHtml } from './renderReportHtml';
 
-const FONT_ASSETS_BY_WEIGHT = { 400: Inter_400Regular, 700: Inter_700Bold };
-
-/** Returns @font-face rules with inlined data; the print engine cannot load app assets. */
-async function loadFontStyles(files) {
-  const rules = await Promise.all(
-    Object.entries(FONT_ASSETS_BY_WEIGHT).map(async ([weight, asset]) => {
-      const base64 = await files.readBase64(await files.getAssetUri(asset));
-      return `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
-    }),
-  );
-  return rules.join('\n');
+async function loadFontData(files) {
+  const readFont = async (asset) => files.readBase64(await files.getAssetUri(asset));
+  return { 400: await readFont(Inter_400Regular), 700: await readFont(Inter_700Bold) };
 }
 
 /** Prints a report (see renderReportHtml) to a PDF with a readable name and opens the share sheet. */
 export async function shareReport({ files, printing, sharing }, report, context) {
-  const reportHtml = renderReportHtml(report, context, await loadFontStyles(files));
+  const reportHtml = renderReportHtml(report, context, await loadFontData(files));
   const printedFile = await printing.printToFile({
     html: reportHtml,
     ...getPageFormat(context.settings.region),
