@@ -1,1 +1,3 @@
-export const CATALOG_ROUTES = {};
+export const CATALOG_ROUTES = {
+  EquipmentPicker: () => require('../EquipmentPicker/EquipmentPickerScreen').EquipmentPickerScreen,
+};

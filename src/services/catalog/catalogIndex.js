@@ -11,7 +11,7 @@
  * groupIndexes   The group of each name.
  * postings       The encoded name indexes by trigram.
  */
-import { createEntry, getDefaultEntryId, SPEC_KEYS_BY_KIND } from './entry';
+import { createEntry, getDefaultEntryId, getModelNames, SPEC_KEYS_BY_KIND } from './entry';
 import { getManufacturerKeys } from './manufacturers';
 import { getSearchKey } from './searchKey';
 import { encodePostings, getTrigrams, KEY_START } from './trigrams';
@@ -77,9 +77,7 @@ export function createIndexBuilder() {
     }
     revisionsById.set(entry.id, [...revisions, revision]);
     addRow(entry, revisions.length === 0 ? entry.id : `${entry.id}#${revisions.length + 1}`);
-    new Set([entry.model, ...entry.aliases].map(getSearchKey)).forEach((key) =>
-      addName(key, entry),
-    );
+    new Set(getModelNames(entry).map(getSearchKey)).forEach((key) => addName(key, entry));
   }
 
   function getIndex() {

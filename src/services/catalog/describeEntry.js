@@ -1,6 +1,6 @@
-import { formatSpec, getKindLabel } from './specFields';
+import { formatSpec, getKindLabel, SPEC_FIELDS } from './specFields';
 
-/** The first spec of each kind is its rated power. */
+const POWER_KEYS = { module: 'pmaxW', inverter: 'acPowerW', optimizer: 'maxInputW' };
 const KEY_SPEC_LABEL_KEYS = {
   module: {
     pmaxW: 'catalog.keySpecs.pmaxW',
@@ -31,6 +31,12 @@ export function getKeySpecRows({ kind, specs }, i18n) {
   }));
 }
 
+/** Returns the rated power as { label, value }. */
+export function getPowerRow({ kind, specs }, i18n) {
+  const key = POWER_KEYS[kind];
+  return { label: i18n.t(SPEC_FIELDS[key].labelKey), value: formatSpec(key, specs[key], i18n) };
+}
+
 /** Returns 'Canadian Solar · Module'. */
 export function getEntryCaption({ kind, manufacturer }, i18n) {
   return joinParts([manufacturer, getKindLabel(kind, i18n)]);
@@ -38,7 +44,7 @@ export function getEntryCaption({ kind, manufacturer }, i18n) {
 
 /** Returns 'Canadian Solar · Module · 300 W'. An unknown power is left out. */
 export function getEntrySummary(entry, i18n) {
-  const [powerKey] = Object.keys(KEY_SPEC_LABEL_KEYS[entry.kind]);
+  const powerKey = POWER_KEYS[entry.kind];
   const powerW = entry.specs[powerKey];
   return joinParts([
     getEntryCaption(entry, i18n),

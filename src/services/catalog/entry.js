@@ -75,6 +75,10 @@ export function getEntryName({ manufacturer, model }) {
   return !manufacturer || model.startsWith(`${manufacturer} `) ? model : `${manufacturer} ${model}`;
 }
 
+export function getModelNames({ model, aliases }) {
+  return [model, ...aliases];
+}
+
 /** Returns the first occurrence of each entry id, in order. */
 export function getUniqueEntries(entries) {
   const entriesById = new Map();
@@ -85,6 +89,6 @@ export function getUniqueEntries(entries) {
 }
 
 /** Search keys drop '+', but 'G10+' and 'G10' are different products. */
-export function hasPlusSign({ model, aliases }) {
-  return [model, ...aliases].some((name) => name.includes('+'));
+export function hasPlusSign(entry) {
+  return getModelNames(entry).some((name) => name.includes('+'));
 }

@@ -14,3 +14,8 @@ export function selectSimilar(candidates, matches) {
 export function getResultEntries({ bestMatch, matches, similar }) {
   return [...(bestMatch === null ? [] : [bestMatch]), ...matches, ...similar];
 }
+
+/** Returns the first entry that is a match rather than a similar model, or null. */
+export function getFirstMatch({ bestMatch, matches }) {
+  return bestMatch ?? matches[0] ?? null;
+}

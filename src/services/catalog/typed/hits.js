@@ -1,4 +1,5 @@
 import { getEntry } from '../catalogIndex';
+import { getModelNames } from '../entry';
 import { KEY_START, TRIGRAM_LENGTH } from '../trigrams';
 import { findNamesWithFragment, getScopeNames } from './scopeNames';
 
@@ -71,8 +72,8 @@ export function findWordHits(scope, queryWords, limit) {
   const wordPatterns = candidates.length > 0 ? words.map(createWordPattern) : [];
   const hits = [];
   for (let position = 0; position < candidates.length && hits.length < limit; position++) {
-    const { model, aliases } = getEntry(index, candidates[position]);
-    if ([model, ...aliases].some((name) => wordPatterns.every((pattern) => pattern.test(name)))) {
+    const names = getModelNames(getEntry(index, candidates[position]));
+    if (names.some((name) => wordPatterns.every((pattern) => pattern.test(name)))) {
       hits.push({ index, nameIndex: candidates[position], rank: RANKS.words });
     }
   }

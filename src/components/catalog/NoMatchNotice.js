@@ -1,0 +1,62 @@
+import { getEntrySummary } from '../../services/catalog/describeEntry';
+import { Banner } from '../Banner';
+import { EmptyState } from '../EmptyState';
+import { useI18n } from '../providers/ServicesProvider';
+
+/**
+ * Says why a result has no match and what to do next.
+ *
+ * @param {boolean} props.hasOtherContent Whether documents are listed, or may be, below.
+ * @param {Function} [props.onClearFilter] Omitted where the kind is fixed.
+ */
+export function NoMatchNotice({ result, hasOtherContent, onAdd, onClearFilter }) {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { otherKindMatch, similar, request } = result;
+  if (otherKindMatch !== null) {
+    return (
+      <Banner
+        icon="filter-outline"
+        title={t('catalog.search.otherKind')}
+        message={`${otherKindMatch.model}\n${getEntrySummary(otherKindMatch, i18n)}`}
+        action={
+          onClearFilter ? { label: t('catalog.search.showAll'), onPress: onClearFilter } : null
+        }
+      />
+    );
+  }
+  const message = request.isScan
+    ? t('catalog.search.noLabelMatchHint')
+    : t('catalog.search.noTypedMatchHint');
+  const action = { label: t('catalog.search.addToMyEquipment'), icon: 'plus', onPress: onAdd };
+  if (similar.length > 0) {
+    return (
+      <Banner
+        tone="solar"
+        icon="information-outline"
+        title={t('catalog.search.noExactMatch')}
+        message={message}
+        action={action}
+      />
+    );
+  }
+  if (hasOtherContent) {
+    return request.isScan ? (
+      <Banner
+        tone="solar"
+        icon="information-outline"
+        title={t('catalog.search.noMatch')}
+        message={message}
+        action={action}
+      />
+    ) : null;
+  }
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('catalog.search.noMatch')}
+      message={message}
+      action={action}
+    />
+  );
+}

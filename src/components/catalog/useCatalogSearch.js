@@ -1,0 +1,51 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { searchLabel } from '../../services/catalog/labelSearch';
+import { getFirstMatch } from '../../services/catalog/searchResult';
+import { searchCatalog } from '../../services/catalog/typedSearch';
+
+/** The first page is short, so that the documents below it are within reach. */
+const FIRST_PAGE_SIZE = 8;
+const PAGE_GROWTH_FACTOR = 5;
+
+function createRequest(text, imageUri, kind) {
+  return { text, imageUri, isScan: imageUri !== null, kind, limit: FIRST_PAGE_SIZE };
+}
+
+function runRequest(indexes, request) {
+  const { text, isScan, kind, limit } = request;
+  if (!isScan && text.trim() === '') {
+    return null;
+  }
+  const searchText = isScan ? searchLabel : searchCatalog;
+  const result = searchText(indexes, text, { kind, limit });
+  const mayBeFiltered = kind !== null && getFirstMatch(result) === null;
+  const otherKindMatch = mayBeFiltered ? getFirstMatch(searchText(indexes, text)) : null;
+  return { ...result, otherKindMatch, request };
+}
+
+/**
+ * Holds a typed query or a scanned label, and searches indexes for it.
+ *
+ * request is { text, imageUri, isScan, kind }. A scan or an empty query resets its kind to
+ * options.kind. result is null while nothing is typed. It adds to the search result the request
+ * that it answers, which may lag a keystroke behind, and otherKindMatch: a match that the kind
+ * excludes, or null.
+ */
+export function useCatalogSearch(indexes, { kind: defaultKind = null, initialQuery = '' }) {
+  const [request, setRequest] = useState(() => createRequest(initialQuery, null, defaultKind));
+  const deferredRequest = useDeferredValue(request);
+  const result = useMemo(() => runRequest(indexes, deferredRequest), [deferredRequest, indexes]);
+  const actions = useMemo(
+    () => ({
+      setQuery: (query) =>
+        setRequest(({ kind }) => createRequest(query, null, query === '' ? defaultKind : kind)),
+      setKind: (kind) => setRequest((current) => ({ ...current, kind })),
+      setScan: ({ text, imageUri }) => setRequest(createRequest(text, imageUri, defaultKind)),
+      setScanText: (text) => setRequest((current) => ({ ...current, text })),
+      showMore: () =>
+        setRequest((current) => ({ ...current, limit: current.limit * PAGE_GROWTH_FACTOR })),
+    }),
+    [defaultKind],
+  );
+  return { request, result, ...actions };
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Picture } from '../../components/charts/Picture';
+import { FittedText } from '../../components/FittedText';
+import { useLayout } from '../../components/hooks/useLayout';
+import { useI18n } from '../../components/providers/ServicesProvider';
+import { RESULT_CARD_PADDING, ResultSurface } from '../../components/results/ResultCard';
+import { StatRow } from '../../components/results/StatRow';
+import { Text } from '../../components/Text';
+import { getEntryCaption, getKeySpecRows } from '../../services/catalog/describeEntry';
+
+export function EntryHeadline({ entry, picture }) {
+  const i18n = useI18n();
+  const innerWidth = useLayout().contentWidth - 2 * RESULT_CARD_PADDING;
+  return (
+    <ResultSurface>
+      <View>
+        <Text variant="caption" color="onResultCardSecondary">
+          {getEntryCaption(entry, i18n)}
+        </Text>
+        <FittedText
+          role="heading"
+          selectable
+          variant="question"
+          color="onResultCard"
+          availableWidth={innerWidth}
+        >
+          {entry.model}
+        </FittedText>
+      </View>
+      {picture ? <Picture picture={picture} width={innerWidth} isOnResultCard /> : null}
+      <StatRow rows={getKeySpecRows(entry, i18n)} isOnResultCard />
+    </ResultSurface>
+  );
+}

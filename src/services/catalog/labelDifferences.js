@@ -1,0 +1,20 @@
+import { readLabel } from '../equipment/label/readLabel';
+
+/** Allows for a label that rounds to fewer digits than the catalog. */
+const MAX_RELATIVE_DIFFERENCE = 0.01;
+/** Labels and datasheets define an inverter's power and MPPT range in more than one way. */
+const COMPARED_SPEC_KEYS = ['pmaxW', 'vocV', 'vmpV', 'iscA', 'impA', 'maxDcVoltageV'];
+
+/**
+ * Returns { key, labelValue, listedValue } for each main rating in labelText that entry lacks
+ * (listedValue is null) or contradicts.
+ */
+export function findLabelDifferences(entry, labelText) {
+  const labelSpecs = readLabel(labelText, entry.kind).specs;
+  return COMPARED_SPEC_KEYS.filter((key) => typeof labelSpecs[key] === 'number')
+    .map((key) => ({ key, labelValue: labelSpecs[key], listedValue: entry.specs[key] }))
+    .filter(
+      ({ labelValue, listedValue }) =>
+        listedValue === null || Math.abs(labelValue / listedValue - 1) > MAX_RELATIVE_DIFFERENCE,
+    );
+}
