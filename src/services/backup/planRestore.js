@@ -1,0 +1,44 @@
+import { mapRecordKinds } from './backupFormat';
+
+function planRecords(items, storedRecords) {
+  const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
+  const plan = { addedItems: [], updatedItems: [], keptCount: 0 };
+  for (const item of items) {
+    const storedRecord = storedRecordsById.get(item.record.id);
+    if (storedRecord === undefined) {
+      plan.addedItems.push(item);
+    } else if (Date.parse(item.record.updatedAt) > Date.parse(storedRecord.updatedAt)) {
+      plan.updatedItems.push(item);
+    } else {
+      plan.keptCount += 1;
+    }
+  }
+  return plan;
+}
+
+/**
+ * Returns what restoring backup would change. Records merge by id, and the later updatedAt is kept.
+ * Settings have no timestamp, so the backup supplies only those that the user has not set here.
+ *
+ * @returns {{ plansByKind: object, addedSettings: object, hasAddedSettings: boolean,
+ *   hasChanges: boolean }} The plan of a kind is { addedItems, updatedItems, keptCount }.
+ */
+export function planRestore(stores, backup) {
+  const plansByKind = mapRecordKinds(({ kind }) =>
+    planRecords(backup.itemsByKind[kind], stores[kind].getState().records),
+  );
+  const { storedSettings } = stores.settings.getState();
+  const settingEntries = Object.entries(backup.settings).filter(
+    ([key]) => !(key in storedSettings),
+  );
+  const hasAddedSettings = settingEntries.length > 0;
+  const hasRecordChanges = Object.values(plansByKind).some(
+    (plan) => plan.addedItems.length > 0 || plan.updatedItems.length > 0,
+  );
+  return {
+    plansByKind,
+    addedSettings: Object.fromEntries(settingEntries),
+    hasAddedSettings,
+    hasChanges: hasRecordChanges || hasAddedSettings,
+  };
+}
