@@ -53,9 +53,7 @@ export function createViewer(container, reportView) {
     reportView({ matches: matchesCount }),
   );
   eventBus.on('updatefindcontrolstate', ({ state, matchesCount }) => {
-    if (state !== FindState.PENDING) {
-      reportView({ matches: matchesCount });
-    }
+    reportView({ matches: state === FindState.PENDING ? null : matchesCount });
   });
 
   function showPage(pageNumber) {
@@ -114,9 +112,12 @@ export function createViewer(container, reportView) {
     },
 
     highlightQuery(query) {
-      currentQuery = query;
-      findController.getHighlights = createQueryHighlighter(query);
-      dispatchFind({ type: '' });
+      // The first find event, even an empty one, makes pdf.js read every page.
+      if (query !== currentQuery) {
+        currentQuery = query;
+        findController.getHighlights = createQueryHighlighter(query);
+        dispatchFind({ type: '' });
+      }
     },
 
     showMatch(direction) {

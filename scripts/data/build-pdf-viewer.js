@@ -25,9 +25,11 @@ async function bundleFile(entryPath) {
 }
 
 function createContentSecurityPolicy(script) {
+  const scriptHash = createHash('sha256').update(script).digest('base64');
   return [
     "default-src 'none'",
-    `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+    // The JPEG 2000 decoder of pdf.js is WebAssembly.
+    `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
     'worker-src blob:',
     "style-src 'unsafe-inline'",
     'img-src blob: data:',

@@ -21,6 +21,14 @@ export function sortByImportTime(records) {
   });
 }
 
+/** Returns the pending document that was imported first and is not in skippedIds, or null. */
+export function findNextPendingDocument(records, skippedIds) {
+  const pendingRecords = records.filter(
+    ({ id, ocrState }) => ocrState === 'pending' && !skippedIds.includes(id),
+  );
+  return sortByImportTime(pendingRecords).at(-1) ?? null;
+}
+
 export function renameDocument({ stores }, id, title) {
   return stores.documents.getState().updateRecord(id, { title: normalizeTitle(title) });
 }
@@ -36,6 +44,6 @@ export function canRetryExtraction(userDocument) {
   return ocrState === 'failed' && (failureReason === 'interrupted' || !isPdfDocument(userDocument));
 }
 
-export function retryExtraction({ stores }, id) {
+export function requeueExtraction({ stores }, id) {
   return stores.documents.getState().updateRecord(id, { ocrState: 'pending', failureReason: null });
 }

@@ -15,16 +15,25 @@ function createSnippet(pageText, { start, end }) {
   };
 }
 
-function findSnippet(pageText, [findFirstMatch, ...otherMatchers]) {
-  const range = findFirstMatch(pageText);
-  const isMatch = range !== null && otherMatchers.every((findMatch) => findMatch(pageText));
-  return isMatch ? createSnippet(pageText, range) : null;
+function matchPageText(pageText, matchers) {
+  const ranges = [];
+  for (const findMatch of matchers) {
+    const range = findMatch(pageText);
+    if (range === null) {
+      return null;
+    }
+    ranges.push(range);
+  }
+  return {
+    snippet: createSnippet(pageText, ranges[0]),
+    matchedText: ranges.map(({ start, end }) => pageText.slice(start, end)).join(' '),
+  };
 }
 
 /**
- * Returns { pageNumber, snippet } for the first of pages in which all matchers match, or null.
- * An entry in a table of contents is returned only if no other page matches. One text segment is
- * in memory at a time.
+ * Returns { pageNumber, snippet, matchedText } for the first of pages in which all matchers match,
+ * or null. An entry in a table of contents is returned only if no other page matches. One text
+ * segment is in memory at a time.
  */
 export async function findPageMatch(files, { userDocument, pages, matchers }, yieldIfDue) {
   let segment = { index: null, text: '' };
@@ -36,10 +45,10 @@ export async function findPageMatch(files, { userDocument, pages, matchers }, yi
       const uri = files.getStoredUri(getSegmentFileName(userDocument, segmentIndex));
       segment = { index: segmentIndex, text: await files.readText(uri) };
     }
-    const snippet = findSnippet(segment.text.slice(textStart, textEnd), matchers);
-    if (snippet !== null) {
-      const pageMatch = { pageNumber: pageIndex + 1, snippet };
-      if (!DOT_LEADER_PATTERN.test(snippet.after)) {
+    const match = matchPageText(segment.text.slice(textStart, textEnd), matchers);
+    if (match !== null) {
+      const pageMatch = { pageNumber: pageIndex + 1, ...match };
+      if (!DOT_LEADER_PATTERN.test(match.snippet.after)) {
         return pageMatch;
       }
       contentsMatch ??= pageMatch;

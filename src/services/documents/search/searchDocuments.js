@@ -1,5 +1,4 @@
 import { createTimeSlicer } from '../../scheduling/createTimeSlicer';
-import { throwIfAborted } from '../../scheduling/throwIfAborted';
 import { getIndexFileName } from '../documentFiles';
 import { sortByImportTime } from '../documentRecords';
 import { isPdfDocument } from '../documentSchema';
@@ -15,7 +14,7 @@ import { parseDocumentQuery } from './parseDocumentQuery';
 
 export const DEFAULT_RESULT_LIMIT = 20;
 const EMPTY_INDEX = new Uint8Array(0);
-const TITLE_MATCH = { pageNumber: null, snippet: null };
+const TITLE_MATCH = { pageNumber: null, snippet: null, matchedText: null };
 
 function compileTerm(term) {
   return {
@@ -58,53 +57,63 @@ function compareCandidates(first, second) {
   );
 }
 
-/**
- * Searches the titles and the text of userDocuments. The page indexes rank the documents, and text
- * is read only until resultLimit of them are confirmed. Nothing stays in memory between queries.
- *
- * @param {object} query See parseDocumentQuery.
- * @returns {Promise<{ results: object[], unreadableCount: number }>} results has at most one
- *   { userDocument, pageNumber, snippet } per document, best first; pageNumber and snippet are null
- *   if only the title matches. unreadableCount documents could be searched by title only.
- */
-export async function searchDocuments(files, userDocuments, query, options = {}) {
-  const { resultLimit = DEFAULT_RESULT_LIMIT, signal } = options;
-  const alternatives = parseDocumentQuery(query).map((terms) => terms.map(compileTerm));
-  const yieldIfDue = createTimeSlicer();
-  const unreadableIds = new Set();
-
-  function recoverFromReadError(userDocument) {
-    unreadableIds.add(userDocument.id);
-    return null;
-  }
-
+async function rankCandidates(search, userDocuments, alternatives) {
   const candidates = [];
   for (const userDocument of sortByImportTime(userDocuments)) {
-    await yieldIfDue();
-    throwIfAborted(signal);
-    const indexBytes = await readIndex(files, userDocument).catch(() =>
-      recoverFromReadError(userDocument),
-    );
+    await search.yieldIfDue();
+    if (search.signal?.aborted) {
+      break;
+    }
+    const indexBytes = await readIndex(search.files, userDocument).catch(() => {
+      search.unreadableIds.add(userDocument.id);
+      return EMPTY_INDEX;
+    });
     alternatives.forEach((terms, alternativeIndex) => {
-      const candidate = createCandidate(userDocument, indexBytes ?? EMPTY_INDEX, terms);
+      const candidate = createCandidate(userDocument, indexBytes, terms);
       if (candidate.isTitleMatch || candidate.pages.length > 0) {
         candidates.push({ ...candidate, alternativeIndex });
       }
     });
   }
+  return candidates.sort(compareCandidates);
+}
 
+async function confirmCandidates(search, candidates, resultLimit) {
   const resultsById = new Map();
-  for (const candidate of candidates.sort(compareCandidates)) {
+  for (const candidate of candidates) {
     const { userDocument, isTitleMatch } = candidate;
-    if (resultsById.size < resultLimit && !resultsById.has(userDocument.id)) {
-      throwIfAborted(signal);
-      const pageMatch = await findPageMatch(files, candidate, yieldIfDue).catch(() =>
-        recoverFromReadError(userDocument),
-      );
-      if (pageMatch !== null || isTitleMatch) {
-        resultsById.set(userDocument.id, { userDocument, ...(pageMatch ?? TITLE_MATCH) });
-      }
+    if (resultsById.size >= resultLimit || search.signal?.aborted) {
+      break;
+    }
+    if (resultsById.has(userDocument.id)) {
+      continue;
+    }
+    const pageMatch = await findPageMatch(search.files, candidate, search.yieldIfDue).catch(() => {
+      search.unreadableIds.add(userDocument.id);
+      return null;
+    });
+    if (pageMatch !== null || isTitleMatch) {
+      resultsById.set(userDocument.id, { userDocument, ...(pageMatch ?? TITLE_MATCH) });
     }
   }
-  return { results: [...resultsById.values()], unreadableCount: unreadableIds.size };
+  return [...resultsById.values()];
+}
+
+/**
+ * Searches the titles and the text of userDocuments. The page indexes rank the documents, and text
+ * is read only until resultLimit of them are confirmed. Nothing stays in memory between queries.
+ *
+ * @param {object} query See parseDocumentQuery.
+ * @param {AbortSignal} [options.signal] Ends the search early, with the results so far.
+ * @returns {Promise<{ results: object[], unreadableCount: number }>} results has at most one
+ *   { userDocument, pageNumber, snippet, matchedText } per document, best first; the last three are
+ *   null if only the title matches. unreadableCount documents could be searched by title only.
+ */
+export async function searchDocuments(files, userDocuments, query, options = {}) {
+  const { resultLimit = DEFAULT_RESULT_LIMIT, signal } = options;
+  const search = { files, signal, yieldIfDue: createTimeSlicer(), unreadableIds: new Set() };
+  const alternatives = parseDocumentQuery(query).map((terms) => terms.map(compileTerm));
+  const candidates = await rankCandidates(search, userDocuments, alternatives);
+  const results = await confirmCandidates(search, candidates, resultLimit);
+  return { results, unreadableCount: search.unreadableIds.size };
 }
