@@ -66,7 +66,7 @@ export function getKindLabel(kind, i18n) {
 /** Returns a spec value with its unit, or the word for unknown if value is null. */
 export function formatSpec(key, value, i18n) {
   if (value === null) {
-    return i18n.t('catalog.unknown');
+    return i18n.t('common.values.unknown');
   }
   if (key === 'inverterType') {
     return i18n.t(INVERTER_TYPE_LABEL_KEYS[value]);

@@ -1,77 +1,34 @@
 import { getRegionalDefaults } from '../../calculations/countries';
-import {
-  calculateArrayKwp,
-  DEFAULT_DC_AC_RATIO,
-  INVERTER_SIZES_KW,
-  MAX_DC_AC_RATIO,
-  recommendInverter,
-} from '../../calculations/inverter';
+import { INVERTER_SIZES_KW, recommendInverter } from '../../calculations/inverter';
+import { checkInverterFit } from '../../calculations/inverterFit';
 import { drawInverterScale } from '../../drawings/drawInverterScale';
-import { DEFAULT_PANEL_WP, getArrayKwpField, getPanelWpField } from '../systemFields';
+import { describeFitFinding, FIT_STATUS_LABEL_KEYS, RATIO_FORMAT } from './chosenInverter';
 import { describeInverterFinding } from './describeInverterFinding';
+import { getArrayKwp, getDefaultValues, getFields } from './inverterAdviceFields';
 
 // Without a country's limit, Voltage rise opens with three phases above this size in region EU.
 const TYPICAL_SINGLE_PHASE_MAX_KW = 6;
 
-function getDefaultValues({ region, countryCode }) {
-  return {
-    region,
-    countryCode,
-    arrayInput: 'panels',
-    panelCount: 12,
-    panelWp: DEFAULT_PANEL_WP,
-    arrayKwp: 5.16,
-    dcAcRatio: DEFAULT_DC_AC_RATIO,
-  };
-}
-
-function getArrayKwp({ arrayInput, arrayKwp, panelCount, panelWp }) {
-  return arrayInput === 'panels' ? calculateArrayKwp(panelCount, panelWp) : arrayKwp;
-}
-
-function getFields(inputs, i18n) {
-  const { t } = i18n;
-  const panelCountField = {
-    id: 'panelCount',
-    type: 'stepper',
-    label: t('advice.fields.panelCount.label'),
-    tooltip: t('advice.fields.panelCount.tooltip'),
-    max: 9999,
-  };
-  return [
-    {
-      id: 'arrayInput',
-      type: 'choice',
-      label: t('advice.fields.arrayInput.label'),
-      isLabelHidden: true,
-      valueText: null,
-      options: [
-        { value: 'panels', label: t('advice.fields.arrayInput.panels') },
-        { value: 'kwp', label: t('advice.fields.arrayInput.kwp') },
-      ],
-      getChanges: (arrayInput) => ({ arrayInput, arrayKwp: getArrayKwp(inputs) }),
-    },
-    ...(inputs.arrayInput === 'panels'
-      ? [panelCountField, getPanelWpField(i18n)]
-      : [getArrayKwpField(i18n)]),
-    {
-      id: 'dcAcRatio',
-      type: 'number',
-      label: t('advice.fields.dcAcRatio.label'),
-      tooltip: t('advice.fields.dcAcRatio.tooltip'),
-      min: 1,
-      max: MAX_DC_AC_RATIO,
-    },
-  ];
+function isGridFinding({ code }) {
+  return code === 'aboveSinglePhaseLimit';
 }
 
 function calculateResult(inputs) {
   const { singlePhaseLimitKva } = getRegionalDefaults(inputs);
-  return recommendInverter({
-    arrayKwp: getArrayKwp(inputs),
-    dcAcRatio: inputs.dcAcRatio,
-    singlePhaseLimitKva,
-  });
+  const arrayKwp = getArrayKwp(inputs);
+  const advice = recommendInverter({ arrayKwp, dcAcRatio: inputs.dcAcRatio, singlePhaseLimitKva });
+  if (inputs.inverter === null) {
+    return { ...advice, chosenDcAcRatio: null };
+  }
+  // A chosen inverter makes the lack of a standard size irrelevant, but not the grid's limits.
+  const { dcAcRatio, status, findings } = checkInverterFit({ ...inputs, arrayKwp });
+  const gridFindings = advice.findings.filter(isGridFinding);
+  return {
+    ...advice,
+    chosenDcAcRatio: dcAcRatio,
+    status,
+    findings: [...findings, ...gridFindings],
+  };
 }
 
 function getResultRows(inputs, result, { t, formatQuantityParts }) {
@@ -85,8 +42,16 @@ function getResultRows(inputs, result, { t, formatQuantityParts }) {
     label: t('advice.inverter.requiredPower'),
     ...formatQuantityParts(result.requiredKw, 'kW'),
   };
+  const chosenInverterRows = inputs.inverter
+    ? [
+        {
+          label: t('catalog.inverterFit.ratio'),
+          ...formatQuantityParts(result.chosenDcAcRatio, '', RATIO_FORMAT),
+        },
+      ]
+    : [];
   if (result.inverterKw === null) {
-    return [{ ...requiredRow, role: 'primary' }, arrayRow];
+    return [{ ...requiredRow, role: 'primary' }, arrayRow, ...chosenInverterRows];
   }
   return [
     {
@@ -101,10 +66,14 @@ function getResultRows(inputs, result, { t, formatQuantityParts }) {
       label: t('advice.inverter.actualRatio'),
       ...formatQuantityParts(result.actualDcAcRatio, '', { minDecimals: 2 }),
     },
+    ...chosenInverterRows,
   ];
 }
 
 function getStatusLabel(inputs, { status }, { t }) {
+  if (inputs.inverter) {
+    return t(FIT_STATUS_LABEL_KEYS[status]);
+  }
   return status === 'ok' ? t('advice.inverter.standardSize') : t('advice.inverter.noStandardSize');
 }
 
@@ -124,6 +93,9 @@ function getPicture(inputs, { requiredKw, inverterKw }, { t, formatNumber, forma
 }
 
 function describeFinding(finding, inputs, result, i18n) {
+  if (inputs.inverter && !isGridFinding(finding)) {
+    return describeFitFinding(finding, inputs, i18n);
+  }
   const fix = finding.fix ? { ...finding.fix, arrayInput: 'kwp' } : null;
   return { ...describeInverterFinding(finding, i18n), fix };
 }
@@ -153,17 +125,20 @@ function getFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
   return steps;
 }
 
-function getNextTools(inputs, { inverterKw }, { t }) {
+function getNextTools(inputs, result, { t }) {
+  const inverterKw = inputs.inverter ? inputs.acPowerW / 1000 : result.inverterKw;
   if (inverterKw === null) {
     return [];
   }
   const { standard, countryCode, singlePhaseV, threePhaseV, singlePhaseLimitKva } =
     getRegionalDefaults(inputs);
-  const isThreePhase =
+  const isTypicallyThreePhase =
     standard === 'iec' && inverterKw > (singlePhaseLimitKva ?? TYPICAL_SINGLE_PHASE_MAX_KW);
-  const supply = isThreePhase
-    ? { system: 'ac3', voltageV: threePhaseV }
-    : { system: 'ac1', voltageV: singlePhaseV };
+  const phaseCount = inputs.inverter?.specs.phaseCount ?? (isTypicallyThreePhase ? 3 : 1);
+  const supply =
+    phaseCount === 3
+      ? { system: 'ac3', voltageV: threePhaseV }
+      : { system: 'ac1', voltageV: singlePhaseV };
   return [
     {
       toolId: 'voltageRise',
