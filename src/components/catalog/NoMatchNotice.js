@@ -6,10 +6,10 @@ import { useI18n } from '../providers/ServicesProvider';
 /**
  * Says why a result has no match and what to do next.
  *
- * @param {boolean} props.hasOtherContent Whether documents are listed, or may be, below.
+ * @param {boolean} props.hasDocuments Whether documents are listed below.
  * @param {Function} [props.onClearFilter] Omitted where the kind is fixed.
  */
-export function NoMatchNotice({ result, hasOtherContent, onAdd, onClearFilter }) {
+export function NoMatchNotice({ result, hasDocuments, onAdd, onClearFilter }) {
   const i18n = useI18n();
   const { t } = i18n;
   const { otherKindMatch, similar, request } = result;
@@ -40,7 +40,7 @@ export function NoMatchNotice({ result, hasOtherContent, onAdd, onClearFilter })
       />
     );
   }
-  if (hasOtherContent) {
+  if (hasDocuments) {
     return request.isScan ? (
       <Banner
         tone="solar"

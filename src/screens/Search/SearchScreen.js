@@ -32,10 +32,10 @@ export function SearchScreen({ route }) {
   const catalog = useCatalog();
   const search = useCatalogSearch(catalog.indexes, { initialQuery });
   const documentSearch = useDocumentSearch(getDocumentQuery(search.result));
-  const { importDocument } = useDocumentImport();
   const recentEntries = useRecentEntries(catalog, null);
   const markAsRecent = useMarkAsRecent();
   const openRoute = useOpenRoute();
+  const { importDocument } = useDocumentImport(() => openRoute('Documents'));
   const openEntryInTool = useOpenEntryInTool();
   const idleSections = useMemo(
     () => [{ titleKey: 'catalog.search.recent', entries: recentEntries }],
@@ -47,12 +47,6 @@ export function SearchScreen({ route }) {
       markAsRecent(entry);
     }
   });
-
-  async function importAndShowDocument() {
-    if (await importDocument()) {
-      openRoute('Documents');
-    }
-  }
 
   function getEntryAction(entry) {
     const [toolId] = TOOL_IDS_BY_KIND[entry.kind];
@@ -67,7 +61,7 @@ export function SearchScreen({ route }) {
       title={t('catalog.search.title')}
       helpTopicId="search"
       actions={[
-        { icon: 'file-plus-outline', label: t('documents.import'), onPress: importAndShowDocument },
+        { icon: 'file-plus-outline', label: t('documents.import'), onPress: importDocument },
       ]}
       search={search}
       shouldScanOnMount={shouldScanOnMount}
@@ -77,7 +71,7 @@ export function SearchScreen({ route }) {
       }}
       summaryProps={{
         getEntryAction,
-        hasOtherContent: documentSearch.isSearching || documentSearch.results.length > 0,
+        hasDocuments: documentSearch.results.length > 0,
         onClearFilter: () => search.setKind(null),
       }}
       idleSections={idleSections}
