@@ -47,7 +47,7 @@ export function buildInverterEquipment(specs, names = { manufacturer: 'Volta', m
 }
 
 export function buildInput(fields) {
-  return createInput({ module: buildModule(), moduleCount: 7, ...fields });
+  return createInput({ module: buildModule(), moduleCount: 7, tiltDeg: 30, ...fields });
 }
 
 /** Returns 14 modules, east and west, on a 5 kW single-phase inverter that passes every check. */

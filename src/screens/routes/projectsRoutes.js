@@ -1,1 +1,7 @@
-export const PROJECTS_ROUTES = {};
+export const PROJECTS_ROUTES = {
+  Projects: () => require('../Projects/ProjectsScreen').ProjectsScreen,
+  NewProject: () => require('../ProjectDetails/NewProjectScreen').NewProjectScreen,
+  ProjectDetails: () => require('../ProjectDetails/ProjectDetailsScreen').ProjectDetailsScreen,
+  Project: () => require('../Project/ProjectScreen').ProjectScreen,
+  SystemChecks: () => require('../SystemChecks/SystemChecksScreen').SystemChecksScreen,
+};

@@ -3,10 +3,9 @@ import { DEFAULT_CONDITIONS } from '../calculations/cableRating';
 import { getNecArea } from '../calculations/conductorSizes';
 import { getRegionalDefaults } from '../calculations/countries';
 import { DEFAULT_MAX_TEMP_C, getDefaultMinTempC } from '../calculations/stringVoltage';
+import { DEFAULT_TILT_DEG } from '../calculators/roof/orientationFields';
 import { SPEC_KEYS_BY_KIND } from '../catalog/entry';
 import { getEquatorAzimuthDeg } from '../climate/compass';
-
-const DEFAULT_TILT_DEG = 30;
 
 /** Returns the usual size of PV string cable in mm²: 4 mm², or 10 AWG. */
 export function getUsualDcCableSize(standard) {

@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { MAX_TEXT_LENGTHS } from './projectSchema';
+import { systemSchema } from './systemSchema';
 
 export function getProjectCalculations(calculations, projectId) {
   return calculations.filter((calculation) => calculation.projectId === projectId);
@@ -46,4 +48,24 @@ export async function deleteProject(stores, projectId) {
     await updateRecord(calculation.id, { projectId: null });
   }
   await stores.projects.getState().removeRecord(projectId);
+}
+
+/** Parsing orders the keys as the schema does, so equal systems give equal text. */
+function serializeSystem(system) {
+  return JSON.stringify(v.parse(systemSchema, system));
+}
+
+/**
+ * Stores the system `to` if the stored one equals `from`, and returns whether it did. A late Retry
+ * or Undo thus cannot overwrite the edits made since.
+ */
+export async function replaceSystem(stores, projectId, { from, to }) {
+  const { records, updateRecord } = stores.projects.getState();
+  const project = records.find(({ id }) => id === projectId);
+  const isUnchanged =
+    project !== undefined && serializeSystem(project.system) === serializeSystem(from);
+  if (isUnchanged) {
+    await updateRecord(projectId, { system: to });
+  }
+  return isUnchanged;
 }

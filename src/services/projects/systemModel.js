@@ -150,3 +150,8 @@ export function findSystemPart(system, { inverterId, inputId }) {
   const inverter = system.inverters.find(({ id }) => id === inverterId) ?? null;
   return { inverter, input: inverter?.inputs.find(({ id }) => id === inputId) ?? null };
 }
+
+/** system is null in a project that has none yet. */
+export function hasInverters(system) {
+  return system !== null && system.inverters.length > 0;
+}

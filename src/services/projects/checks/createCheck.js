@@ -54,6 +54,12 @@ function getLimitStatus({ value, min, max, severity, missing }) {
   return missing.length > 0 ? null : 'ok';
 }
 
+/** Later stages name the input or inverter that governs them, which an edit can change. */
+function getCheckId(code, inverterId, inputId) {
+  const { stage } = CHECK_TYPES[code];
+  return stage === 'supply' ? code : `${stage === 'array' ? inputId : inverterId}/${code}`;
+}
+
 /**
  * Returns a check result.
  *
@@ -73,7 +79,7 @@ export function createCheck(code, { inverter, input }, fields) {
   const inputId = input?.id ?? null;
   const fix = isViolated({ status }) ? fields.findFix?.() : null;
   return {
-    id: `${inputId ?? inverterId ?? 'supply'}/${code}`,
+    id: getCheckId(code, inverterId, inputId),
     code,
     stage: CHECK_TYPES[code].stage,
     unit: CHECK_TYPES[code].unit,

@@ -1,12 +1,7 @@
-import { MAX_DC_AC_RATIO } from '../../calculations/inverter';
-import { getArrayPowerW, getModuleCount, getUnitCount, scaleValue } from '../systemModel';
+import { getMaxArrayPowerW } from '../../calculations/inverterFit';
+import { getArrayPowerW, getModuleCount, getUnitCount } from '../systemModel';
 import { createCheck, isViolated, listMissingFields } from './createCheck';
 import { checkOptimizerInverter } from './optimizerChecks';
-
-/** Returns the STC power in W that one inverter takes; null if its power ratings are unknown. */
-export function getMaxArrayPowerW({ maxPvPowerW, acPowerW }) {
-  return maxPvPowerW ?? scaleValue(acPowerW, MAX_DC_AC_RATIO);
-}
 
 /** Returns the STC power in W on the inverter, or on the fullest microinverter of a branch. */
 function getUnitArrayPowerW({ topology, inputs, modulesPerUnit }) {

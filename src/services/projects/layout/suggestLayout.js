@@ -1,9 +1,10 @@
 import { sizeCircuit } from '../../calculations/circuitSizing';
+import { getMaxArrayPowerW } from '../../calculations/inverterFit';
 import { roundDown } from '../../calculations/tolerance';
 import { getAcCircuit, listMissingOutputFields } from '../checks/acCircuitChecks';
 import { listMissingFields } from '../checks/createCheck';
 import { checkDcCable, findDcCableSize } from '../checks/dcCableChecks';
-import { checkInverter, getMaxArrayPowerW } from '../checks/inverterChecks';
+import { checkInverter } from '../checks/inverterChecks';
 import { checkInput } from '../checkSystem';
 import { createInput, createInverter, getUsualDcCableSize } from '../createSystem';
 import { createInverterContext, sumModuleCounts } from '../systemModel';

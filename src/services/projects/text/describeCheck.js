@@ -4,7 +4,7 @@ import { SPEC_FIELDS } from '../../catalog/specFields';
 import { findSystemPart } from '../systemModel';
 import { CHECK_TEXT_KEYS } from './checkTextKeys';
 import { describeFix } from './describeFix';
-import { getInputName, getMainFuseName } from './describeParts';
+import { getInputName, getInverterName, getMainFuseName, joinParts } from './describeParts';
 
 const FIELD_NAME_KEYS = {
   lengthM: 'projects.fields.cableLength',
@@ -18,7 +18,15 @@ const FIELD_NAME_KEYS = {
   stringVoltageV: 'projects.fields.stringVoltage',
 };
 
-const UNKNOWN_VALUE_PARTS = { value: '–', unit: '' };
+const STAGE_NAME_KEYS = {
+  dcCable: 'projects.parts.dcCable',
+  inverter: 'catalog.kinds.inverter',
+  acCable: 'projects.parts.acCircuit',
+  breaker: 'projects.parts.acCircuit',
+  supply: 'projects.parts.supply',
+};
+
+export const UNKNOWN_VALUE_PARTS = { value: '–', unit: '' };
 
 /** Returns the names of the missing values as one list. */
 export function describeMissingFields(missing, standard, i18n) {
@@ -124,4 +132,16 @@ export function describeCheck(check, system, i18n) {
     message: describeStatus(check, system, i18n),
     fixLabel: check.fix === null ? null : describeFix(check.fix, i18n),
   };
+}
+
+/** Names the part of the system that a check belongs to, such as "Inverter 2 · MPPT 1". */
+export function describeCheckGroup(check, system, i18n) {
+  const { stage } = check;
+  const { inverter, input } = findSystemPart(system, check);
+  const partName =
+    stage === 'array' ? getInputName(inverter, input, i18n) : i18n.t(STAGE_NAME_KEYS[stage]);
+  if (stage === 'supply' || system.inverters.length === 1) {
+    return partName;
+  }
+  return joinParts([getInverterName(system, inverter, i18n), stage !== 'inverter' && partName]);
 }

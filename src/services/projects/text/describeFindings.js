@@ -38,7 +38,7 @@ function describeFixEffect(check, system, i18n) {
   });
 }
 
-/** Returns one { check, severity, title, message, fixLabel } per change that checks call for. */
+/** Returns one finding, as FindingBanner takes it, per change that checks call for. */
 export function describeFindings(checks, system, i18n) {
   return groupByFix(checks).map(([check, ...relatedChecks]) => {
     const { subject, message, fixLabel } = describeCheck(check, system, i18n);
@@ -49,7 +49,8 @@ export function describeFindings(checks, system, i18n) {
       ...relatedChecks.map((relatedCheck) => describeCheck(relatedCheck, system, i18n).message),
     ];
     return {
-      check,
+      checkId: check.id,
+      fix: check.fix,
       severity: check.status,
       title: check.stage === 'array' ? `${subject}: ${message}` : message,
       message: sentences.filter(Boolean).join(' '),

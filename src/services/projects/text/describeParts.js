@@ -1,4 +1,5 @@
 import { formatConductorSize } from '../../calculators/circuits/formatConductorSize';
+import { formatOrientation } from '../../calculators/roof/orientationFields';
 import { getCompassPoint } from '../../climate/compass';
 import { getLengthUnit } from '../../i18n/units';
 import { getModuleCount, getRoofFaces, getStringCount } from '../systemModel';
@@ -51,12 +52,9 @@ export function describeDirections(inputs, { t }) {
   return [...new Set(points)].map((point) => t(point.nameKey)).join(' / ');
 }
 
-export function describeRoofFaces(input, { t, formatQuantity }) {
+export function describeRoofFaces(input, i18n) {
   return getRoofFaces(input)
-    .map(
-      (face) =>
-        `${t(getCompassPoint(face.azimuthDeg).nameKey)} ${formatQuantity(face.tiltDeg, '°')}`,
-    )
+    .map((face) => formatOrientation(face, i18n))
     .join(' / ');
 }
 

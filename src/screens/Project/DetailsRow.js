@@ -1,0 +1,21 @@
+import { useOpenRoute } from '../../components/hooks/useOpenRoute';
+import { ListRow } from '../../components/ListRow';
+import { useI18n } from '../../components/providers/ServicesProvider';
+import { joinParts } from '../../services/projects/text/describeParts';
+
+export function DetailsRow({ project }) {
+  const { t } = useI18n();
+  const openRoute = useOpenRoute();
+  return (
+    <ListRow
+      icon="map-marker-outline"
+      title={t('projects.details.title')}
+      subtitle={joinParts([
+        project.client,
+        project.address,
+        project.location?.name ?? t('projects.details.locationPrompt'),
+      ])}
+      onPress={() => openRoute('ProjectDetails', { projectId: project.id })}
+    />
+  );
+}
