@@ -1,9 +1,9 @@
+import { CONTINUOUS_LOAD_FACTOR, getBreakerRatings } from './breakers';
 import { checkInputCurrent, MAX_CURRENT_FACTOR } from './inputCurrent';
 import { getStatusFromFindings, getWorstStatus } from './status';
 import { isAtLeast, isAtMost, roundDown } from './tolerance';
 
-/** NEC 690.8(B) and 690.9(B): conductors and fuses are rated for 125% of the maximum current. */
-export const NEC_CONTINUOUS_FACTOR = 1.25;
+export const NEC_CONTINUOUS_FACTOR = CONTINUOUS_LOAD_FACTOR;
 
 /** Each factor multiplies the module's Isc at STC. */
 export const STRING_FUSE_RULES = {
@@ -18,10 +18,10 @@ export const STRING_FUSE_RULES = {
   // NEC 690.8 and 690.9, with the standard fuse ratings of 240.6(A).
   nec: {
     reverseCurrentFactor: MAX_CURRENT_FACTOR,
-    minFuseFactor: NEC_CONTINUOUS_FACTOR * MAX_CURRENT_FACTOR,
+    minFuseFactor: CONTINUOUS_LOAD_FACTOR * MAX_CURRENT_FACTOR,
     maxFuseFactor: Infinity,
-    minAmpacityFactor: NEC_CONTINUOUS_FACTOR * MAX_CURRENT_FACTOR,
-    ratingsA: [1, 3, 6, 10, 15, 20, 25, 30, 35, 40, 45, 50, 60],
+    minAmpacityFactor: CONTINUOUS_LOAD_FACTOR * MAX_CURRENT_FACTOR,
+    ratingsA: [1, 3, 6, 10, ...getBreakerRatings('nec')],
   },
 };
 

@@ -1,1 +1,4 @@
-export const STRING_CALCULATORS = {};
+export const STRING_CALCULATORS = {
+  stringVoltage: () => require('./stringVoltage/stringVoltageCalculator').stringVoltageCalculator,
+  stringFuse: () => require('./stringFuse/stringFuseCalculator').stringFuseCalculator,
+};

@@ -1,0 +1,53 @@
+import { enterText, pressButton } from '../../support/controls';
+
+async function enterValues(page, t, textsByLabelKey) {
+  for (const [labelKey, text] of Object.entries(textsByLabelKey)) {
+    await enterText(page, t(labelKey), text);
+  }
+}
+
+export const scenes = [
+  {
+    name: 'voltage',
+    async run({ page, t, capture, captureReport }) {
+      await pressButton(page, t('common.tools.stringVoltage'));
+      await capture('1-first-use');
+      await enterValues(page, t, {
+        'strings.fields.minTemp.label': '-10',
+        'strings.fields.maxDcVoltage.label': '550',
+        'strings.fields.mpptMin.label': '120',
+        'strings.fields.mpptMax.label': '480',
+        'strings.fields.moduleCount.label': '11',
+      });
+      await capture('2-too-high');
+      await pressButton(page, t('strings.useValue', { value: 10 }));
+      await pressButton(page, t('common.form.moreOptions'));
+      await pressButton(page, t('common.calculator.howCalculated'));
+      await capture('3-fixed');
+      await pressButton(page, t('common.actions.pdf'));
+      await captureReport();
+      await enterText(page, t('catalog.specs.vocCoefficientPercentPerC'), '0.0028');
+      await capture('4-invalid');
+    },
+  },
+  {
+    name: 'fuse',
+    async run({ page, t, capture, captureReport }) {
+      await pressButton(page, t('common.tools.stringFuse'));
+      await pressButton(page, t('common.calculator.howCalculated'));
+      await capture('1-required');
+      await pressButton(page, t('common.actions.pdf'));
+      await captureReport();
+      await enterText(page, t('strings.fields.stringCount.label'), '2');
+      await capture('2-not-required');
+      await enterText(page, t('strings.fields.stringCount.label'), '1');
+      await capture('3-single-string');
+      await enterValues(page, t, {
+        'strings.fields.stringCount.label': '8',
+        'catalog.specs.maxSeriesFuseA': '20',
+        'strings.fields.maxInverterIsc.label': '40',
+      });
+      await capture('4-no-rating');
+    },
+  },
+];

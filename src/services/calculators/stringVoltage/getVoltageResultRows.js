@@ -1,0 +1,61 @@
+import { STC_TEMP_C } from '../../calculations/moduleVoltage';
+import { isAtLeast, isAtMost } from '../../calculations/tolerance';
+import { formatTemperature } from '../strings/temperatureFields';
+import { describeModuleCountRange } from './describeVoltageFinding';
+import { formatStringVoltages } from './formatStringVoltages';
+
+function getMpptStatus(voltageV, limitV, isWithinLimit) {
+  if (limitV === null) {
+    return null;
+  }
+  return isWithinLimit(voltageV, limitV) ? 'ok' : 'warning';
+}
+
+export function getVoltageResultRows(inputs, result, i18n) {
+  const { t, formatQuantityParts } = i18n;
+  const { coldVoc, hotVmp, coldVmp } = formatStringVoltages(inputs, result, i18n);
+  const isViolated = result.status === 'fail' || result.status === 'warning';
+
+  function getLabel(key, tempC) {
+    return t(key, { temperature: formatTemperature(tempC, inputs.standard, i18n) });
+  }
+
+  function formatCount(moduleCount) {
+    return moduleCount === null
+      ? { value: t('common.status.notChecked'), isMuted: true }
+      : formatQuantityParts(moduleCount);
+  }
+
+  return [
+    {
+      role: 'primary',
+      label: getLabel('strings.voltage.vocAt', inputs.minTempC),
+      ...coldVoc,
+      note: isViolated ? null : describeModuleCountRange(inputs, result, i18n),
+    },
+    {
+      label: getLabel('strings.voltage.vmpAt', inputs.maxTempC),
+      ...hotVmp,
+      status: getMpptStatus(result.hotVmpV, inputs.mpptMinV, isAtLeast),
+    },
+    {
+      label: getLabel('strings.voltage.vmpAt', inputs.minTempC),
+      ...coldVmp,
+      status: getMpptStatus(result.coldVmpV, inputs.mpptMaxV, isAtMost),
+    },
+    {
+      label: `${getLabel('strings.voltage.vocAt', STC_TEMP_C)} (STC)`,
+      ...formatQuantityParts(result.stcVocV, 'V', { decimals: 1, minDecimals: 1 }),
+    },
+    {
+      label: `${getLabel('strings.voltage.vmpAt', STC_TEMP_C)} (STC)`,
+      ...formatQuantityParts(result.stcVmpV, 'V', { decimals: 1, minDecimals: 1 }),
+    },
+    {
+      label: t('strings.voltage.moduleColdVoc'),
+      ...formatQuantityParts(result.moduleColdVocV, 'V'),
+    },
+    { label: t('strings.voltage.minModuleCount'), ...formatCount(result.minModuleCount) },
+    { label: t('strings.voltage.maxModuleCount'), ...formatCount(result.maxModuleCount) },
+  ];
+}
