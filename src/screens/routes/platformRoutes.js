@@ -1,1 +1,5 @@
-export const PLATFORM_ROUTES = {};
+export const PLATFORM_ROUTES = {
+  StringTest: () => require('../StringTest/StringTestScreen').StringTestScreen,
+  TestDetails: () => require('../TestDetails/TestDetailsScreen').TestDetailsScreen,
+  TestStrings: () => require('../TestStrings/TestStringsScreen').TestStringsScreen,
+};

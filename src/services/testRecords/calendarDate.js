@@ -17,8 +17,3 @@ export function getLocalCalendarDate(instant) {
     day: instant.getDate(),
   });
 }
-
-export function formatCalendarDate(calendarDate, i18n) {
-  const { year, month, day } = splitCalendarDate(calendarDate);
-  return i18n.formatDate(new Date(year, month - 1, day));
-}

@@ -27,7 +27,7 @@ function evaluateVoltage(string, measurement) {
   if (measurement.vocV === null || isAtMost(measurement.vocV, maxDcVoltageV ?? Infinity)) {
     return result;
   }
-  const finding = createFinding('aboveInverterMax', 'fail', { maxDcVoltageV });
+  const finding = createFinding('aboveInverterMax', 'fail', { voltageV: maxDcVoltageV });
   return { ...result, status: 'fail', findings: [finding, ...result.findings] };
 }
 

@@ -42,7 +42,7 @@ export function evaluateInsulation(string, measurement) {
   }
   const isVoltageLow = testVoltageV !== null && measurement.testVoltageV < testVoltageV;
   const findings = isVoltageLow
-    ? [createFinding('testVoltageLow', 'warning', { testVoltageV })]
+    ? [createFinding('testVoltageLow', 'warning', { voltageV: testVoltageV })]
     : [];
   return createCheckedResult(findings, details);
 }

@@ -1,0 +1,29 @@
+import { TipBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FieldGroup } from '../../components/fields/FieldGroup';
+import { useI18n } from '../../components/providers/ServicesProvider';
+import { SectionHeader } from './SectionHeader';
+
+/** Irradiance and module temperature, which do not affect the readings of optimizers. */
+export function ConditionsSection({ string, previousEntry, fields, actions }) {
+  const { t } = useI18n();
+  if (string.optimizerCount !== null) {
+    return <TipBanner message={t('testRecord.optimizerTip')} />;
+  }
+  const { irradianceWPerM2 = null, moduleTempC = null } = previousEntry?.measurement ?? {};
+  return (
+    <>
+      <SectionHeader title={t('testRecord.conditions')} />
+      <FieldGroup fields={fields} actions={actions} />
+      {moduleTempC === null ? null : (
+        <Button
+          variant="secondary"
+          isCompact
+          icon="content-copy"
+          label={t('testRecord.copyConditions', { label: previousEntry.string.label })}
+          onPress={() => actions.applyChanges({ irradianceWPerM2, moduleTempC })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { getTemperatureUnit } from '../i18n/units';
+import { joinParts } from '../projects/text/describeParts';
+import { html } from '../reports/html';
+import { renderColumns, renderSection } from '../reports/reportParts';
+import { describeTestedString } from '../testRecords/describeTestedString';
+import { describeTests, formatReading, NO_VALUE } from '../testRecords/describeTests';
+import { renderResultTable } from './renderResultTable';
+
+function getTestRow(test) {
+  const { measuredText, deviationText, expectedText = null, limitText } = test;
+  const hasExpectedValue = expectedText !== null && expectedText !== NO_VALUE;
+  return {
+    ...test,
+    messages: test.findings.map((finding) => finding.message),
+    valueText: deviationText ? `${measuredText} (${deviationText})` : measuredText,
+    limitText: hasExpectedValue && limitText ? `${expectedText} ${limitText}` : expectedText,
+  };
+}
+
+function describeConditions({ irradianceWPerM2, moduleTempC, note }, standard, i18n) {
+  const describeReading = (labelKey, value, unit) =>
+    value === null ? null : `${i18n.t(labelKey)}: ${formatReading(value, unit, i18n)}`;
+  return joinParts([
+    describeReading('testRecord.fields.irradiance', irradianceWPerM2, 'W/m²'),
+    describeReading('testRecord.fields.moduleTemp', moduleTempC, getTemperatureUnit(standard)),
+    note,
+  ]);
+}
+
+function renderString(entry, standard, i18n) {
+  const table = renderResultTable({
+    ...describeTestedString(entry.string, i18n),
+    valueHeading: i18n.t('projectReport.tests.measured'),
+    limitHeading: i18n.t('testRecord.expected'),
+    rows: describeTests(entry, i18n).map(getTestRow),
+    note: describeConditions(entry.measurement, standard, i18n),
+  });
+  return html`<div class="unbroken">${table}</div>`;
+}
+
+function renderDetails(testRecord, { t, formatCalendarDate }) {
+  const details = [
+    [t('testRecord.details.tester'), testRecord?.testerName],
+    [t('testRecord.details.instrument'), testRecord?.instrument],
+    [t('testRecord.details.date'), testRecord && formatCalendarDate(testRecord.testDate)],
+  ];
+  return renderColumns(
+    details.map(
+      ([label, text]) => html`<div><p class="note">${label}</p><b>${text || NO_VALUE}</b></div>`,
+    ),
+  );
+}
+
+function renderSignatures({ client, testRecord }, { t }) {
+  const renderLine = (label, name) => html`<p class="signature">${label}<br /><b>${name}</b></p>`;
+  return html`<div class="unbroken">
+    <p class="note">${t('projectReport.tests.note')}</p>
+    ${renderColumns([
+      renderLine(t('projectReport.tests.testerSignature'), testRecord?.testerName),
+      renderLine(t('projectReport.tests.clientSignature'), client),
+    ])}
+  </div>`;
+}
+
+/** Every string's tests, measured or not, and the signature lines. Nothing without strings. */
+export function renderTestRecord(project, entries, i18n) {
+  if (entries.length === 0) {
+    return null;
+  }
+  const section = renderSection(i18n.t('projectReport.tests.title'), [
+    renderDetails(project.testRecord, i18n),
+    entries.map((entry) => renderString(entry, project.system.standard, i18n)),
+    renderSignatures(project, i18n),
+  ]);
+  return html`<div class="new-page">${section}</div>`;
+}

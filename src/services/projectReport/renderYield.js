@@ -1,0 +1,28 @@
+import { html } from '../reports/html';
+import { renderSection, renderValueTable } from '../reports/reportParts';
+
+/** @param {?object} projectYield The result of estimateProjectYield. */
+export function renderYield(projectYield, i18n) {
+  const { t, formatQuantity } = i18n;
+  const title = t('projectReport.yield.title');
+  if (projectYield === null) {
+    return renderSection(title, html`<p class="note">${t('projectReport.yield.missing')}</p>`);
+  }
+  const { annualKwh, specificYieldKwhPerKwp } = projectYield;
+  const figures = renderValueTable([
+    {
+      label: t('projectReport.yield.annual'),
+      text: formatQuantity(annualKwh, 'kWh', { decimals: 0 }),
+    },
+    {
+      label: t('projectReport.yield.specific'),
+      text: formatQuantity(specificYieldKwhPerKwp, 'kWh/kWp', { decimals: 0 }),
+    },
+  ]);
+  return renderSection(
+    title,
+    html`<div class="yield unbroken">
+      <div>${figures}<p class="note">${t('projectReport.yield.note')}</p></div>
+    </div>`,
+  );
+}

@@ -1,0 +1,155 @@
+import { getStatusName } from '../calculators/getStatusName';
+import { getInsulationRequirement } from './insulationTest';
+import { ISC_TOLERANCE_PERCENT } from './iscTest';
+import { OBSERVATION_KEYS } from './measurementForm';
+import { SAFETY_VOLTAGE_TOLERANCE_PERCENT } from './safetyVoltageTest';
+import { EMPTY_MEASUREMENT } from './testRecordSchema';
+import { VOC_TOLERANCE_PERCENT } from './vocTest';
+
+export const NO_VALUE = '–';
+
+const TITLE_KEYS = {
+  earthContinuity: 'testRecord.tests.earthContinuity',
+  polarity: 'testRecord.tests.polarity',
+  voc: 'testRecord.tests.voc',
+  isc: 'testRecord.tests.isc',
+  insulation: 'testRecord.tests.insulation',
+};
+
+const FINDING_KEYS = {
+  polarityReversed: 'testRecord.findings.polarityReversed',
+  earthOpen: 'testRecord.findings.earthOpen',
+  openCircuit: 'testRecord.findings.openCircuit',
+  missingModules: 'testRecord.findings.missingModules',
+  extraModules: 'testRecord.findings.extraModules',
+  reversedModule: 'testRecord.findings.reversedModule',
+  bypassDiodes: 'testRecord.findings.bypassDiodes',
+  vocLow: 'testRecord.findings.vocLow',
+  vocHigh: 'testRecord.findings.vocHigh',
+  vocSlightlyOff: 'testRecord.findings.vocSlightlyOff',
+  belowIdenticalString: 'testRecord.findings.belowIdenticalString',
+  fullSunAssumed: 'testRecord.findings.fullSunAssumed',
+  aboveInverterMax: 'testRecord.findings.aboveInverterMax',
+  missingOptimizers: 'testRecord.findings.missingOptimizers',
+  extraOptimizers: 'testRecord.findings.extraOptimizers',
+  unsafeVoltage: 'testRecord.findings.unsafeVoltage',
+  unknownIdleVoltage: 'testRecord.findings.unknownIdleVoltage',
+  noCurrent: 'testRecord.findings.noCurrent',
+  iscLow: 'testRecord.findings.iscLow',
+  iscHigh: 'testRecord.findings.iscHigh',
+  parallelStrings: 'testRecord.findings.parallelStrings',
+  insulationLow: 'testRecord.findings.insulationLow',
+  testVoltageLow: 'testRecord.findings.testVoltageLow',
+  needsModuleVoc: 'testRecord.findings.needsModuleVoc',
+  needsModuleIsc: 'testRecord.findings.needsModuleIsc',
+  needsModuleTemp: 'testRecord.findings.needsModuleTemp',
+  needsIrradiance: 'testRecord.findings.needsIrradiance',
+  needsTestVoltage: 'testRecord.findings.needsTestVoltage',
+};
+
+/** Formats a reading with every digit that a meter shows, or NO_VALUE for null. */
+export function formatReading(value, unit, i18n, options = { decimals: 3 }) {
+  return value === null
+    ? NO_VALUE
+    : i18n.formatQuantity(value, unit, { hasGrouping: false, ...options });
+}
+
+function formatDeviation(deviationPercent, tolerancePercent, i18n) {
+  const limits = { upperLimit: tolerancePercent, lowerLimit: -tolerancePercent };
+  const text = i18n.formatQuantity(deviationPercent, '%', { decimals: 1, ...limits });
+  return deviationPercent >= 0.05 ? `+${text}` : text;
+}
+
+function describeReading(test, { value, unit, decimals, tolerancePercent }, i18n) {
+  const { expected, deviationPercent } = test;
+  return {
+    isMeasured: value !== null,
+    measuredText: formatReading(value, unit, i18n),
+    expectedText: formatReading(expected, unit, i18n, { decimals }),
+    deviationText:
+      deviationPercent === null ? null : formatDeviation(deviationPercent, tolerancePercent, i18n),
+    limitText: `±${i18n.formatQuantity(tolerancePercent, '%')}`,
+  };
+}
+
+function describeTestVoltage(testVoltageV, i18n) {
+  const voltage = formatReading(testVoltageV, 'V', i18n);
+  return testVoltageV === null ? null : i18n.t('testRecord.atVoltage', { voltage });
+}
+
+function describeInsulation({ string, measurement }, i18n) {
+  const { minMegohm, testVoltageV } = getInsulationRequirement(string);
+  const readings = [measurement.insulationPositiveMegohm, measurement.insulationNegativeMegohm];
+  const resistanceText = readings.map((megohm) => formatReading(megohm, 'MΩ', i18n)).join(' / ');
+  const voltageText = describeTestVoltage(measurement.testVoltageV, i18n);
+  return {
+    isMeasured: readings.some((megohm) => megohm !== null),
+    measuredText: voltageText ? `${resistanceText} ${voltageText}` : resistanceText,
+    expectedText: `≥\u00a0${formatReading(minMegohm, 'MΩ', i18n)}`,
+    limitText: describeTestVoltage(testVoltageV, i18n),
+  };
+}
+
+function describeValues(name, entry, i18n) {
+  const { string, measurement, tests } = entry;
+  if (name === 'voc') {
+    const tolerancePercent =
+      string.optimizerCount === null ? VOC_TOLERANCE_PERCENT : SAFETY_VOLTAGE_TOLERANCE_PERCENT;
+    const reading = { value: measurement.vocV, unit: 'V', decimals: 1, tolerancePercent };
+    return describeReading(tests.voc, reading, i18n);
+  }
+  if (name === 'isc') {
+    const reading = {
+      value: measurement.iscA,
+      unit: 'A',
+      decimals: 2,
+      tolerancePercent: ISC_TOLERANCE_PERCENT,
+    };
+    return describeReading(tests.isc, reading, i18n);
+  }
+  if (name === 'insulation') {
+    return describeInsulation(entry, i18n);
+  }
+  const observation = measurement[name];
+  const isMeasured = observation !== null;
+  return {
+    isMeasured,
+    measuredText: isMeasured ? i18n.t(OBSERVATION_KEYS[observation]) : NO_VALUE,
+  };
+}
+
+function describeFinding({ code, severity, values }, i18n) {
+  const voltage = formatReading(values.voltageV ?? null, 'V', i18n);
+  return { code, severity, message: i18n.t(FINDING_KEYS[code], { ...values, voltage }) };
+}
+
+/** Returns the texts of each test of an entry of evaluateTestRecord, for screen and report. */
+export function describeTests(entry, i18n) {
+  return Object.entries(entry.tests).map(([name, { status, findings }]) => {
+    const values = describeValues(name, entry, i18n);
+    return {
+      name,
+      title: i18n.t(TITLE_KEYS[name]),
+      status,
+      statusLabel: values.isMeasured
+        ? getStatusName(status, i18n)
+        : i18n.t('testRecord.status.notTested'),
+      findings: values.isMeasured ? findings.map((finding) => describeFinding(finding, i18n)) : [],
+      ...values,
+    };
+  });
+}
+
+function isStarted({ measurement }) {
+  return Object.keys(measurement).some((name) => measurement[name] !== EMPTY_MEASUREMENT[name]);
+}
+
+/** Returns the badge text for the combined status of entries. */
+export function describeTestStatus(status, entries, i18n) {
+  if (status !== null) {
+    return getStatusName(status, i18n);
+  }
+  return entries.some(isStarted)
+    ? i18n.t('testRecord.status.incomplete')
+    : i18n.t('testRecord.status.notTested');
+}
