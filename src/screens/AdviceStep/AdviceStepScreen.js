@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TipBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useCalculatorForm } from '../../components/calculator/useCalculatorForm';
-import { FormField } from '../../components/fields/FormField';
+import { FieldGroup } from '../../components/fields/FieldGroup';
 import { FittedText } from '../../components/FittedText';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useLayout } from '../../components/hooks/useLayout';
@@ -17,11 +17,20 @@ import { AnswerField } from './AnswerField';
 import { PresetList } from './PresetList';
 import { StepProgress } from './StepProgress';
 
+/** A form field with its message and the action, if any, that resolves its error. */
+function StandardField({ field, actions }) {
+  const actionFields =
+    field.error && field.errorAction
+      ? [{ id: 'errorAction', type: 'button', ...field.errorAction }]
+      : [];
+  return <FieldGroup fields={[field, ...actionFields]} actions={actions} />;
+}
+
 function getFieldComponent(field) {
   if (field.isMainAnswer) {
     return AnswerField;
   }
-  return field.type === 'presets' ? PresetList : FormField;
+  return field.type === 'presets' ? PresetList : StandardField;
 }
 
 /** One question of Quick PV Advice. Each step is a route, so Android's back button goes back one. */

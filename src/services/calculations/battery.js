@@ -1,3 +1,5 @@
+export const DAYS_PER_YEAR = 365;
+
 export const DEFAULT_BATTERY_ASSUMPTIONS = {
   nightSharePercent: 60,
   autonomyDays: 1,

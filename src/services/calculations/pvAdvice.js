@@ -1,10 +1,9 @@
-import { DEFAULT_BATTERY_ASSUMPTIONS, sizeBattery } from './battery';
+import { DAYS_PER_YEAR, DEFAULT_BATTERY_ASSUMPTIONS, sizeBattery } from './battery';
 import { calculateArrayKwp, recommendInverter } from './inverter';
 import { roundUp } from './tolerance';
 
 export const DEFAULT_RESERVE_PERCENT = 10;
 export const ROOF_WP_PER_M2 = 215;
-export const DAYS_PER_YEAR = 365;
 
 const LARGE_ROOF_AREA_M2 = 50;
 const LOW_SPECIFIC_YIELD_KWH_PER_KWP = 750;
@@ -49,12 +48,14 @@ export function calculatePvAdvice(inputs) {
   ];
 
   return {
+    specificYieldKwhPerKwp,
     requiredKwp,
     panelCount,
     installedKwp,
     requiredInverterKw: inverter.requiredKw,
     inverterKw: inverter.inverterKw,
     batteryKwh: hasBattery ? battery.nominalKwh : null,
+    usableBatteryKwh: hasBattery ? battery.usableKwh : 0,
     annualYieldKwh: installedKwp * specificYieldKwhPerKwp,
     roofAreaM2,
     status: null,

@@ -8,7 +8,7 @@ import {
 } from './typicalYear';
 
 // Inverter efficiency curve of PVWatts (Dobos 2014).
-const NOMINAL_EFFICIENCY = 0.96;
+export const NOMINAL_EFFICIENCY = 0.96;
 const REFERENCE_EFFICIENCY = 0.9637;
 const CURVE = { offset: 0.9858, loadLoss: 0.0162, standbyLoss: 0.0059 };
 

@@ -1,14 +1,16 @@
+import { DAYS_PER_YEAR } from '../calculations/battery';
 import { findSmallestAtLeast } from '../calculations/tolerance';
 import { calculateEnergyBalance } from './energyBalance';
 import {
   assessBattery,
   calculateAnnualSaving,
+  calculateCumulativeBalances,
   calculatePaybackYears,
   calculateSystemPaybackYears,
 } from './payback';
 
 const SWEEP_SIZE_COUNT = 10;
-const DAYS_PER_YEAR = 365;
+const CASH_FLOW_YEAR_COUNT = 25;
 const ROUND_STEP_FACTORS = [1, 2, 5, 10];
 
 /** Returns evenly spaced round sizes from 0 that cover batteryKwh and a day's consumption. */
@@ -57,6 +59,7 @@ export function assessInvestment(household, options) {
     totalPrice: solar.price + battery.price,
     annualSaving: solar.annualSaving + battery.annualSaving,
     paybackYears: calculateSystemPaybackYears(solar, battery),
+    cumulativeBalances: calculateCumulativeBalances(solar, battery, CASH_FLOW_YEAR_COUNT),
     solar: {
       ...solar,
       paybackYears: calculatePaybackYears(solar.price, solar.annualSaving),

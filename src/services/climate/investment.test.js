@@ -40,9 +40,9 @@ describe('assessInvestment', () => {
     });
   });
 
-  it('finds that a battery loses money under net metering', () => {
+  it('finds that a battery saves nothing under net metering', () => {
     expect(assessExample({ tariff: { ...TARIFF, hasNetMetering: true } }).battery.verdict).toBe(
-      'losesMoney',
+      'savesNothing',
     );
   });
 

@@ -1,3 +1,4 @@
+import { calculateAnnualYield } from '../calculations/annualYield';
 import { simulateGeneration } from './roofYield';
 import { getSites } from './sites';
 
@@ -19,11 +20,13 @@ function findReferenceSite(specificYieldKwhPerKwp) {
 /**
  * Returns { site, generation } for a system whose specific yield is known but whose location is
  * not: the hourly generation of a reference site, scaled to that yield.
+ *
+ * @param {object} inputs See calculateAnnualYield.
  */
-export function simulateManualGeneration({ arrayKwp, specificYieldKwhPerKwp }) {
-  const site = findReferenceSite(specificYieldKwhPerKwp);
+export function simulateManualGeneration(inputs) {
+  const site = findReferenceSite(inputs.specificYieldKwhPerKwp);
   const reference = simulateGeneration({ site, roofFaces: [{ kwp: 1, ...REFERENCE_ROOF }] });
-  const annualKwh = arrayKwp * specificYieldKwhPerKwp;
+  const { annualKwh } = calculateAnnualYield(inputs);
   const scaleEnergy = (energyKwh) => (energyKwh * annualKwh) / reference.annualKwh;
   return { site, generation: { annualKwh, hourlyKwh: reference.hourlyKwh.map(scaleEnergy) } };
 }

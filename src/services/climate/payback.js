@@ -1,22 +1,27 @@
 import { TOLERANCE, isAtMost } from '../calculations/tolerance';
 
 /** The simulated gain from a battery exceeds HTW Berlin's, so results range down to this share. */
-export const MIN_BATTERY_GAIN_PERCENT = 80;
+const MIN_BATTERY_GAIN_PERCENT = 80;
 
 /**
- * Returns the annual value of the energy flows in energyBalance: purchases avoided plus export
- * income. Net metering credits exports at importPrice up to the year's imports; the remainder earns
- * exportPrice.
+ * Splits the useful energy into avoidedImportKwh, which is worth the import price, and
+ * paidExportKwh. Net metering counts exports as avoided imports, up to the year's imports.
  *
  * @param {object} energyBalance Result of calculateEnergyBalance.
- * @param {{ importPrice: number, exportPrice: number, hasNetMetering: boolean }} tariff Per kWh.
  */
-export function calculateAnnualSaving(energyBalance, { importPrice, exportPrice, hasNetMetering }) {
+export function splitEnergyByPrice(energyBalance, { hasNetMetering }) {
   const { directKwh, dischargeKwh, exportKwh, importKwh } = energyBalance;
   const nettedKwh = hasNetMetering ? Math.min(exportKwh, importKwh) : 0;
-  return (
-    (directKwh + dischargeKwh + nettedKwh) * importPrice + (exportKwh - nettedKwh) * exportPrice
-  );
+  return {
+    avoidedImportKwh: directKwh + dischargeKwh + nettedKwh,
+    paidExportKwh: exportKwh - nettedKwh,
+  };
+}
+
+/** @param {{ importPrice: number, exportPrice: number, hasNetMetering: boolean }} tariff Per kWh. */
+export function calculateAnnualSaving(energyBalance, tariff) {
+  const { avoidedImportKwh, paidExportKwh } = splitEnergyByPrice(energyBalance, tariff);
+  return avoidedImportKwh * tariff.importPrice + paidExportKwh * tariff.exportPrice;
 }
 
 /** Returns the simple payback period, or null if annualSaving never recovers price. */
@@ -26,7 +31,7 @@ export function calculatePaybackYears(price, annualSaving) {
 
 function getBatteryVerdict({ minPaybackYears, maxPaybackYears }, lifeYears) {
   if (minPaybackYears === null) {
-    return 'losesMoney';
+    return 'savesNothing';
   }
   if (isAtMost(maxPaybackYears, lifeYears)) {
     return 'pays';
@@ -76,4 +81,12 @@ export function calculateSystemPaybackYears(solar, battery) {
     totalPrice - battery.annualSaving * battery.lifeYears,
     solar.annualSaving,
   );
+}
+
+/** Returns savings minus prices at the end of each year from 0 to yearCount. */
+export function calculateCumulativeBalances(solar, battery, yearCount) {
+  return Array.from({ length: yearCount + 1 }, (_, year) => {
+    const batterySaving = battery.annualSaving * Math.min(year, battery.lifeYears);
+    return solar.annualSaving * year + batterySaving - solar.price - battery.price;
+  });
 }

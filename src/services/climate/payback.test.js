@@ -31,8 +31,8 @@ describe('assessBattery', () => {
     [499, 'marginal'],
     [400, 'marginal'],
     [399, 'doesNotPay'],
-    [0, 'losesMoney'],
-    [-50, 'losesMoney'],
+    [0, 'savesNothing'],
+    [-50, 'savesNothing'],
   ])('gives an annualSaving of %d the verdict %s', (annualSaving, expectedVerdict) => {
     expect(assessBattery({ ...battery, annualSaving }).verdict).toBe(expectedVerdict);
   });

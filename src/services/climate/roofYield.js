@@ -1,11 +1,10 @@
+import { DEFAULT_DC_AC_RATIO } from '../calculations/inverter';
 import { simulateAcEnergy } from './acEnergy';
 import { simulateDcPower } from './dcPower';
 import { sumValues } from './sumValues';
 
 /** Covers the difference between weather datasets, which exceeds the error of the model. */
 export const YIELD_UNCERTAINTY_PERCENT = 10;
-
-const DEFAULT_DC_AC_RATIO = 1.2;
 
 /** Returns the result of calculateRoofYield with hourlyKwh, the hourly series of AC energy. */
 export function simulateGeneration({

@@ -1,4 +1,5 @@
 import { createScaledUnit } from '../../i18n/units';
+import { getYieldModeField, isRoofMode, validateClimateSite } from '../roof/yieldMode';
 import { getAnnualKwhField, getPanelWpField, getSpecificYieldField } from '../systemFields';
 import {
   getBatteryPresets,
@@ -6,6 +7,7 @@ import {
   getPanelPresets,
   getRegionPresets,
 } from './advicePresets';
+import { getAdviceRoofFields } from './getAdviceRoofFields';
 import { pvAdviceCalculator } from './pvAdviceCalculator';
 
 const KWH_PER_MONTH = createScaledUnit('kWh', 12, 1);
@@ -51,7 +53,11 @@ function getPanelFields(inputs, i18n) {
 }
 
 function getYieldFields(inputs, i18n) {
+  if (isRoofMode(inputs)) {
+    return [getYieldModeField(i18n), ...getAdviceRoofFields(inputs, i18n)];
+  }
   return [
+    getYieldModeField(i18n),
     { ...getSpecificYieldField(i18n), isMainAnswer: true },
     {
       id: 'presets',
@@ -83,8 +89,9 @@ export const ADVICE_STEPS = [
   },
   {
     getFields: getYieldFields,
+    validateInputs: validateClimateSite,
     getQuestionKey: () => 'advice.steps.yield.question',
-    tipKey: 'advice.fields.specificYield.tooltip',
+    tipKey: 'advice.steps.yield.tip',
   },
   {
     getFields: getBatteryFields,

@@ -1,11 +1,11 @@
-import { DEFAULT_BATTERY_ASSUMPTIONS } from '../../calculations/battery';
+import { DAYS_PER_YEAR, DEFAULT_BATTERY_ASSUMPTIONS } from '../../calculations/battery';
 import { DEFAULT_DC_AC_RATIO } from '../../calculations/inverter';
-import { DAYS_PER_YEAR, ROOF_WP_PER_M2 } from '../../calculations/pvAdvice';
+import { ROOF_WP_PER_M2 } from '../../calculations/pvAdvice';
 
 export function getAdviceFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
   const { nightSharePercent, depthOfDischargePercent } = DEFAULT_BATTERY_ASSUMPTIONS;
   const annualKwh = formatNumber(inputs.annualKwh);
-  const specificYield = formatNumber(inputs.specificYieldKwhPerKwp);
+  const specificYield = formatNumber(result.specificYieldKwhPerKwp, { decimals: 1 });
   const installedKwp = formatNumber(result.installedKwp);
   const panelWp = formatNumber(inputs.panelWp);
   const steps = [

@@ -1,8 +1,18 @@
 import { getRegionalDefaults } from '../../calculations/countries';
 import { calculatePvAdvice, DEFAULT_RESERVE_PERCENT } from '../../calculations/pvAdvice';
+import { getEquatorAzimuthDeg } from '../../climate/compass';
+import { getLastLocation } from '../../climate/recentLocations';
+import { calculateRoofAdvice } from '../../climate/roofAdvice';
 import { drawSolarRoof } from '../../drawings/drawSolarRoof';
-import { getAreaUnit } from '../../i18n/units';
 import { describeInverterFinding } from '../inverterAdvice/describeInverterFinding';
+import { getMonthlyChart } from '../roof/monthlyChart';
+import { DEFAULT_TILT_DEG } from '../roof/orientationFields';
+import {
+  findClimateSite,
+  getYieldModeField,
+  isRoofMode,
+  validateClimateSite,
+} from '../roof/yieldMode';
 import {
   DEFAULT_PANEL_WP,
   getAnnualKwhField,
@@ -11,6 +21,9 @@ import {
 } from '../systemFields';
 import { getHouseholds } from './advicePresets';
 import { getAdviceFormulaSteps } from './getAdviceFormulaSteps';
+import { getAdviceNextTools } from './getAdviceNextTools';
+import { getAdviceRoofFields } from './getAdviceRoofFields';
+import { getAdviceRows } from './getAdviceRows';
 
 const TIP_KEYS = {
   largeRoofArea: 'advice.tips.largeRoofArea',
@@ -19,15 +32,21 @@ const TIP_KEYS = {
   withoutBattery: 'advice.tips.withoutBattery',
 };
 
-function getDefaultValues(settings) {
+function getDefaultValues(settings, drafts) {
+  const location = getLastLocation(drafts);
   const [, typicalHousehold] = getHouseholds(settings);
   return {
     region: settings.region,
     countryCode: settings.countryCode,
+    standard: getRegionalDefaults(settings).standard,
     billingPeriod: 'year',
     annualKwh: typicalHousehold.annualKwh,
     panelWp: DEFAULT_PANEL_WP,
+    yieldMode: 'manual',
     specificYieldKwhPerKwp: settings.specificYieldDefault,
+    location,
+    tiltDeg: DEFAULT_TILT_DEG,
+    azimuthDeg: getEquatorAzimuthDeg(location?.latitude ?? 0),
     hasBattery: false,
     reservePercent: DEFAULT_RESERVE_PERCENT,
   };
@@ -38,7 +57,8 @@ function getFields(inputs, i18n) {
   const answerFields = [
     getAnnualKwhField(i18n),
     getPanelWpField(i18n),
-    getSpecificYieldField(i18n),
+    getYieldModeField(i18n),
+    ...(isRoofMode(inputs) ? getAdviceRoofFields(inputs, i18n) : [getSpecificYieldField(i18n)]),
     {
       id: 'hasBattery',
       type: 'switch',
@@ -62,51 +82,9 @@ function getFields(inputs, i18n) {
 
 function calculateResult(inputs) {
   const { singlePhaseLimitKva } = getRegionalDefaults(inputs);
-  return calculatePvAdvice({ ...inputs, singlePhaseLimitKva });
-}
-
-function getResultRows(inputs, result, { t, formatQuantity, formatQuantityParts }) {
-  const areaUnit = getAreaUnit(getRegionalDefaults(inputs).standard);
-  const batteryParts =
-    result.batteryKwh === null
-      ? { value: t('advice.result.noBattery') }
-      : formatQuantityParts(result.batteryKwh, 'kWh', { decimals: 1 });
-  return [
-    {
-      role: 'primary',
-      label: t('advice.result.toCover', {
-        energy: formatQuantity(inputs.annualKwh, 'kWh', { decimals: 0 }),
-      }),
-      ...formatQuantityParts(
-        result.panelCount,
-        t('advice.result.panelUnit', { count: result.panelCount }),
-      ),
-      note: t('advice.result.note', {
-        arrayPower: formatQuantity(result.installedKwp, 'kWp'),
-        panelPower: formatQuantity(inputs.panelWp, 'Wp'),
-      }),
-    },
-    {
-      role: 'stat',
-      label: t('advice.result.inverter'),
-      ...formatQuantityParts(result.inverterKw ?? result.requiredInverterKw, 'kW', { decimals: 1 }),
-    },
-    { role: 'stat', label: t('advice.result.battery'), ...batteryParts },
-    {
-      role: 'stat',
-      label: t('advice.result.annualYield'),
-      ...formatQuantityParts(result.annualYieldKwh, 'kWh', { decimals: 0 }),
-    },
-    { label: t('advice.result.requiredPower'), ...formatQuantityParts(result.requiredKwp, 'kWp') },
-    {
-      label: t('advice.result.installedPower'),
-      ...formatQuantityParts(result.installedKwp, 'kWp'),
-    },
-    {
-      label: t('advice.result.roofArea'),
-      ...formatQuantityParts(result.roofAreaM2, areaUnit, { decimals: 0, rounding: 'up' }),
-    },
-  ];
+  return isRoofMode(inputs)
+    ? calculateRoofAdvice({ ...inputs, singlePhaseLimitKva, site: findClimateSite(inputs) })
+    : calculatePvAdvice({ ...inputs, singlePhaseLimitKva });
 }
 
 function getPicture(inputs, { panelCount }, { t }) {
@@ -122,12 +100,15 @@ function describeFinding(finding, inputs, result, i18n) {
   return tipKey ? { message: i18n.t(tipKey) } : describeInverterFinding(finding, i18n);
 }
 
-function getNextTools({ region, countryCode, panelWp }, { panelCount }, { t }) {
+function getCharts(inputs, result, i18n) {
+  if (!isRoofMode(inputs)) {
+    return [];
+  }
+  const share = i18n.formatQuantity(result.selfSufficiencyPercent, '%', { decimals: 0 });
   return [
     {
-      toolId: 'inverterAdvice',
-      description: t('advice.result.tuneInverter'),
-      inputs: { region, countryCode, arrayInput: 'panels', panelCount, panelWp },
+      ...getMonthlyChart(result, i18n),
+      caption: i18n.t('advice.result.selfSufficiencyCaption', { share }),
     },
   ];
 }
@@ -136,10 +117,12 @@ export const pvAdviceCalculator = {
   id: 'pvAdvice',
   getDefaultValues,
   getFields,
+  validateInputs: validateClimateSite,
   calculateResult,
-  getResultRows,
+  getResultRows: getAdviceRows,
   getPicture,
+  getCharts,
   describeFinding,
   getFormulaSteps: getAdviceFormulaSteps,
-  getNextTools,
+  getNextTools: getAdviceNextTools,
 };

@@ -1,0 +1,86 @@
+import {
+  DAYS_PER_YEAR,
+  DEFAULT_BATTERY_ASSUMPTIONS,
+  sizeBattery,
+} from '../../calculations/battery';
+import { drawBatteryFill } from '../../drawings/drawBatteryFill';
+import { getPaybackLink, roundBatteryKwh } from '../payback/getPaybackLink';
+import { getBatteryFields } from './getBatteryFields';
+
+const CAPACITY_FORMAT = { decimals: 1 };
+
+function getDefaultValues() {
+  return { billingPeriod: 'day', dailyKwh: 10, ...DEFAULT_BATTERY_ASSUMPTIONS };
+}
+
+function getResultRows(inputs, result, { t, formatQuantityParts }) {
+  const formatCapacity = (capacityKwh) => formatQuantityParts(capacityKwh, 'kWh', CAPACITY_FORMAT);
+  return [
+    { role: 'primary', label: t('climate.battery.nominal'), ...formatCapacity(result.nominalKwh) },
+    { role: 'stat', label: t('climate.battery.usable'), ...formatCapacity(result.usableKwh) },
+    {
+      role: 'stat',
+      label: t('climate.battery.wholeDays'),
+      ...formatCapacity(result.wholeDayNominalKwh),
+    },
+  ];
+}
+
+function getPicture({ depthOfDischargePercent }, result, { t, formatQuantity }) {
+  const usableLabel = t('climate.battery.usableShare', {
+    share: formatQuantity(depthOfDischargePercent, '%'),
+  });
+  const reserveLabel = t('climate.battery.reserveShare', {
+    share: formatQuantity(100 - depthOfDischargePercent, '%'),
+  });
+  const usableFraction = depthOfDischargePercent / 100;
+  return {
+    description: `${t('common.tools.battery')}: ${usableLabel}, ${reserveLabel}`,
+    draw: (frame) => drawBatteryFill({ usableFraction, usableLabel, reserveLabel }, frame),
+  };
+}
+
+function getFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
+  const formatCapacity = (capacityKwh) => formatQuantity(capacityKwh, 'kWh', CAPACITY_FORMAT);
+  const dailyKwh = formatNumber(inputs.dailyKwh);
+  const autonomyDays = formatNumber(inputs.autonomyDays);
+  const nightShare = formatQuantity(inputs.nightSharePercent, '%');
+  const depthOfDischarge = formatQuantity(inputs.depthOfDischargePercent, '%');
+  return [
+    {
+      label: t('climate.battery.usable'),
+      formula: t('climate.battery.usableFormula'),
+      substitution: `${dailyKwh} × ${nightShare} × ${autonomyDays} = ${formatCapacity(result.usableKwh)}`,
+    },
+    {
+      label: t('climate.battery.nominal'),
+      formula: t('climate.battery.nominalFormula'),
+      substitution: `${formatNumber(result.usableKwh)} / ${depthOfDischarge} = ${formatCapacity(result.nominalKwh)}`,
+    },
+    {
+      label: t('climate.battery.wholeDays'),
+      formula: t('climate.battery.wholeDaysFormula'),
+      substitution: `${dailyKwh} × ${autonomyDays} / ${depthOfDischarge} = ${formatCapacity(result.wholeDayNominalKwh)}`,
+    },
+  ];
+}
+
+function getNextTools({ dailyKwh }, { usableKwh }, i18n) {
+  return [
+    getPaybackLink(
+      { annualKwh: Math.round(dailyKwh * DAYS_PER_YEAR), batteryKwh: roundBatteryKwh(usableKwh) },
+      i18n,
+    ),
+  ];
+}
+
+export const batteryCalculator = {
+  id: 'battery',
+  getDefaultValues,
+  getFields: getBatteryFields,
+  calculateResult: sizeBattery,
+  getResultRows,
+  getPicture,
+  getFormulaSteps,
+  getNextTools,
+};
