@@ -1,5 +1,6 @@
 import { listStrings } from '../src/services/projects/systemModel';
 import { EMPTY_MEASUREMENT } from '../src/services/testRecords/testRecordSchema';
+import { buildInverter, buildSystem } from './systemBuilders';
 
 /** Returns what a sound string measures at STC. */
 function buildSoundMeasurement({ input, optimizerCount }) {
@@ -29,4 +30,34 @@ export function buildTestRecord(system, changesByIndex = []) {
     testDate: '2026-06-15',
     measurementsByStringId: Object.fromEntries(measurementEntries),
   };
+}
+
+/** Returns a complete project record with the id "tested-project". */
+export function buildTestedProject(fields) {
+  return {
+    id: 'tested-project',
+    createdAt: '2026-06-15T09:00:00.000Z',
+    updatedAt: '2026-06-15T09:00:00.000Z',
+    name: 'Garage roof',
+    client: 'De Vries family',
+    address: 'Lindelaan 12, Utrecht',
+    notes: '',
+    location: {
+      name: 'Utrecht',
+      region: null,
+      countryCode: 'NL',
+      latitude: 52.09,
+      longitude: 5.12,
+    },
+    system: buildSystem(),
+    testRecord: null,
+    ...fields,
+  };
+}
+
+/** Returns a project with stringCount sound strings, two per inverter. */
+export function buildLargeTestedProject(stringCount) {
+  const inverters = Array.from({ length: stringCount / 2 }, () => buildInverter());
+  const system = buildSystem({ inverters });
+  return buildTestedProject({ system, testRecord: buildTestRecord(system) });
 }

@@ -1,5 +1,4 @@
 export const PLATFORM_ROUTES = {
   StringTest: () => require('../StringTest/StringTestScreen').StringTestScreen,
   TestDetails: () => require('../TestDetails/TestDetailsScreen').TestDetailsScreen,
-  TestStrings: () => require('../TestStrings/TestStringsScreen').TestStringsScreen,
 };

@@ -1,6 +1,7 @@
 import { formatLocationName } from '../climate/formatLocation';
 import { checkSystem } from '../projects/checkSystem';
 import { estimateProjectYield } from '../projects/estimateProjectYield';
+import { hasInverters } from '../projects/systemModel';
 import { describeChain } from '../projects/text/describeChain';
 import { html } from '../reports/html';
 import { renderFindings, renderSection } from '../reports/reportParts';
@@ -56,8 +57,9 @@ function renderProjectWithSystem(project, calculations, i18n) {
 
 /** Returns the paginated report of a project and its saved calculations, for renderReportHtml. */
 export function buildProjectReport(project, calculations, i18n) {
-  const renderProject =
-    project.system?.inverters.length > 0 ? renderProjectWithSystem : renderProjectWithoutSystem;
+  const renderProject = hasInverters(project.system)
+    ? renderProjectWithSystem
+    : renderProjectWithoutSystem;
   return {
     title: i18n.t('projectReport.title'),
     subtitle: project.name,

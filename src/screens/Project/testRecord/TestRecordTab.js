@@ -1,23 +1,23 @@
 import { useMemo } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { useOpenRoute } from '../../../components/hooks/useOpenRoute';
-import { ListCard } from '../../../components/ListCard';
+import { ListCard, ListCardItem } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useI18n } from '../../../components/providers/ServicesProvider';
+import { ScreenList } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { hasInverters } from '../../../services/projects/systemModel';
+import { joinParts } from '../../../services/projects/text/describeParts';
 import { evaluateTestRecord } from '../../../services/testRecords/evaluateTestRecord';
 import { StringRow } from './StringRow';
 import { TestRecordSummary } from './TestRecordSummary';
-
-/** The tab is not virtualized, so a longer list continues on a screen of its own. */
-const MAX_ROW_COUNT = 12;
 
 function describeDetails(testRecord, { t, formatCalendarDate }) {
   if (!testRecord?.testerName) {
     return t('testRecord.details.prompt');
   }
   const { testerName, instrument, testDate } = testRecord;
-  return [testerName, instrument, formatCalendarDate(testDate)].filter(Boolean).join(' · ');
+  return joinParts([testerName, instrument, formatCalendarDate(testDate)]);
 }
 
 export function TestRecordTab({ project: { id: projectId, system, testRecord } }) {
@@ -31,48 +31,53 @@ export function TestRecordTab({ project: { id: projectId, system, testRecord } }
   const openHelp = () => openRoute('Help', { topicId: 'testRecord' });
 
   if (entries.length === 0) {
-    const hasMicroinverters = system?.inverters.length > 0;
-    return (
+    const emptyState = (
       <EmptyState
         icon="clipboard-check-outline"
         title={t('testRecord.empty.title')}
-        message={
-          hasMicroinverters ? t('testRecord.empty.microinverters') : t('testRecord.empty.noSystem')
-        }
+        message={t(
+          hasInverters(system) ? 'testRecord.empty.microinverters' : 'testRecord.empty.noSystem',
+        )}
         action={{ label: t('testRecord.help.title'), variant: 'secondary', onPress: openHelp }}
       />
     );
+    return <ScreenList hasScreenFooter data={entries} ListEmptyComponent={emptyState} />;
   }
 
   return (
-    <>
-      <TestRecordSummary status={status} entries={entries} />
-      <SectionTitle>{t('testRecord.chooseString')}</SectionTitle>
-      <ListCard>
-        {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-          <StringRow key={entry.string.id} projectId={projectId} entry={entry} />
-        ))}
-        {entries.length > MAX_ROW_COUNT ? (
+    <ScreenList
+      hasScreenFooter
+      data={entries}
+      keyExtractor={(entry) => entry.string.id}
+      renderItem={({ item, index }) => (
+        <ListCardItem isFirst={index === 0} isLast={index === entries.length - 1}>
+          <StringRow projectId={projectId} entry={item} />
+        </ListCardItem>
+      )}
+      header={
+        <>
+          <TestRecordSummary status={status} entries={entries} />
+          <ListCard>
+            <ListRow
+              icon="account-hard-hat-outline"
+              title={t('testRecord.details.title')}
+              subtitle={describeDetails(testRecord, i18n)}
+              onPress={() => openRoute('TestDetails', { projectId })}
+            />
+          </ListCard>
+          <SectionTitle>{t('testRecord.chooseString')}</SectionTitle>
+        </>
+      }
+      footer={
+        <ListCard>
           <ListRow
-            title={t('testRecord.allStrings', { total: entries.length })}
-            onPress={() => openRoute('TestStrings', { projectId })}
+            icon="help-circle-outline"
+            title={t('testRecord.help.title')}
+            subtitle={t('testRecord.help.subtitle')}
+            onPress={openHelp}
           />
-        ) : null}
-      </ListCard>
-      <ListCard>
-        <ListRow
-          icon="account-hard-hat-outline"
-          title={t('testRecord.details.title')}
-          subtitle={describeDetails(testRecord, i18n)}
-          onPress={() => openRoute('TestDetails', { projectId })}
-        />
-        <ListRow
-          icon="help-circle-outline"
-          title={t('testRecord.help.title')}
-          subtitle={t('testRecord.help.subtitle')}
-          onPress={openHelp}
-        />
-      </ListCard>
-    </>
+        </ListCard>
+      }
+    />
   );
 }
