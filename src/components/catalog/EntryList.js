@@ -41,6 +41,7 @@ export function EntryList({ sections, scrollResetKey, onPressEntry, ...listProps
       // Rows have no state, so a keystroke updates them in place instead of mounting new ones.
       keyExtractor={(_, index) => String(index)}
       windowSize={5}
+      ListFooterComponentStyle={items.length === 0 ? styles.footerBelowHeader : null}
       renderItem={({ item, index }) => (
         <>
           {item.isFirst ? (
@@ -59,5 +60,6 @@ export function EntryList({ sections, scrollResetKey, onPressEntry, ...listProps
 
 const styles = StyleSheet.create({
   title: { marginBottom: SPACING.sm },
+  footerBelowHeader: { marginTop: -SPACING.md },
   laterTitle: { marginTop: SPACING.lg },
 });

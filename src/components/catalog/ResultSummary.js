@@ -2,9 +2,7 @@ import { getResultEntries } from '../../services/catalog/searchResult';
 import { Banner } from '../Banner';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useI18n } from '../providers/ServicesProvider';
-import { SectionTitle } from '../SectionTitle';
-import { BestMatchCard } from './BestMatchCard';
-import { LabelDifferenceBanner } from './LabelDifferenceBanner';
+import { BestMatch } from './BestMatch';
 import { NoMatchNotice } from './NoMatchNotice';
 
 function getAnnouncement(result, t) {
@@ -32,21 +30,13 @@ export function ResultSummary({ result, getEntryAction, onPressEntry, onAdd, ...
   const { bestMatch, matches, request } = result;
   if (bestMatch !== null) {
     return (
-      <>
-        <SectionTitle>{t('catalog.search.bestMatch')}</SectionTitle>
-        {request.isScan ? (
-          <LabelDifferenceBanner
-            entry={bestMatch}
-            labelText={request.text}
-            onReview={() => onAdd(bestMatch)}
-          />
-        ) : null}
-        <BestMatchCard
-          entry={bestMatch}
-          onPress={onPressEntry}
-          action={getEntryAction(bestMatch)}
-        />
-      </>
+      <BestMatch
+        entry={bestMatch}
+        request={request}
+        action={getEntryAction(bestMatch)}
+        onPress={onPressEntry}
+        onReview={() => onAdd(bestMatch)}
+      />
     );
   }
   if (matches.length === 0) {

@@ -1,10 +1,10 @@
-import { TipBanner } from '../../components/Banner';
 import { ManufacturerChips } from '../../components/catalog/ManufacturerChips';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
 import { getEntryCount } from '../../services/catalog/catalogIndex';
 
 /** What Search offers while nothing is typed. */
@@ -15,7 +15,9 @@ export function SearchStart({ indexes, isFirstUse, onQuery }) {
   return (
     <>
       {isFirstUse ? (
-        <TipBanner message={t('catalog.search.intro', { entryCount: formatNumber(entryCount) })} />
+        <Text variant="note" color="textSecondary">
+          {t('catalog.search.intro', { entryCount: formatNumber(entryCount) })}
+        </Text>
       ) : null}
       <ManufacturerChips kind={null} onSelect={onQuery} />
       <SectionTitle>{t('catalog.search.library')}</SectionTitle>

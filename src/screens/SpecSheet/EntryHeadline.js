@@ -26,6 +26,11 @@ export function EntryHeadline({ entry, picture }) {
         >
           {entry.model}
         </FittedText>
+        {entry.aliases.length > 0 ? (
+          <Text variant="caption" color="onResultCardSecondary">
+            {entry.aliases.join(' · ')}
+          </Text>
+        ) : null}
       </View>
       {picture ? <Picture picture={picture} width={innerWidth} isOnResultCard /> : null}
       <StatRow rows={getKeySpecRows(entry, i18n)} isOnResultCard />

@@ -1,11 +1,12 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TipBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useOpenEntryInTool } from '../../components/catalog/useOpenEntryInTool';
 import { DocumentResults } from '../../components/documents/DocumentResults';
 import { useDocumentSearch } from '../../components/documents/useDocumentSearch';
+import { useLayout } from '../../components/hooks/useLayout';
 import { useShareReport } from '../../components/hooks/useShareReport';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useSelectionRequest } from '../../components/providers/SelectionProvider';
@@ -13,6 +14,7 @@ import { useI18n, useRecord } from '../../components/providers/ServicesProvider'
 import { ValueList } from '../../components/results/ValueList';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { SPACING } from '../../components/theme/metrics';
 import { getTool } from '../../services/calculators/tools';
 import { getModelNames } from '../../services/catalog/entry';
 import { getToolActionLabel, TOOL_IDS_BY_KIND } from '../../services/catalog/entryTools';
@@ -20,10 +22,13 @@ import { buildSpecSheetReport } from '../../services/catalog/specSheet/buildSpec
 import { describeSpecSheet } from '../../services/catalog/specSheet/describeSpecSheet';
 import { EntryHeadline } from './EntryHeadline';
 
+const MIN_TOOL_BUTTON_WIDTH = 170;
+
 /** Shows route.params.entry, or its current version if it is in My equipment. */
 export function SpecSheetScreen({ navigation, route }) {
   const i18n = useI18n();
   const { t } = i18n;
+  const { fontScale } = useLayout();
   const record = useRecord('equipment', route.params.entry.id);
   const entry = record ?? route.params.entry;
   const documentSearch = useDocumentSearch({ modelNames: getModelNames(entry) });
@@ -41,24 +46,27 @@ export function SpecSheetScreen({ navigation, route }) {
   }
 
   const footer = (
-    <ButtonRow>
+    <View style={styles.footer}>
       <Button
         variant="secondary"
         icon="file-pdf-box"
         label={t('common.actions.pdf')}
         isBusy={isSharing}
         onPress={shareReport}
+        style={styles.pdfButton}
       />
       <Button
         label={getToolActionLabel(mainToolId, i18n)}
         onPress={() => openEntryInTool(entry, mainToolId)}
+        style={[styles.toolButton, { flexBasis: MIN_TOOL_BUTTON_WIDTH * fontScale }]}
       />
-    </ButtonRow>
+    </View>
   );
   return (
     <Screen title={t('catalog.sheet.title')} helpTopicId="search" footer={footer}>
       <EntryHeadline entry={entry} picture={picture} />
       {note ? <TipBanner message={note} /> : null}
+      <DocumentResults results={documentSearch.results} />
       {sections.map(({ title, rows }) => (
         <Fragment key={title}>
           <SectionTitle>{title}</SectionTitle>
@@ -91,7 +99,12 @@ export function SpecSheetScreen({ navigation, route }) {
           </ListCard>
         </>
       ) : null}
-      <DocumentResults results={documentSearch.results} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  pdfButton: { flexGrow: 1 },
+  toolButton: { flexGrow: 3, flexShrink: 1 },
+});

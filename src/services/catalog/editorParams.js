@@ -1,5 +1,18 @@
-import { removeManufacturerPrefix } from './manufacturers';
+import { getManufacturerKeys } from './manufacturers';
+import { getSearchKey } from './searchKey';
 import { getResultEntries } from './searchResult';
+
+/** Splits query after its leading words if they name manufacturer. */
+function splitQuery(query, manufacturer) {
+  const words = query.trim().split(/\s+/);
+  const manufacturerKeys = getManufacturerKeys(manufacturer);
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    if (manufacturerKeys.includes(getSearchKey(words.slice(0, wordCount).join('')))) {
+      return { manufacturer, model: words.slice(wordCount).join(' ') };
+    }
+  }
+  return { manufacturer: null, model: words.join(' ') };
+}
 
 /**
  * Returns the route params of the equipment editor for adding what a search did not find.
@@ -9,20 +22,12 @@ import { getResultEntries } from './searchResult';
 export function getEditorParams(result, copyOf) {
   const { text, imageUri, isScan, kind } = result.request;
   if (isScan) {
-    return {
-      kind: copyOf?.kind ?? kind,
-      copyOf,
-      labelText: text,
-      imageUri,
-      manufacturer: copyOf?.manufacturer ?? result.manufacturer,
-    };
+    return { kind, copyOf, labelText: text, imageUri, manufacturer: result.manufacturer };
   }
   const [nearestEntry] = getResultEntries(result);
-  const name = text.trim();
-  const model = nearestEntry ? removeManufacturerPrefix(name, nearestEntry.manufacturer) : name;
   return {
-    kind: kind ?? nearestEntry?.kind ?? null,
-    manufacturer: model === name ? null : nearestEntry.manufacturer,
-    model,
+    kind,
+    suggestedKind: nearestEntry?.kind ?? null,
+    ...splitQuery(text, nearestEntry?.manufacturer ?? ''),
   };
 }

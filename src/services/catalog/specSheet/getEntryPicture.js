@@ -8,13 +8,15 @@ function getIvCurvePicture(specs, { t, formatQuantity }) {
     return null;
   }
   const mpp = `${formatQuantity(vmpV, 'V')} · ${formatQuantity(impA, 'A')}`;
+  const isc = formatQuantity(iscA, 'A');
+  const voc = formatQuantity(vocV, 'V');
   const labels = {
-    isc: formatQuantity(iscA, 'A'),
+    isc: `${t('catalog.keySpecs.iscA')} ${isc}`,
     mpp: `MPP ${mpp}`,
-    voc: formatQuantity(vocV, 'V'),
+    voc: `${t('catalog.keySpecs.vocV')} ${voc}`,
   };
   return {
-    description: t('catalog.sheet.ivCurve', { ...labels, mpp }),
+    description: t('catalog.sheet.ivCurve', { isc, mpp, voc }),
     draw: (frame) => drawIvCurve({ specs, labels }, frame),
   };
 }

@@ -1,0 +1,35 @@
+import { getBundledEntry } from '../../../test/catalog/entries';
+import { findLabelDifferences } from './labelDifferences';
+
+const getModuleLabel = (vocText) =>
+  `Pmax 300 W\nVmp 32.6 V\nImp 9.20 A\nVoc ${vocText} V\nIsc 9.70 A`;
+const getInverterLabel = (voltageV) =>
+  `PV Inverter\nMax. DC input voltage ${voltageV} V\nMPPT voltage range 200-450 V`;
+
+describe('findLabelDifferences', () => {
+  it('reports a rating that differs from the listed one', () => {
+    expect(findLabelDifferences(getBundledEntry('CS6K-300MS'), getModuleLabel('40.9'))).toEqual([
+      { key: 'vocV', labelValue: 40.9, listedValue: 39.7 },
+    ]);
+  });
+
+  it('ignores a rounding difference', () => {
+    expect(findLabelDifferences(getBundledEntry('CS6K-300MS'), getModuleLabel('39.74'))).toEqual(
+      [],
+    );
+  });
+
+  it('reports a maximum DC voltage that the entry lacks', () => {
+    expect(findLabelDifferences(getBundledEntry('SE6000H-US'), getInverterLabel(480))).toEqual([
+      { key: 'maxDcVoltageV', labelValue: 480, listedValue: null },
+    ]);
+  });
+
+  it('reports a maximum DC voltage below the listed one', () => {
+    expect(findLabelDifferences(getBundledEntry('SG10RT'), getInverterLabel(600))).toHaveLength(1);
+  });
+
+  it('keeps a listed maximum DC voltage that is stricter than the label', () => {
+    expect(findLabelDifferences(getBundledEntry('SG10RT'), getInverterLabel(1100))).toEqual([]);
+  });
+});
