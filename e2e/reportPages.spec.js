@@ -28,7 +28,7 @@ function createPrintJob(toolId, language, region) {
   const i18n = getI18n(language);
   const settings = { ...getDefaultSettings(), region, companyName: LONGEST_COMPANY_NAME };
   const calculator = getCalculator(toolId);
-  const inputs = calculator.getDefaultValues(settings, {});
+  const inputs = calculator.getDefaultValues(settings);
   const calculation = {
     inputs,
     result: calculator.calculateResult(inputs),

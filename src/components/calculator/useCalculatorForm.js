@@ -36,10 +36,14 @@ export function useCalculatorForm(calculator, { inputs: handedInputs, calculatio
     }
   }, [calculator, defaultsKey, draftStore, inputs, isReopened, isValid]);
 
+  function resetToDefaults() {
+    const drafts = { ...draftStore.getState().drafts, [calculator.id]: null };
+    actions.resetInputs(readInputs({ drafts }));
+  }
+
   return {
     ...form,
     reloadDraft: useStableCallback(() => actions.resetInputs(readInputs())),
-    resetToDefaults: () =>
-      actions.resetInputs(calculator.getDefaultValues(settings, draftStore.getState().drafts)),
+    resetToDefaults,
   };
 }

@@ -12,9 +12,10 @@ export function getInitialInputs(calculator, { settings, drafts, savedInputs, ha
   const draft = drafts[calculator.id];
   const draftInputs = draft?.defaultsKey === getDefaultsKey(settings) ? draft.inputs : null;
   const keptInputs = handedInputs && draftInputs ? calculator.getKeptInputs?.(draftInputs) : null;
-  return {
-    ...calculator.getDefaultValues(settings, drafts),
+  const inputs = {
+    ...calculator.getDefaultValues(settings),
     ...keptInputs,
     ...(savedInputs ?? handedInputs ?? draftInputs),
   };
+  return savedInputs ? inputs : { ...inputs, ...calculator.completeInputs?.(inputs, drafts) };
 }

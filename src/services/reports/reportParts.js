@@ -31,11 +31,12 @@ export function renderTable(headings, rows) {
 }
 
 /** Returns the large figure with an optional badge, beside an optional picture (both markup). */
-export function renderHeadline({ label, value, unit }, badge, picture) {
+export function renderHeadline({ label, value, unit, note }, badge, picture) {
   return html`<div class="headline">
     <div>
       <div class="secondary">${label}</div>
       <div class="figure">${value} <small>${unit}</small></div>
+      <div class="secondary">${note}</div>
       ${badge}
     </div>
     ${picture}
