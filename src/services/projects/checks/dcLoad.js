@@ -1,5 +1,5 @@
 import { MAX_CURRENT_FACTOR } from '../../calculations/inputCurrent';
-import { NEC_CONTINUOUS_FACTOR } from '../../calculations/stringFuse';
+import { CONTINUOUS_LOAD_FACTOR } from '../../calculations/breakers';
 import { listMissingFields } from './createCheck';
 
 function getStringsPerCable({ inverter, input }) {
@@ -47,6 +47,6 @@ export function getRequiredAmpacities(context) {
   const faultCurrentA = input.fuseA ?? maxStringCurrentA * (input.stringCount - 1);
   return {
     deratedA: Math.max(maxCurrentA, faultCurrentA),
-    terminalA: Math.max(NEC_CONTINUOUS_FACTOR * maxCurrentA, faultCurrentA),
+    terminalA: Math.max(CONTINUOUS_LOAD_FACTOR * maxCurrentA, faultCurrentA),
   };
 }
