@@ -2,7 +2,7 @@ import { createEntry } from '../../src/services/catalog/entry';
 import { saveEntry } from '../../src/services/equipment/equipmentRecords';
 
 /** Fictional products. */
-export const SAMPLE_ENTRIES = [
+const SAMPLE_ENTRIES = [
   {
     id: 'sample-module',
     kind: 'module',

@@ -2,8 +2,12 @@ import { Banner } from '../Banner';
 import { ProgressCard } from '../ProgressCard';
 import { useI18n } from '../providers/ServicesProvider';
 
-/** The progress, the failure or the permission message of scan. Renders nothing otherwise. */
-export function LabelScanStatus({ scan }) {
+/**
+ * The progress, the failure or the permission message of scan. Renders nothing otherwise.
+ *
+ * @param {boolean} [props.isCompact] Omits the failure's advice, which would cover a camera preview.
+ */
+export function LabelScanStatus({ scan, isCompact = false }) {
   const { t } = useI18n();
 
   if (scan.isRecognizing) {
@@ -15,7 +19,7 @@ export function LabelScanStatus({ scan }) {
         tone="warning"
         icon="text-recognition"
         title={t('scan.errors.noText')}
-        message={t('scan.noTextMessage')}
+        message={isCompact ? null : t('scan.noTextMessage')}
       />
     );
   }

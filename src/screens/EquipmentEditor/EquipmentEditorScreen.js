@@ -89,7 +89,7 @@ export function EquipmentEditorScreen({ navigation, route: { params = {} } }) {
         />
       }
     >
-      <OriginNotice params={params} labelValueCount={form.labelKeys.length} />
+      <OriginNotice params={params} labelValueCount={form.labelValueCount} />
       <IdentityFields
         form={form}
         isKindEditable={!(params.kind || params.entryId || params.copyOf || params.imported)}

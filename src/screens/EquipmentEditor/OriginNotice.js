@@ -68,7 +68,7 @@ export const OriginNotice = memo(function OriginNotice({ params, labelValueCount
     return (
       <Banner
         tone="electrical"
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         title={imported.source.title}
         message={t('equipment.editor.importedMessage')}
       />

@@ -7,8 +7,8 @@ import { getFormSpecs, SPEC_FORM } from '../../services/equipment/specForm';
 /** Holds the draft for the editor's route params and the user's edits of it. */
 export function useEntryForm(params) {
   const record = useRecord('equipment', params.entryId);
-  const [{ draft, labelKeys }, setDraftState] = useState(() =>
-    record ? { draft: record, labelKeys: [] } : createDraft(params),
+  const [{ draft, labelValueCount }, setDraftState] = useState(() =>
+    record ? { draft: record, labelValueCount: 0 } : createDraft(params),
   );
   const [manufacturer, setManufacturer] = useState(draft.manufacturer);
   const [model, setModel] = useState(draft.model);
@@ -29,7 +29,7 @@ export function useEntryForm(params) {
       model !== draft.model ||
       Object.keys(specs).some((key) => specs[key] !== draft.specs[key]),
     draft,
-    labelKeys,
+    labelValueCount,
     specForm,
     setManufacturer,
     setModel,

@@ -69,7 +69,7 @@ export function MyEquipmentScreen() {
       () => openEditor({}),
     ),
     createAddOption(
-      'file-import-outline',
+      'tray-arrow-down',
       t('equipment.options.import'),
       t('equipment.options.importDescription'),
       fileImport.pickFile,

@@ -29,9 +29,8 @@ export const UserEntryRow = memo(function UserEntryRow({ entry, onPress, onShowM
 export const BulkListRow = memo(function BulkListRow({ list, onDelete }) {
   const { t, formatNumber, formatDate } = useI18n();
   const formatCount = (key, count) => t(key, { count, number: formatNumber(count) });
-  const details = [
-    formatCount('equipment.moduleCount', list.entryCount),
-    formatDate(list.createdAt),
+  const detailLines = [
+    `${formatCount('equipment.moduleCount', list.entryCount)} · ${formatDate(list.createdAt)}`,
     list.skippedRowCount > 0
       ? formatCount('equipment.skippedRowCount', list.skippedRowCount)
       : null,
@@ -41,7 +40,7 @@ export const BulkListRow = memo(function BulkListRow({ list, onDelete }) {
       icon="file-table-outline"
       tone="solar"
       title={list.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={detailLines.filter(Boolean).join('\n')}
       action={
         <IconButton
           icon="trash-can-outline"

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { useAction } from '../../components/hooks/useAction';
+import { useLayout } from '../../components/hooks/useLayout';
 import { useSelectionResponse } from '../../components/providers/SelectionProvider';
 import { useI18n, useServices } from '../../components/providers/ServicesProvider';
 import { LabelPhoto } from '../../components/scan/LabelPhoto';
@@ -17,10 +18,13 @@ import { ThemeContext } from '../../components/theme/useTheme';
 import { CameraControls } from './CameraControls';
 import { FrameGuide } from './FrameGuide';
 
+const MAX_FONT_SCALE_FOR_ADVICE = 1.3;
+
 /** Photographs a label and returns `{ text, imageUri }`. It is dark in both color schemes. */
 export function ScanScreen({ navigation }) {
   const { t } = useI18n();
   const { CameraView } = useServices();
+  const { fontScale } = useLayout();
   const isFocused = useIsFocused();
   const submitSelection = useSelectionResponse();
   const cameraRef = useRef(null);
@@ -71,18 +75,26 @@ export function ScanScreen({ navigation }) {
           </>
         ) : null}
         {cameraState === 'failed' ? (
-          <EmptyState
-            icon="camera-off-outline"
-            title={t('scan.errors.cameraFailed')}
-            message={t('scan.cameraFailedMessage')}
-            action={{ label: t('common.actions.retry'), onPress: () => setCameraState('starting') }}
-          />
+          <ScrollView contentContainerStyle={styles.failure}>
+            <EmptyState
+              icon="camera-off-outline"
+              title={t('scan.errors.cameraFailed')}
+              message={t('scan.cameraFailedMessage')}
+              action={{
+                label: t('common.actions.retry'),
+                onPress: () => setCameraState('starting'),
+              }}
+            />
+          </ScrollView>
         ) : null}
         {isRecognizing ? (
           <LabelPhoto imageUri={pendingImageUri} resizeMode="contain" style={styles.photo} />
         ) : null}
         <View style={styles.status}>
-          <LabelScanStatus scan={{ isRecognizing, hasFailed, isCameraDenied, openSettings }} />
+          <LabelScanStatus
+            scan={{ isRecognizing, hasFailed, isCameraDenied, openSettings }}
+            isCompact={fontScale > MAX_FONT_SCALE_FOR_ADVICE}
+          />
         </View>
       </ScreenFrame>
     </ThemeContext>
@@ -90,6 +102,7 @@ export function ScanScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  failure: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   photo: { position: 'absolute', inset: 0, borderRadius: 0 },
   status: { ...CENTERED_COLUMN_STYLE, position: 'absolute', bottom: 0, padding: SPACING.lg },
 });

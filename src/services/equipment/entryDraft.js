@@ -5,36 +5,43 @@ import { getSearchKey } from '../catalog/searchKey';
 import { readLabel } from './label/readLabel';
 
 export const MAX_NAME_LENGTH = 80;
+/** A label and a list can round the same rating differently. */
+const ROUNDING_TOLERANCE = 0.01;
 
 function getKnownSpecs(specs) {
   return Object.fromEntries(Object.entries(specs).filter(([, value]) => value !== null));
 }
 
+/** A label that contradicts specs is of another revision, so its unread ratings become unknown. */
+function mergeLabelSpecs(specs, labelSpecs) {
+  const knownLabelSpecs = getKnownSpecs(labelSpecs);
+  const isOtherRevision = Object.entries(knownLabelSpecs).some(
+    ([key, value]) => specs[key] && Math.abs(value / specs[key] - 1) > ROUNDING_TOLERANCE,
+  );
+  return { ...specs, ...(isOtherRevision ? labelSpecs : knownLabelSpecs) };
+}
+
 /**
- * Returns `{ draft, labelKeys }` for a new entry. labelKeys names the specs that came from the label.
+ * Returns `{ draft, labelValueCount }` for a new entry.
  *
  * @param {object} origin kind, manufacturer and model, each optional, and:
  * @param {object} [origin.copyOf] A catalog entry to complete.
  * @param {object} [origin.imported] The content of a PVsyst file, with its source.
- * @param {string} [origin.labelText] OCR text. Its values fill only the specs that are unknown.
+ * @param {string} [origin.labelText] OCR text, whose values replace those of copyOf.
  */
 export function createDraft({ copyOf, imported, labelText = '', ...names }) {
   const template = copyOf ?? imported ?? names;
   const label = readLabel(labelText, template.kind);
-  const templateSpecs = getKnownSpecs(template.specs ?? {});
-  const labelKeys = Object.keys(getKnownSpecs(label.specs)).filter(
-    (key) => !(key in templateSpecs),
-  );
   const draft = createEntry({
     id: createUuid(),
     kind: label.kind,
     manufacturer: template.manufacturer ?? '',
     model: template.model ?? label.model ?? '',
     aliases: template.aliases,
-    specs: { ...label.specs, ...templateSpecs },
+    specs: mergeLabelSpecs(template.specs ?? {}, label.specs),
     source: imported?.source ?? { type: labelText && !copyOf ? 'label' : 'user' },
   });
-  return { draft, labelKeys };
+  return { draft, labelValueCount: Object.keys(getKnownSpecs(label.specs)).length };
 }
 
 function normalizeName(name) {

@@ -83,7 +83,7 @@ export function createSpecField(key, i18n) {
     ...SPEC_LIMITS[key],
     type: 'number',
     unit,
-    placeholder: i18n.t('common.values.unknown'),
+    placeholder: i18n.t('equipment.emptyValue'),
     tooltip: key in TOOLTIP_KEYS ? i18n.t(TOOLTIP_KEYS[key]) : undefined,
     isFullWidth: FULL_WIDTH_KEYS.includes(key),
   };
@@ -96,7 +96,13 @@ export function getFormSpecs(inputs) {
   );
 }
 
-function getFields({ kind }, i18n) {
+function createAdvancedField(key, inputs, i18n) {
+  const field = { ...createSpecField(key, i18n), isAdvanced: true };
+  return inputs[key] === null ? { ...field, summary: field.label } : field;
+}
+
+function getFields(inputs, i18n) {
+  const { kind } = inputs;
   const sections = SECTIONS_BY_KIND[kind];
   const advancedKeys = SPEC_KEYS_BY_KIND[kind].filter(
     (key) => !sections.some(({ keys }) => keys.includes(key)),
@@ -106,7 +112,7 @@ function getFields({ kind }, i18n) {
       { id: titleKey, type: 'heading', label: i18n.t(titleKey) },
       ...keys.map((key) => createSpecField(key, i18n)),
     ]),
-    ...advancedKeys.map((key) => ({ ...createSpecField(key, i18n), isAdvanced: true })),
+    ...advancedKeys.map((key) => createAdvancedField(key, inputs, i18n)),
   ];
 }
 

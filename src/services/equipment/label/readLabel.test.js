@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { INVERTER_LABEL_TEXT } from '../../../../test/equipment/labelTexts';
 import { findSpecConflicts } from '../specRules';
 import { readLabel } from './readLabel';
 
-const INVERTER_LABEL = 'PV-Wechselrichter\nVdc max 600 V\nVdc MPP 90-560 V';
 const LABEL_WORDS = [
   'Model:',
   'Voc',
@@ -21,14 +21,18 @@ const LABEL_WORDS = [
 describe('readLabel', () => {
   it.each([
     ['module', 'PHOTOVOLTAIC MODULE\nPmax 445 W'],
-    ['inverter', INVERTER_LABEL],
+    ['inverter', INVERTER_LABEL_TEXT],
     ['optimizer', 'Power Optimizer\nMPPT range 8-60 V'],
   ])('detects the kind %s', (kind, text) => {
     expect(readLabel(text).kind).toBe(kind);
   });
 
   it('returns no specs when the label is not of expectedKind', () => {
-    expect(readLabel(INVERTER_LABEL, 'module')).toEqual({ kind: 'module', model: null, specs: {} });
+    expect(readLabel(INVERTER_LABEL_TEXT, 'module')).toEqual({
+      kind: 'module',
+      model: null,
+      specs: {},
+    });
   });
 
   it.each([

@@ -3,22 +3,13 @@ import {
   createModuleLabelArbitrary,
   RATING_KEYS,
 } from '../../../../test/equipment/labelArbitraries';
+import { MODULE_LABEL_TEXT } from '../../../../test/equipment/labelTexts';
 import labels from '../../../../test/fixtures/labels.json';
 import { getBundledIndex } from '../../catalog/bundledIndex';
 import { getAllEntries } from '../../catalog/catalogIndex';
 import { readModuleValues } from './readModuleValues';
 
 const RATINGS = { pmaxW: 445, vocV: 40.2, vmpV: 33.51, iscA: 14.07, impA: 13.28 };
-const LABEL = `Model: EX-445N
-Maximum Power (Pmax) 445 W
-Open Circuit Voltage (Voc) 40.2 V
-Voltage at Pmax (Vmp) 33.51 V
-Short Circuit Current (Isc) 14.07 A
-Current at Pmax (Imp) 13.28 A
-Power Tolerance 0~+5 W
-Maximum System Voltage 1500 V
-Maximum Series Fuse 25 A
-STC: 1000 W/m², AM 1.5, 25 °C. IEC 61215, UL 1703`;
 
 /** Returns `{ value, expected, text }` for each of the five ratings of each label. */
 function readRatings(labelCases) {
@@ -30,7 +21,7 @@ function readRatings(labelCases) {
 
 describe('readModuleValues', () => {
   it('reads every value of a clean label', () => {
-    expect(readModuleValues(LABEL)).toEqual({
+    expect(readModuleValues(MODULE_LABEL_TEXT)).toEqual({
       ...RATINGS,
       maxSeriesFuseA: 25,
       maxSystemVoltageV: 1500,
@@ -38,9 +29,9 @@ describe('readModuleValues', () => {
   });
 
   it.each([
-    ['decimal commas', LABEL.replace(/\./g, ',')],
-    ['dropped spaces', LABEL.replace(/ /g, '')],
-    ['a dropped decimal point', LABEL.replace('33.51', '3351')],
+    ['decimal commas', MODULE_LABEL_TEXT.replace(/\./g, ',')],
+    ['dropped spaces', MODULE_LABEL_TEXT.replace(/ /g, '')],
+    ['a dropped decimal point', MODULE_LABEL_TEXT.replace('33.51', '3351')],
     ['no captions', '445W | 14.07A | 40.2V | 13.28A | 33.51V'],
     [
       'units in the captions',
@@ -59,11 +50,11 @@ describe('readModuleValues', () => {
   });
 
   it('takes an illegible Pmax from the model name when it equals Vmp × Imp', () => {
-    expect(readModuleValues(LABEL.replace('445 W', 'aa5 W')).pmaxW).toBe(445);
+    expect(readModuleValues(MODULE_LABEL_TEXT.replace('445 W', 'aa5 W')).pmaxW).toBe(445);
   });
 
   it('returns null for Vmp and Imp when their product contradicts Pmax', () => {
-    const values = readModuleValues(LABEL.replace('33.51', '32.51'));
+    const values = readModuleValues(MODULE_LABEL_TEXT.replace('33.51', '32.51'));
 
     expect(values).toMatchObject({ pmaxW: 445, vmpV: null, impA: null });
   });
@@ -75,11 +66,11 @@ describe('readModuleValues', () => {
     ['iscA', 'may end in a misread unit', '14.07 A', '14.14'],
     ['maxSystemVoltageV', 'differs between IEC and UL', '1500 V', '1500 V (IEC) 1000 V (UL)'],
   ])('returns null for %s when it %s', (key, description, printed, recognized) => {
-    expect(readModuleValues(LABEL.replace(printed, recognized))[key]).toBeNull();
+    expect(readModuleValues(MODULE_LABEL_TEXT.replace(printed, recognized))[key]).toBeNull();
   });
 
   it('does not take the fuse rating for a lost Isc', () => {
-    const text = LABEL.replace('14.07 A', '').replace('25 A', '15 A');
+    const text = MODULE_LABEL_TEXT.replace('14.07 A', '').replace('25 A', '15 A');
 
     expect(readModuleValues(text).iscA).toBeNull();
   });
