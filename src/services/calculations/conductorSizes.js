@@ -4,6 +4,7 @@ import { isSameSize } from './tableLookup';
 
 const IEC_MIN_ALUMINIUM_MM2 = 16;
 
+export const CIRCULAR_MILS_PER_MM2 = 1973.525;
 export const NEC_SIZES_MM2 = NEC_SIZES.map((size) => size.areaMm2);
 
 const STANDARD_SIZES_MM2 = {

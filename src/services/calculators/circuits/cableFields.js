@@ -2,8 +2,9 @@
 import { getDefaultConductorTemp } from '../../calculations/cableDrop';
 import { getNecSize } from '../../calculations/conductorSizes';
 import { isSameSize } from '../../calculations/tableLookup';
-import { getLengthUnit, getTemperatureUnit } from '../../i18n/units';
+import { getLengthUnit, getTemperatureUnit, resolveUnit } from '../../i18n/units';
 import { formatConductorSize } from './formatConductorSize';
+import { getDefaultsForInputs } from './supplyFields';
 
 export function getStandardField({ t }) {
   return {
@@ -29,6 +30,23 @@ export function getLengthField({ standard }, { t }) {
     max: 1000,
     allowsGrouping: true,
   };
+}
+
+/** Returns a default length in metres that is a round number in the standard's unit. */
+export function getTypicalLength(standard, { metres, feet }) {
+  return resolveUnit(getLengthUnit(standard)).convertToMetric(standard === 'nec' ? feet : metres);
+}
+
+/** Returns the default limit of a PV circuit: the DC drop limit, or the AC rise limit. */
+export function getDefaultPvLimit(system, inputs) {
+  const { limits } = getDefaultsForInputs(inputs);
+  return system === 'dc' ? limits.dcDropPercent : limits.risePercent;
+}
+
+/** Returns the change of limitPercent for a new system. A default limit follows; another stays. */
+export function getLimitChanges(system, inputs, getDefaultLimit) {
+  const isDefaultLimit = inputs.limitPercent === getDefaultLimit(inputs.system, inputs);
+  return isDefaultLimit ? { limitPercent: getDefaultLimit(system, inputs) } : {};
 }
 
 export function getLimitField({ t }) {

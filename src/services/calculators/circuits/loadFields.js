@@ -2,9 +2,14 @@
 import { convertPower } from '../../calculations/power';
 import { isAtMost } from '../../calculations/tolerance';
 
-export const MAX_CURRENT_A = 1000;
+const MAX_CURRENT_A = 1000;
 // The three-phase power at the highest voltage and current, rounded up.
 const MAX_POWER_W = 2600000;
+
+/** Returns the power in W of a common residential inverter: 16 A at 230 V, or 32 A at 240 V. */
+export function getTypicalInverterPower(standard) {
+  return standard === 'nec' ? 7600 : 3680;
+}
 
 export function getCurrentField({ t }) {
   return {
@@ -73,15 +78,14 @@ export function getLoadCurrent(inputs) {
   return convertLoad(inputs).currentA * getLoadCount(inputs);
 }
 
-/** Returns the error message for a derived current above MAX_CURRENT_A, or null. */
-export function validateDerivedCurrent(currentA, { t, formatQuantity }) {
-  if (isAtMost(currentA, MAX_CURRENT_A)) {
-    return null;
-  }
-  return t('circuits.validation.derivedTooHigh', { limit: formatQuantity(MAX_CURRENT_A, 'A') });
+/** Returns the error message for a derived value above the maximum of its field, or null. */
+export function validateDerivedValue(value, { max, unit }, { t, formatQuantity }) {
+  return isAtMost(value, max)
+    ? null
+    : t('circuits.validation.derivedTooHigh', { limit: formatQuantity(max, unit) });
 }
 
 export function validateLoad(inputs, i18n) {
   const fieldId = inputs.loadInput === 'power' ? 'powerW' : 'currentA';
-  return { [fieldId]: validateDerivedCurrent(getLoadCurrent(inputs), i18n) };
+  return { [fieldId]: validateDerivedValue(getLoadCurrent(inputs), getCurrentField(i18n), i18n) };
 }

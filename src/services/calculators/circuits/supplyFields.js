@@ -101,7 +101,7 @@ export function getSystemFields(inputs, i18n, getOtherChanges) {
   ];
 }
 
-export function getVoltageLabel(system, { t }) {
+function getVoltageLabel(system, { t }) {
   return system === 'ac3'
     ? t('circuits.fields.voltage.lineLabel')
     : t('circuits.fields.voltage.label');

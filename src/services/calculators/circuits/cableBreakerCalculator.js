@@ -1,0 +1,88 @@
+import { DEFAULT_CONDITIONS } from '../../calculations/cableRating';
+import { sizeCircuit } from '../../calculations/circuitSizing';
+import { getRegionalDefaults } from '../../calculations/countries';
+import {
+  getConductorField,
+  getConductorTempField,
+  getDefaultPvLimit,
+  getLengthField,
+  getLimitChanges,
+  getLimitField,
+  getStandardField,
+  getTypicalLength,
+} from './cableFields';
+import { describeSizingFinding } from './describeSizingFinding';
+import { getBreakerRuleField, getInstallationFields, getTerminalField } from './installationFields';
+import { getCurrentField } from './loadFields';
+import { getSizingFormulaSteps } from './sizingFormulaSteps';
+import { getSizingPicture } from './sizingPicture';
+import { getSizingRows } from './sizingRows';
+import { getPowerFactorFields, getSystemFields, getVoltageField } from './supplyFields';
+
+function getDefaultValues(settings) {
+  const { standard, breakerRule, countryCode, conductor, singlePhaseV, limits } =
+    getRegionalDefaults(settings);
+  return {
+    ...DEFAULT_CONDITIONS,
+    standard,
+    breakerRule,
+    countryCode,
+    conductor,
+    system: 'ac1',
+    voltageV: singlePhaseV,
+    currentA: standard === 'nec' ? 32 : 16,
+    lengthM: getTypicalLength(standard, { metres: 10, feet: 40 }),
+    limitPercent: limits.risePercent,
+    powerFactor: 1,
+    conductorTempC: null,
+  };
+}
+
+function getFields(inputs, i18n) {
+  const { t } = i18n;
+  return [
+    ...getSystemFields(inputs, i18n, (system) =>
+      getLimitChanges(system, inputs, getDefaultPvLimit),
+    ),
+    getVoltageField(inputs, i18n),
+    {
+      ...getCurrentField(i18n),
+      label: t('circuits.fields.continuousCurrent.label'),
+      tooltip: t('circuits.fields.continuousCurrent.tooltip'),
+    },
+    getLengthField(inputs, i18n),
+    { ...getLimitField(i18n), label: t('circuits.fields.limit.maxDropLabel') },
+    getConductorField(i18n),
+    getBreakerRuleField(i18n),
+    ...(inputs.standard === 'nec' ? [getTerminalField(i18n)] : []),
+    getStandardField(i18n),
+    ...getInstallationFields(inputs, i18n),
+    getConductorTempField(inputs, i18n),
+    ...getPowerFactorFields(inputs, i18n).map((field) => ({ ...field, isAdvanced: true })),
+  ];
+}
+
+function getNextTools({ standard, system, voltageV, currentA }, { crossSectionMm2 }, { t }) {
+  if (standard !== 'nec' || system === 'dc' || crossSectionMm2 === null) {
+    return [];
+  }
+  return [
+    {
+      toolId: 'busbar',
+      description: t('circuits.next.busbar'),
+      inputs: { system, voltageV, loadInput: 'current', currentA },
+    },
+  ];
+}
+
+export const cableBreakerCalculator = {
+  id: 'cableBreaker',
+  getDefaultValues,
+  getFields,
+  calculateResult: sizeCircuit,
+  getResultRows: getSizingRows,
+  getPicture: getSizingPicture,
+  describeFinding: describeSizingFinding,
+  getFormulaSteps: getSizingFormulaSteps,
+  getNextTools,
+};
