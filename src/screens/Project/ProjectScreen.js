@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { useI18n, useRecord } from '../../components/providers/ServicesProvider';
-import { ScreenFrame, ScreenList } from '../../components/Screen';
+import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { hasInverters } from '../../services/projects/systemModel';
 import { CalculationsTab } from './CalculationsTab';
@@ -16,7 +16,7 @@ function TabContent({ tabId, project }) {
     return <CalculationsTab project={project} />;
   }
   if (tabId === 'testRecord') {
-    return <ScreenList data={[]} hasScreenFooter header={<TestRecordTab project={project} />} />;
+    return <TestRecordTab project={project} />;
   }
   return hasInverters(project.system) ? (
     <SystemTab project={project} />

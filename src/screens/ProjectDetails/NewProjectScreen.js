@@ -16,7 +16,7 @@ import {
   DETAILS_FORM,
   getDetailsFields,
   getDetailsInputs,
-} from '../../services/projects/forms/detailsForm';
+} from '../../services/projects/editors/detailsForm';
 
 export function NewProjectScreen({ navigation }) {
   const { t } = useI18n();

@@ -7,7 +7,7 @@ import {
   DETAILS_FORM,
   getDetailsChanges,
   getDetailsInputs,
-} from '../../services/projects/forms/detailsForm';
+} from '../../services/projects/editors/detailsForm';
 import { DoneButton } from '../Project/DoneButton';
 import { useProjectAutosave } from '../Project/useProjectAutosave';
 

@@ -4,4 +4,8 @@ export const PROJECTS_ROUTES = {
   ProjectDetails: () => require('../ProjectDetails/ProjectDetailsScreen').ProjectDetailsScreen,
   Project: () => require('../Project/ProjectScreen').ProjectScreen,
   SystemChecks: () => require('../SystemChecks/SystemChecksScreen').SystemChecksScreen,
+  CheckDetail: () => require('../CheckDetail/CheckDetailScreen').CheckDetailScreen,
+  InverterInputs: () => require('../InverterInputs/InverterInputsScreen').InverterInputsScreen,
+  SystemEditor: () => require('../SystemEditor/SystemEditorScreen').SystemEditorScreen,
+  SuggestLayout: () => require('../SuggestLayout/SuggestLayoutScreen').SuggestLayoutScreen,
 };

@@ -1,15 +1,14 @@
-import { getDesignMinTempC } from '../climate/designTemperature';
-import { findNearestSite } from '../climate/sites';
-import { createInput, createInverter, createSystem, getDefaultRoofFace } from './createSystem';
+import { findSiteMinTempC } from '../calculators/strings/temperatureFields';
+import {
+  createEquipment,
+  createInput,
+  createInverter,
+  createSystem,
+  getDefaultRoofFace,
+} from './createSystem';
 import { addInverters } from './systemEdits';
 
-export const DEFAULT_MODULE_COUNT = 10;
-
-/** Returns the design minimum in °C at location, or null without a location or a nearby site. */
-export function findSiteMinTempC(location) {
-  const nearest = location === null ? null : findNearestSite(location);
-  return nearest === null ? null : getDesignMinTempC(nearest.site);
-}
+const DEFAULT_MODULE_COUNT = 10;
 
 /** Lowers minTempC to the design minimum at location. A warmer site never raises it. */
 export function applySiteMinTemp(system, location) {
@@ -21,13 +20,22 @@ export function getProjectSystem({ system, location }, settings) {
   return system ?? applySiteMinTemp(createSystem(settings), location);
 }
 
-/** Returns the project's system with one more inverter, whose equipment and cables are unknown. */
-export function addBlankInverter(project, settings) {
-  const system = getProjectSystem(project, settings);
+/** Returns an inverter with unknown ratings and cables, and the module that the project has. */
+export function createBlankInverter(project, settings) {
+  const { standard, inverters } = getProjectSystem(project, settings);
   const input = createInput({
+    module: inverters[0]?.inputs[0].module ?? createEquipment('module'),
     moduleCount: DEFAULT_MODULE_COUNT,
     ...getDefaultRoofFace(project.location),
   });
-  const acCable = { conductor: settings.defaultConductor };
-  return addInverters(system, [createInverter(system.standard, { inputs: [input], acCable })]);
+  return createInverter(standard, {
+    inputs: [input],
+    acCable: { conductor: settings.defaultConductor },
+  });
+}
+
+export function addBlankInverter(project, settings) {
+  return addInverters(getProjectSystem(project, settings), [
+    createBlankInverter(project, settings),
+  ]);
 }

@@ -99,7 +99,7 @@ export function getPhaseCount(inverter, supply) {
 /**
  * Returns the AC output of an inverter or a microinverter branch.
  *
- * @returns {object} currentA is the rated maximum or, if that is unknown (isCurrentDerived), the
+ * @returns {object} currentA is the rated maximum or, if that is unknown, the
  *   current at rated power. It is null if the phase count is unknown or exceeds the supply's.
  */
 export function getAcOutput(inverter, supply) {
@@ -118,7 +118,6 @@ export function getAcOutput(inverter, supply) {
     phaseNumbers,
     powerW,
     currentA: isConnectable ? (scaleValue(maxAcCurrentA, unitCount) ?? derivedCurrentA) : null,
-    isCurrentDerived: maxAcCurrentA === null,
   };
 }
 

@@ -82,7 +82,7 @@ export function checkAcCircuit(context) {
     min: criteria.breakerRating?.limit,
     max: maxBreakerA,
     missing: listMissing(['breakerA']),
-    values: { cable: circuit },
+    values: { cable: circuit, isCurrentDerived: inverter.equipment.specs.maxAcCurrentA === null },
     findFix: () =>
       breakerA > (maxBreakerA ?? Infinity)
         ? findSmallerBreakerFix(context, maxBreakerA)

@@ -5,7 +5,7 @@ import { findParallelFix } from './stringFixes';
 /** Checks the operating current and the short-circuit current of one input. */
 export function checkCurrents(context) {
   const { inverter, input } = context;
-  const { stringCount } = input;
+  const stringCount = inverter.topology === 'micro' ? 1 : input.stringCount;
   const moduleSpecs = input.module.specs;
   const inverterSpecs = inverter.equipment.specs;
   const listMissing = (moduleField, inverterField) => [

@@ -65,7 +65,8 @@ function checkAmpacity(context, { code, requirementKey, ampacityA, findFix }) {
   return createCheck(code, inputContext, { value, max: ampacityA, missing, findFix });
 }
 
-function checkCableSize(context, crossSectionMm2, findFix) {
+/** Checks the DC cable as if it had crossSectionMm2. findFix is optional. */
+export function checkDcCableSize(context, crossSectionMm2, findFix) {
   const { system, inverter } = context;
   const rating = rateStringCable({
     ...inverter.dcCable,
@@ -86,14 +87,14 @@ function checkCableSize(context, crossSectionMm2, findFix) {
 /** Returns the smallest DC cable size from minSizeMm2 upward that violates no check, or null. */
 export function findDcCableSize(context, minSizeMm2) {
   const isSuitable = (sizeMm2) =>
-    sizeMm2 >= minSizeMm2 && !checkCableSize(context, sizeMm2).some(isViolated);
+    sizeMm2 >= minSizeMm2 && !checkDcCableSize(context, sizeMm2).some(isViolated);
   return getStringCableSizes(context.system.standard).find(isSuitable) ?? null;
 }
 
 /** Checks drop and ampacity of an inverter's DC cable, each on the input that loads it most. */
 export function checkDcCable(context) {
   const installedSizeMm2 = context.inverter.dcCable.crossSectionMm2;
-  return checkCableSize(context, installedSizeMm2, () => {
+  return checkDcCableSize(context, installedSizeMm2, () => {
     const crossSectionMm2 = findDcCableSize(context, installedSizeMm2);
     return crossSectionMm2 === null ? null : { code: 'setDcCable', values: { crossSectionMm2 } };
   });

@@ -58,7 +58,7 @@ export function arrangeStrings(context) {
 }
 
 /** Divides microinverters over the fewest branches that the branch and breaker limits permit. */
-export function arrangeBranches({ system, inverter, input }) {
+export function arrangeBranches({ system, inverter }) {
   const unitCount = getUnitCount(inverter);
   const unitCurrentA = getAcOutput(inverter, system.supply).currentA / unitCount;
   const unitBreakerA = getMinBreakerRating(unitCurrentA, system.breakerRule);
@@ -66,6 +66,5 @@ export function arrangeBranches({ system, inverter, input }) {
     inverter.maxUnitsPerBranch,
     Math.max(roundDown((inverter.maxBreakerA ?? Infinity) / unitBreakerA), 1),
   );
-  const branch = { ...inverter, inputs: createFaceInputs(input) };
-  return { inverters: splitBranch(system, branch, Math.ceil(unitCount / maxUnitCount)) };
+  return { inverters: splitBranch(system, inverter, Math.ceil(unitCount / maxUnitCount)) };
 }

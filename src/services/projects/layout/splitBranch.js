@@ -1,5 +1,5 @@
 import { createInput, createInverter } from '../createSystem';
-import { getUnitCount, sliceModuleGroups } from '../systemModel';
+import { getRoofFaces, getUnitCount, sliceModuleGroups } from '../systemModel';
 
 /**
  * Returns branchCount new branches that share the microinverters of branch evenly. On a
@@ -7,13 +7,16 @@ import { getUnitCount, sliceModuleGroups } from '../systemModel';
  */
 export function splitBranch(system, branch, branchCount) {
   const unitCount = getUnitCount(branch);
+  const faceGroups = branch.inputs.flatMap((input) =>
+    getRoofFaces(input).map((face) => ({ module: input.module, ...face })),
+  );
   const getFirstModuleIndex = (branchIndex) =>
     Math.ceil((unitCount * branchIndex) / branchCount) * branch.modulesPerUnit;
   const phaseStep = system.supply.phaseCount === 3 ? 1 : 0;
 
   return Array.from({ length: branchCount }, (_, branchIndex) => {
     const inputs = sliceModuleGroups(
-      branch.inputs,
+      faceGroups,
       getFirstModuleIndex(branchIndex),
       getFirstModuleIndex(branchIndex + 1),
     );

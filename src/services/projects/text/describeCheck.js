@@ -91,7 +91,8 @@ function getProblemKey({ code, status, value, values }) {
   return CHECK_TEXT_KEYS[code].problem;
 }
 
-function describeProblem(check, i18n) {
+/** Returns the sentence that says what is wrong with a violated check. */
+export function describeProblem(check, i18n) {
   const isBelowMin = check.min !== null && (check.max === null || check.value <= check.min);
   const limit = isBelowMin ? check.min : check.max;
   return i18n.t(getProblemKey(check), {
@@ -144,4 +145,17 @@ export function describeCheckGroup(check, system, i18n) {
     return partName;
   }
   return joinParts([getInverterName(system, inverter, i18n), stage !== 'inverter' && partName]);
+}
+
+/** Returns a condition or an assumption that belongs to the result of a check, or null. */
+export function describeCheckNote({ code, status, values }, { t }) {
+  if (values.isOppositeEndRequired) {
+    return t('projects.notes.oppositeEnd');
+  }
+  if (values.limitSource === 'site') {
+    return t('projects.tooltips.siteType');
+  }
+  return code === 'breakerRating' && status !== null && values.isCurrentDerived
+    ? t('projects.notes.derivedCurrent')
+    : null;
 }

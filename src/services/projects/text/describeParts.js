@@ -18,9 +18,12 @@ export function getInverterName(system, inverter, { t }) {
 
 export function getInputName(inverter, input, { t }) {
   const number = inverter.inputs.findIndex(({ id }) => id === input.id) + 1;
-  return t(inverter.topology === 'micro' ? 'projects.parts.roofFace' : 'projects.parts.input', {
-    number,
-  });
+  return t(
+    inverter.topology === 'micro' ? 'climate.fields.roofFace.name' : 'projects.parts.input',
+    {
+      number,
+    },
+  );
 }
 
 /** Returns "2 strings × 7 modules". strings is an array of { moduleCount, stringCount }. */

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { Button } from '../../components/Button';
+import { LiveResultScreen } from '../../components/calculator/LiveResultScreen';
+import { useAction } from '../../components/hooks/useAction';
+import {
+  useI18n,
+  useRecord,
+  useServices,
+  useStores,
+} from '../../components/providers/ServicesProvider';
+import { FindingBanner } from '../../components/results/FindingBanner';
+import { previewLayout } from '../../services/projects/editors/previewLayout';
+import { useLayoutForm } from './useLayoutForm';
+
+/** Adds an inverter with a suggested layout or, with the param inverterId, replaces one. */
+export function SuggestLayoutScreen({ navigation, route }) {
+  const { projectId, inverterId } = route.params;
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { haptics } = useServices();
+  const { updateRecord } = useStores().projects.getState();
+  const { form, system } = useLayoutForm(useRecord('projects', projectId), inverterId);
+  const { inputs, isValid } = form;
+  const preview = useMemo(
+    () => (isValid ? previewLayout({ system, inverterId }, inputs, i18n) : null),
+    [system, inverterId, inputs, isValid, i18n],
+  );
+
+  const [saveLayout, isSaving] = useAction(async () => {
+    if (navigation.isFocused() && preview?.system) {
+      await updateRecord(projectId, { system: preview.system });
+      haptics.playLightImpact();
+      navigation.popTo('Project', { projectId });
+    }
+  }, 'common.errors.saveFailed');
+
+  return (
+    <LiveResultScreen
+      title={t('projects.layout.title')}
+      helpTopicId="projects"
+      footer={
+        <Button
+          icon="check"
+          label={t(inverterId ? 'projects.layout.replace' : 'projects.layout.use')}
+          isDisabled={!preview?.system}
+          isBusy={isSaving}
+          onPress={saveLayout}
+        />
+      }
+      form={form}
+      view={preview?.view ?? null}
+      resultDetails={preview?.findings.map((finding, index) => (
+        <FindingBanner key={index} finding={finding} onApplyFix={form.actions.applyChanges} />
+      ))}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { checkSystem } from '../checkSystem';
+import { suggestLayout } from '../layout/suggestLayout';
+import { addInverters, replaceInverter } from '../systemEdits';
+import { sumModuleCounts } from '../systemModel';
+import { describeFindings } from '../text/describeFindings';
+import {
+  describeLayout,
+  describeLayoutProblem,
+  describeMissingLayout,
+} from '../text/describeLayout';
+import { readLayoutRequest } from './layoutForm';
+import { applySupplyInputs } from './supplyEditor';
+
+const MAX_FINDING_COUNT = 2;
+const COUNT_OFFSETS = [0, -1, 1, -2, 2];
+
+/** Returns a total near the requested one that has a layout, or null. */
+function findNearestModuleCount(system, inputs, { code, values }) {
+  const startCount = {
+    tooManyModules: values.maxModuleCount,
+    tooFewModules: inputs.moduleCount,
+    noSplit: inputs.moduleCount,
+  }[code];
+  if (startCount === undefined) {
+    return null;
+  }
+  const hasLayout = (moduleCount) =>
+    moduleCount > sumModuleCounts(inputs.otherFaces) &&
+    suggestLayout(system, readLayoutRequest({ ...inputs, moduleCount })).problem === null;
+  return COUNT_OFFSETS.map((offset) => startCount + offset).find(hasLayout) ?? null;
+}
+
+/** Each input keeps the id of the one at its position, so its measurements stay in the record. */
+function inheritIds([first, ...others], previous) {
+  const inputs = first.inputs.map((input, index) => ({
+    ...input,
+    id: previous.inputs[index]?.id ?? input.id,
+  }));
+  return [{ ...first, id: previous.id, inputs }, ...others];
+}
+
+/**
+ * Evaluates valid inputs of the layout form. The layout replaces inverterId if that is given.
+ *
+ * @returns {{ system: ?object, view: object, findings: object[] }} system has the layout in it, or
+ *   is null if none is valid. view and findings are for ResultCard and FindingBanner.
+ */
+export function previewLayout({ system: storedSystem, inverterId }, inputs, i18n) {
+  const baseSystem = applySupplyInputs(storedSystem, inputs);
+  const { inverters, problem } = suggestLayout(baseSystem, readLayoutRequest(inputs));
+  if (problem !== null) {
+    const values = {
+      ...problem.values,
+      nearestModuleCount: findNearestModuleCount(baseSystem, inputs, problem),
+    };
+    return {
+      system: null,
+      view: describeMissingLayout(problem, i18n),
+      findings: [describeLayoutProblem({ ...problem, values }, inputs, i18n)],
+    };
+  }
+  const system = inverterId
+    ? replaceInverter(baseSystem, inverterId, (previous) => inheritIds(inverters, previous))
+    : addInverters(baseSystem, inverters);
+  const otherIds = baseSystem.inverters.map(({ id }) => id).filter((id) => id !== inverterId);
+  const checks = checkSystem(system).checks.filter(
+    (check) => check.stage === 'supply' || !otherIds.includes(check.inverterId),
+  );
+  // A fix changes a stored system, so it is offered once the layout is in the project.
+  const findings = describeFindings(
+    checks.map((check) => ({ ...check, fix: null })),
+    system,
+    i18n,
+  );
+  return {
+    system,
+    view: describeLayout(inverters, checks, i18n),
+    findings: findings.slice(0, MAX_FINDING_COUNT),
+  };
+}
