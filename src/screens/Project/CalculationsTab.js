@@ -6,8 +6,8 @@ import { useI18n, useRecords } from '../../components/providers/ServicesProvider
 import { ScreenList } from '../../components/Screen';
 import { getProjectCalculations } from '../../services/projects/projectActions';
 import { sortByUpdatedAt } from '../../services/storage/sortRecords';
-import { SavedCalculationRow } from '../Saved/SavedCalculationRow';
-import { useCalculationActions } from '../Saved/useCalculationActions';
+import { SavedCalculationRow } from '../../components/calculator/SavedCalculationRow';
+import { useCalculationActions } from '../../components/calculator/useCalculationActions';
 
 export function CalculationsTab({ project }) {
   const { t } = useI18n();

@@ -9,8 +9,8 @@ import {
   groupCalculations,
 } from '../../services/savedCalculations/groupCalculations';
 import { GroupHeader } from './GroupHeader';
-import { SavedCalculationRow } from './SavedCalculationRow';
-import { useCalculationActions } from './useCalculationActions';
+import { SavedCalculationRow } from '../../components/calculator/SavedCalculationRow';
+import { useCalculationActions } from '../../components/calculator/useCalculationActions';
 
 function flattenGroups(groups) {
   return groups.flatMap(({ project, entries }) =>

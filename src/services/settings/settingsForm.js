@@ -21,7 +21,7 @@ function getCountryRegion(countryCode) {
   return getCountry(countryCode)?.wiringRules === 'nec' ? 'US' : 'EU';
 }
 
-function getCountryOptions(t) {
+export function getCountryOptions(t) {
   const options = COUNTRY_CODES.map((value) => ({ value, label: t(COUNTRY_NAME_KEYS[value]) }));
   options.sort((first, second) =>
     normalizeSearchText(first.label) < normalizeSearchText(second.label) ? -1 : 1,

@@ -1,8 +1,8 @@
-import { useAction } from '../../components/hooks/useAction';
-import { useStableCallback } from '../../components/hooks/useStableCallback';
-import { useDialogs } from '../../components/providers/DialogProvider';
-import { useSelectionRequest } from '../../components/providers/SelectionProvider';
-import { useI18n, useStores } from '../../components/providers/ServicesProvider';
+import { useAction } from '../hooks/useAction';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { useDialogs } from '../providers/DialogProvider';
+import { useSelectionRequest } from '../providers/SelectionProvider';
+import { useI18n, useStores } from '../providers/ServicesProvider';
 
 /** Returns showActionMenu and confirmDeletion, which both take (calculationId, name). */
 export function useCalculationActions() {

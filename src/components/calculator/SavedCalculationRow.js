@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { CalculationRow } from '../../components/calculator/CalculationRow';
-import { IconButton } from '../../components/IconButton';
-import { useI18n } from '../../components/providers/ServicesProvider';
-import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { CalculationRow } from './CalculationRow';
+import { IconButton } from '../IconButton';
+import { useI18n } from '../providers/ServicesProvider';
+import { SwipeToDelete } from '../SwipeToDelete';
 import { getTool } from '../../services/calculators/tools';
 
 export const SavedCalculationRow = memo(function SavedCalculationRow({
