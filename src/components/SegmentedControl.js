@@ -11,14 +11,23 @@ const SEGMENT_INSET = 3;
  * Selects one of options (`{ value, label }`). Stacks them where a label would break in a word.
  *
  * @param {boolean} [props.isTabs] Uses the roles of tabs instead of radio buttons.
+ * @param {number} [props.reservedWidth] The width of other controls in the same row.
  */
-export function SegmentedControl({ label, options, value, onChange, isTabs = false }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isTabs = false,
+  reservedWidth = 0,
+}) {
   const styles = useStyles();
   const { contentWidth, getLongestWordWidth } = useLayout();
   const labelWidths = options.map(
     (option) => getLongestWordWidth([option.label], 'label') + SPACING.lg,
   );
-  const isStacked = labelWidths.reduce((sum, width) => sum + width, 0) > contentWidth;
+  const isStacked =
+    labelWidths.reduce((sum, width) => sum + width, 0) > contentWidth - reservedWidth;
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}

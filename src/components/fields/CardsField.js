@@ -10,7 +10,8 @@ import { createStylesHook } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { FieldHeading } from './FieldFrame';
 
-const CARD_WIDTH = 74;
+const MIN_CARD_WIDTH = 64;
+const VISIBLE_CARD_COUNT = 5;
 
 function OptionCard({ option: { label, caption }, width, isSelected, onPress }) {
   const styles = useStyles();
@@ -45,7 +46,10 @@ export function CardsField({ field, actions }) {
   const { contentWidth, fontScale } = useLayout();
   const scrollRef = useRef(null);
   const pressedValueRef = useRef(null);
-  const cardWidth = CARD_WIDTH * fontScale;
+  const cardWidth = Math.max(
+    MIN_CARD_WIDTH * fontScale,
+    (contentWidth + SPACING.sm) / VISIBLE_CARD_COUNT - SPACING.sm,
+  );
   const selectedIndex = field.options.findIndex((option) => option.value === field.value);
   const centeredOffset = Math.max(
     0,

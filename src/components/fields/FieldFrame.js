@@ -72,6 +72,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.md,
     marginBottom: -SPACING.sm,
+    marginRight: -SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -18,7 +18,7 @@ const INLINE_PICTURE_WIDTH_PX = 130;
 const CHART_WIDTH_PX = 340;
 const FULL_WIDTH_PX = 700;
 
-function getInputRows(calculator, inputs, i18n) {
+export function getInputRows(calculator, inputs, i18n) {
   return evaluateForm(calculator, { inputs }, i18n)
     .fields.map((field) => ({
       label: field.reportLabel ?? field.label,
@@ -54,7 +54,9 @@ export function buildCalculationReport(calculator, { inputs, result, name, proje
   const picture = view.picture ? renderPicture(view.picture, pictureWidthPx) : null;
   const resultRows = view.rows.map((row) => ({
     label: row.label,
-    text: i18n.joinQuantityParts(row),
+    text: row.status
+      ? renderBadge(row.status, i18n.joinQuantityParts(row))
+      : i18n.joinQuantityParts(row),
   }));
 
   return {

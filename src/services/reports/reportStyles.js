@@ -4,7 +4,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { margin: 0 1px; font: 11px/1.35 Inter, sans-serif; color: #111C2B; overflow-wrap: break-word; }
 p { margin: 0; }
 svg { display: block; flex: none; max-width: 100%; break-inside: avoid; }
-.secondary { color: #586273; }
+.secondary { color: #586273; white-space: pre-line; }
 
 header { display: flex; align-items: center; gap: 12px; padding-bottom: 9px; border-bottom: 2px solid #111C2B; }
 header img { max-height: 40px; max-width: 140px; }
