@@ -63,7 +63,10 @@ export function createViewer(container, reportView) {
   /** Keeps the content under focus, a viewport position, stationary. */
   function setZoom(requestedZoom, focus = { x: innerWidth / 2, y: innerHeight / 2 }) {
     const scaleFactor = clampZoom(requestedZoom) / zoom;
-    const pageElement = pdfViewer.getPageView(pdfViewer.currentPageNumber - 1).div;
+    // The gaps between pages do not scale, so the position is measured within one page.
+    const pageElement =
+      document.elementFromPoint(focus.x, focus.y)?.closest('.page') ??
+      pdfViewer.getPageView(pdfViewer.currentPageNumber - 1).div;
     const before = pageElement.getBoundingClientRect();
     zoom = clampZoom(requestedZoom);
     pdfViewer.currentScale *= scaleFactor;

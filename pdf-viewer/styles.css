@@ -19,6 +19,11 @@ body {
   margin: 0 auto 8px;
 }
 
+/* Keeps the rendered text black under a highlight. */
+.textLayer {
+  mix-blend-mode: multiply;
+}
+
 .textLayer .highlight {
   --highlight-bg-color: rgb(255 184 31 / 0.35);
   --highlight-selected-bg-color: rgb(255 122 0 / 0.5);

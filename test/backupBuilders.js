@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { v4 as createUuid } from 'uuid';
+import { addCalculation } from '../dev/sampleData/calculations';
 import { addSamplePdf } from '../dev/sampleData/documents';
 import { createHeadlessServices } from '../dev/standIns/createHeadlessServices';
 import { MANIFEST_ENTRY_NAME } from '../src/services/backup/backupFormat';
@@ -20,16 +21,12 @@ async function addEquipmentList({ services: { files }, stores }) {
 /** Returns a context with settings and one record of each kind. */
 export async function startFilledContext() {
   const context = await startContext(createHeadlessServices({ now: '2027-01-09T10:00:00Z' }));
-  const { settings, projects, calculations } = context.stores;
-  await settings.getState().updateSettings({ companyName: 'Zon & Söhne', region: 'US' });
-  const project = await projects.getState().createRecord({ name: 'Garage roof' });
-  await calculations.getState().createRecord({
-    tool: 'voltageDrop',
+  const { stores } = context;
+  await stores.settings.getState().updateSettings({ companyName: 'Zon & Söhne', region: 'US' });
+  await addCalculation(stores, {
+    tool: 'inverterAdvice',
     name: 'Roof A',
-    projectId: project.id,
-    inputs: {},
-    outputs: {},
-    status: null,
+    projectName: 'Garage roof',
   });
   await addEquipmentList(context);
   await addSamplePdf(context, 'Manual.pdf', ['Clamp zones', 'Tensão']);

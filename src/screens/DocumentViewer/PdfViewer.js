@@ -50,8 +50,8 @@ export function PdfViewer({
     pageNumber: <PageNumberPanel pageCount={pageCount} onSubmit={showPage} />,
   };
   const findAction = {
-    icon: panelName === 'find' ? 'magnify-close' : 'magnify',
-    label: t('documents.viewer.find'),
+    icon: panelName === 'find' ? 'close' : 'magnify',
+    label: t('documents.viewer.toggleFind'),
     'aria-expanded': panelName === 'find',
     onPress: () => togglePanel('find'),
   };

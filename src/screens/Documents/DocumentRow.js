@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressCard';
 import { useExtractionStatus } from '../../components/providers/DocumentLibraryProvider';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { describeDocument, getDocumentIcon } from '../../services/documents/describeDocument';
 import { DocumentMenuButton } from './DocumentMenuButton';
@@ -30,7 +31,17 @@ export const DocumentRow = memo(function DocumentRow({ userDocument, onShowMenu,
         icon={failure?.icon ?? getDocumentIcon(userDocument)}
         tone={failure?.tone}
         title={userDocument.title}
-        subtitle={progress?.label ?? describeDocument(userDocument, i18n)}
+        subtitle={
+          <>
+            {progress?.label ?? describeDocument(userDocument, i18n)}
+            {failure && !retryAction ? (
+              <Text
+                variant="caption"
+                color={failure.tone ?? 'textSecondary'}
+              >{`\n${failure.message}`}</Text>
+            ) : null}
+          </>
+        }
         action={<DocumentMenuButton userDocument={userDocument} onShowMenu={onShowMenu} />}
         onPress={() => openRoute('DocumentViewer', { documentId: userDocument.id })}
       />
@@ -39,7 +50,7 @@ export const DocumentRow = memo(function DocumentRow({ userDocument, onShowMenu,
           <ProgressBar {...progress} />
         </View>
       ) : null}
-      {failure ? (
+      {retryAction ? (
         <View style={styles.status}>
           <Banner tone={failure.tone} message={failure.message} action={retryAction} />
         </View>

@@ -3,6 +3,8 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { useAction } from '../../components/hooks/useAction';
 import { useDiscardConfirmation } from '../../components/hooks/useDiscardConfirmation';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import {
   useI18n,
   useRecord,
@@ -10,17 +12,19 @@ import {
   useStores,
 } from '../../components/providers/ServicesProvider';
 import { Screen } from '../../components/Screen';
+import { describeDocument, getDocumentIcon } from '../../services/documents/describeDocument';
 import { normalizeTitle, renameDocument } from '../../services/documents/documentRecords';
 import { MAX_TITLE_LENGTH } from '../../services/documents/documentSchema';
 
 export function RenameDocumentScreen({ navigation, route }) {
-  const { t } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const { haptics } = useServices();
   const stores = useStores();
   const { documentId } = route.params;
-  const storedTitle = useRecord('documents', documentId)?.title ?? '';
-  const [title, setTitle] = useState(storedTitle);
-  const allowLeaving = useDiscardConfirmation(title !== storedTitle);
+  const userDocument = useRecord('documents', documentId);
+  const [title, setTitle] = useState(userDocument.title);
+  const allowLeaving = useDiscardConfirmation(title !== userDocument.title);
   const isValid = normalizeTitle(title) !== '';
 
   const [saveTitle, isSaving] = useAction(async () => {
@@ -46,6 +50,13 @@ export function RenameDocumentScreen({ navigation, route }) {
         />
       }
     >
+      <ListCard>
+        <ListRow
+          icon={getDocumentIcon(userDocument)}
+          title={userDocument.title}
+          subtitle={describeDocument(userDocument, i18n)}
+        />
+      </ListCard>
       <TextField
         label={t('documents.titleLabel')}
         hint={t('documents.titleHint')}

@@ -35,7 +35,7 @@ export function describeFailure(userDocument, { t }) {
     return null;
   }
   const { tone, icon, messageKey } = FAILURES_BY_REASON[userDocument.failureReason] ?? {
-    tone: 'warning',
+    tone: null,
     icon: getDocumentIcon(userDocument),
     messageKey: isPdfDocument(userDocument)
       ? 'documents.status.noPdfText'

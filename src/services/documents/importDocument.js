@@ -11,6 +11,10 @@ export const IMPORT_MIME_TYPES = [PDF_MIME_TYPE, 'image/*'];
 const MAX_IMAGE_SIZE_PX = 4096;
 const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|hei[cf]|webp|gif|bmp|tiff?|avif)$/i;
 
+function getTitle(fileName) {
+  return normalizeTitle(fileName.replace(EXTENSION_PATTERN, '').replace(/_/g, ' ')) || fileName;
+}
+
 /** Re-encoding converts HEIC, applies the EXIF rotation and bounds the viewer's memory. */
 async function storeImage({ files, images }, pickedFile, { storedUri, mimeType }) {
   const format = mimeType === 'image/png' ? 'png' : 'jpeg';
@@ -43,7 +47,7 @@ export async function importDocument({ services, stores }, pickedFile) {
     }
     return await stores.documents.getState().createRecord({
       id,
-      title: normalizeTitle(pickedFile.name.replace(EXTENSION_PATTERN, '')) || pickedFile.name,
+      title: getTitle(pickedFile.name),
       mimeType,
       sizeBytes: await files.getSize(storedUri),
       pageCount: null,

@@ -57,6 +57,7 @@ describe('importDocument', () => {
     ['../<b>Roof & "A".pdf', '../<b>Roof & "A"'],
     ['SB5.0-1AV-41', 'SB5.0-1AV-41'],
     ['Gera\u0308t.PDF', 'Gerät'],
+    ['SG5.0RS_User_Manual.pdf', 'SG5.0RS User Manual'],
     ['.pdf', '.pdf'],
     [`${'x'.repeat(200)}.pdf`, 'x'.repeat(120)],
   ])('derives a title from the file name %s', async (name, expectedTitle) => {

@@ -1,8 +1,9 @@
 import { getSegmentFileName, PAGES_PER_SEGMENT } from '../documentFiles';
 
 const SNIPPET_LENGTH_BEFORE = 24;
-const SNIPPET_LENGTH_AFTER = 90;
-const DOT_LEADER_PATTERN = /(\. ?){5}/;
+const SNIPPET_LENGTH_AFTER = 44;
+/** Matches the rest of a heading up to the dots that lead to its page number. */
+const DOT_LEADER_PATTERN = /^.{0,80}(\. ?){5}/;
 
 /** Returns the match with its context, which is cut at word boundaries. */
 function createSnippet(pageText, { start, end }) {
@@ -25,6 +26,7 @@ function matchPageText(pageText, matchers) {
     ranges.push(range);
   }
   return {
+    isContentsEntry: DOT_LEADER_PATTERN.test(pageText.slice(ranges[0].end)),
     snippet: createSnippet(pageText, ranges[0]),
     matchedText: ranges.map(({ start, end }) => pageText.slice(start, end)).join(' '),
   };
@@ -47,8 +49,9 @@ export async function findPageMatch(files, { userDocument, pages, matchers }, yi
     }
     const match = matchPageText(segment.text.slice(textStart, textEnd), matchers);
     if (match !== null) {
-      const pageMatch = { pageNumber: pageIndex + 1, ...match };
-      if (!DOT_LEADER_PATTERN.test(match.snippet.after)) {
+      const { isContentsEntry, snippet, matchedText } = match;
+      const pageMatch = { pageNumber: pageIndex + 1, snippet, matchedText };
+      if (!isContentsEntry) {
         return pageMatch;
       }
       contentsMatch ??= pageMatch;

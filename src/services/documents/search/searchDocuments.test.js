@@ -66,7 +66,7 @@ describe('searchDocuments with typed text', () => {
       snippet: {
         before: '…modules, look up the ',
         match: 'clamp zones',
-        after: `${' in the table'.repeat(6)} in the…`,
+        after: `${' in the table'.repeat(3)} in…`,
       },
     });
   });
