@@ -18,6 +18,23 @@ describe('startup', () => {
     expect(keyValueStorage.valuesByKey.get('calculations/damaged')).toBe('{"id":');
   });
 
+  it('lists a calculation whose outputs have the wrong shape', async () => {
+    const calculation = {
+      tool: 'payback',
+      name: '',
+      projectId: null,
+      inputs: {},
+      outputs: {},
+      status: null,
+    };
+
+    await renderApp({
+      seedStores: (stores) => stores.calculations.getState().createRecord(calculation),
+    });
+
+    expect(screen.getByText('Stored result unreadable')).toBeOnTheScreen();
+  });
+
   it('refuses data of a newer version', async () => {
     await renderApp({ valuesByKey: new Map([['schemaVersion', '2']]) });
 

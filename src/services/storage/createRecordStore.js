@@ -78,7 +78,10 @@ export function createRecordStore({ keyValueStorage, clock }, kind, schema) {
               recordsById.set(candidate.id, await persistRecord(candidate));
             }
           } finally {
-            setState({ records: [...recordsById.values()] });
+            const unreadableKeys = getState().unreadableKeys.filter(
+              (key) => !recordsById.has(key.slice(keyPrefix.length)),
+            );
+            setState({ records: [...recordsById.values()], unreadableKeys });
           }
         });
       },
