@@ -9,6 +9,13 @@ const SAMPLE_CALCULATIONS = [
     projectName: 'Garage roof',
     changes: { annualKwh: 4000, hasBattery: true },
   },
+  {
+    tool: 'voltageRise',
+    name: 'Inverter to meter',
+    projectName: 'Garage roof',
+    changes: { lengthM: 25 },
+  },
+  { tool: 'voltageDrop', name: 'Roof A', projectName: 'Garage roof' },
 ];
 
 /** Saves the result of a tool's default inputs with changes applied, and returns the record. */
