@@ -1,7 +1,7 @@
 import { readProjectFile, writeProjectFile } from '../projectFiles';
 
 /** English research notes and source addresses, which the app does not show. */
-const OMITTED_KEYS = ['remark', 'url', 'version'];
+const OMITTED_KEYS = ['remark', 'url'];
 
 function readTable(name) {
   return JSON.parse(readProjectFile(`data/optimizers/${name}.json`));

@@ -1,1 +1,4 @@
-export const STRINGS_ROUTES = {};
+export const STRINGS_ROUTES = {
+  Optimizer: () => require('../Optimizer/OptimizerScreen').OptimizerScreen,
+  OptimizerModule: () => require('../OptimizerModule/OptimizerModuleScreen').OptimizerModuleScreen,
+};

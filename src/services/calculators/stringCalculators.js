@@ -1,4 +1,5 @@
 export const STRING_CALCULATORS = {
   stringVoltage: () => require('./stringVoltage/stringVoltageCalculator').stringVoltageCalculator,
   stringFuse: () => require('./stringFuse/stringFuseCalculator').stringFuseCalculator,
+  optimizer: () => require('./optimizer/optimizerCalculator').optimizerCalculator,
 };

@@ -100,6 +100,9 @@ function findSimilarOptimizers(queryKey) {
  *   that complete query; for an empty query, all models. similar is filled only if both are empty.
  */
 export function searchOptimizers(query) {
+  if (query.trim() !== '' && !/[a-z0-9]/.test(normalizeSearchText(query))) {
+    return { match: null, completions: [], similar: [] };
+  }
   const queryKey = getNameKey(query);
   const match = findOptimizer(query);
   const completions = findCompletions(queryKey).filter((optimizer) => optimizer !== match);

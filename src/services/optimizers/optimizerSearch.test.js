@@ -96,8 +96,8 @@ describe('searchOptimizers', () => {
     });
   });
 
-  it('returns nothing for an unknown name', () => {
-    expect(searchOptimizers('XYZ-999')).toEqual({ match: null, completions: [], similar: [] });
+  it.each(['XYZ-999', '???'])('returns nothing for the unknown name %s', (query) => {
+    expect(searchOptimizers(query)).toEqual({ match: null, completions: [], similar: [] });
   });
 
   it('never lists an optimizer twice for arbitrary text', () => {

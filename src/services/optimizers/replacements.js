@@ -27,11 +27,16 @@ export function findIncompatibilities(model) {
   return getOptimizerTables()
     .incompatibilities.filter((row) => [...row.models, ...row.incompatibleModels].includes(model))
     .map((row) => ({
+      model,
       models: row.models.includes(model) ? row.incompatibleModels : row.models,
       scope: row.scope,
       isStatedByManufacturer: row.evidence === 'manufacturer',
       sources: getSources(row.sourceIds),
     }));
+}
+
+export function hasReplacement({ model }) {
+  return getOptimizerTables().replacements.some((pair) => pair.oldModel === model);
 }
 
 /** Returns the optimizers that model can replace. */
