@@ -119,6 +119,14 @@ describe('a scanned entry', () => {
     ]);
   });
 
+  it('takes the coefficients from its catalog match', async () => {
+    await openMyEquipment({ recognizedText: 'Canadian Solar\nModel: CS6K-300MS' });
+
+    await scanLabel(/^Scan a label/);
+
+    expect(screen.getByLabelText('Voc coefficient')).toHaveDisplayValue(/^0\.\d+$/);
+  });
+
   it('has an empty field for a doubtful value', async () => {
     await openMyEquipment({ recognizedText: MODULE_LABEL_TEXT.replace('40.2', '90.2') });
 

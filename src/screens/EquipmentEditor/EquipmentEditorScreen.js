@@ -18,10 +18,10 @@ function getTitleKey({ entryId, copyOf, imported, labelText }) {
   if (entryId) {
     return 'equipment.editor.editTitle';
   }
-  if (copyOf) {
-    return 'equipment.editor.copyTitle';
+  if (imported || labelText) {
+    return 'equipment.editor.checkTitle';
   }
-  return imported || labelText ? 'equipment.editor.checkTitle' : 'equipment.add';
+  return copyOf ? 'equipment.editor.copyTitle' : 'equipment.add';
 }
 
 /**

@@ -11,7 +11,7 @@ import { useLabelScan } from '../../components/scan/useLabelScan';
 import { Screen, ScreenFrame } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { getBundledIndex } from '../../services/catalog/bundledIndex';
-import { findLabelManufacturer } from '../../services/catalog/labelManufacturer';
+import { searchLabel } from '../../services/catalog/labelSearch';
 import { ImportStatus } from './ImportStatus';
 import { RecordList } from './RecordList';
 import { useEquipmentImport } from './useEquipmentImport';
@@ -34,16 +34,15 @@ export function MyEquipmentScreen() {
 
   const fileImport = useEquipmentImport((imported) => openEditor({ imported }));
   const scan = useLabelScan(({ text, imageUri }) => {
-    const manufacturer = findLabelManufacturer([getBundledIndex()], text);
-    openEditor({ labelText: text, imageUri, manufacturer });
+    // A catalog match contributes the coefficients, which labels omit.
+    const { bestMatch, manufacturer } = searchLabel([getBundledIndex()], text);
+    openEditor({ labelText: text, imageUri, manufacturer, copyOf: bestMatch });
   });
 
   function createAddOption(icon, label, description, startAction) {
     function onPress() {
       scan.clearFailure();
       fileImport.dismissRejection();
-      // The status of the action appears at the top of the list.
-      listRef.current?.scrollToOffset({ offset: 0 });
       startAction();
     }
     return { icon, label, description, onPress };
@@ -113,6 +112,12 @@ export function MyEquipmentScreen() {
     );
   }
 
+  function showAddMenu() {
+    // The status of the chosen action appears at the top of the list.
+    listRef.current.scrollToOffset({ offset: 0 });
+    showMenu({ title: t('equipment.add'), items: addOptions });
+  }
+
   const hasFilter = records.length >= MIN_RECORD_COUNT_FOR_FILTER || query !== '';
   return (
     <ScreenFrame
@@ -123,12 +128,7 @@ export function MyEquipmentScreen() {
         ) : null
       }
       footer={
-        <Button
-          icon="plus"
-          label={t('equipment.add')}
-          isDisabled={isBusy}
-          onPress={() => showMenu({ title: t('equipment.add'), items: addOptions })}
-        />
+        <Button icon="plus" label={t('equipment.add')} isDisabled={isBusy} onPress={showAddMenu} />
       }
     >
       <RecordList ref={listRef} records={records} query={deferredQuery} header={status} />

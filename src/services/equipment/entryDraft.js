@@ -25,13 +25,14 @@ function mergeLabelSpecs(specs, labelSpecs) {
  * Returns `{ draft, labelValueCount }` for a new entry.
  *
  * @param {object} origin kind, manufacturer and model, each optional, and:
+ * @param {string} [origin.suggestedKind] The initial kind where the user may choose another.
  * @param {object} [origin.copyOf] A catalog entry to complete.
  * @param {object} [origin.imported] The content of a PVsyst file, with its source.
  * @param {string} [origin.labelText] OCR text, whose values replace those of copyOf.
  */
-export function createDraft({ copyOf, imported, labelText = '', ...names }) {
+export function createDraft({ copyOf, imported, labelText = '', suggestedKind, ...names }) {
   const template = copyOf ?? imported ?? names;
-  const label = readLabel(labelText, template.kind);
+  const label = readLabel(labelText, template.kind ?? suggestedKind);
   const draft = createEntry({
     id: createUuid(),
     kind: label.kind,

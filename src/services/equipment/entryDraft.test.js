@@ -20,6 +20,10 @@ describe('createDraft', () => {
     });
   });
 
+  it('starts with suggestedKind when no kind is set', () => {
+    expect(createDraft({ kind: null, suggestedKind: 'inverter' }).draft.kind).toBe('inverter');
+  });
+
   it('gives a copy its own id', () => {
     expect(createDraft({ copyOf: CATALOG_MODULE }).draft.id).not.toBe(CATALOG_MODULE.id);
   });

@@ -10,10 +10,13 @@ const READING_PATTERN =
   /(\d+(?:[.,]\d+)*(?: ?(?:v|a|vdc)? ?(?:[-–—~/x×*]|\.\.\.?|to|bis) ?\+?\d+(?:[.,]\d+)*)*) ?([a-z°%]*)/g;
 // Standards, air mass and ingress protection: "IEC 61215", "AM 1.5", "IP65".
 const DESIGNATION_PATTERN = /(ec|ul|\ben|\biso|\bam|\bip) ?\d[\d.,-]*/g;
+// A tolerance can separate a number from its unit: "39.13±3% V".
+const TOLERANCE_PATTERN = / ?± ?[\d.,]+ ?%/g;
+const CAPTION_UNIT_PATTERN = /[[(](v|a|wp?)[\])][ :|]*$/;
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)*/g;
 const UNITS = [
-  { pattern: /^vv?(d|dc|ac|cc|ca)?$/, unit: 'V', scale: 1 },
-  { pattern: /^a(d|dc|ac|cc|ca)?$/, unit: 'A', scale: 1 },
+  { pattern: /^([ad]c)?vv?(d|dc|ac|cc|ca)?$/, unit: 'V', scale: 1 },
+  { pattern: /^([ad]c)?a(d|dc|ac|cc|ca)?$/, unit: 'A', scale: 1 },
   { pattern: /^(ww?p?|watts?)$/, unit: 'W', scale: 1 },
   { pattern: /^kwp?$/, unit: 'W', scale: 1000 },
   { pattern: /^hz$/, unit: 'Hz', scale: 1 },
@@ -51,6 +54,7 @@ function findLineReadings(line, lineIndex, captions) {
       scale,
       caption,
       isIntact: hasIntactStart && hasIntactEnd,
+      hasUnitInCaption: CAPTION_UNIT_PATTERN.test(textBefore),
       lineIndex,
     };
   });
@@ -58,6 +62,8 @@ function findLineReadings(line, lineIndex, captions) {
 
 function splitNormalizedLines(text) {
   return normalizeSearchText(text.slice(0, MAX_TEXT_LENGTH))
+    .replace(TOLERANCE_PATTERN, '')
+    .replace(/([ad])\.c\./g, '$1c')
     .split(/[\r\n]+/)
     .map((line) => line.replace(/\s+/g, ' ').replace(DESIGNATION_PATTERN, ''));
 }
@@ -85,9 +91,9 @@ export function findReadings(text, captions) {
     findLineReadings(line, lineIndex, captions),
   );
   const isUnitExpected = hasUnitSuffixes(readings);
-  return readings.map((reading) => ({
+  return readings.map(({ hasUnitInCaption, ...reading }) => ({
     ...reading,
-    isUnitMissing: isUnitExpected && !reading.unit,
+    isUnitMissing: isUnitExpected && !reading.unit && !hasUnitInCaption,
   }));
 }
 

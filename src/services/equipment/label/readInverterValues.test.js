@@ -43,6 +43,12 @@ describe('readInverterValues', () => {
     expect(readInverterValues(createLabel('en').replace('8000 W', power)).acPowerW).toBe(8000);
   });
 
+  it.each(['13.3 Aa.c.', '13.3 a.c.A', '13.3Aac'])('reads %s as 13.3 A', (current) => {
+    const text = createLabel('en').replace('13.3 A', current);
+
+    expect(readInverterValues(text).maxAcCurrentA).toBe(13.3);
+  });
+
   it('ignores the battery section of a hybrid inverter', () => {
     const text = `${createLabel('en')}\nBattery voltage range 80-460 V\nMax. charge current 30 A`;
 

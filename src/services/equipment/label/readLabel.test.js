@@ -38,6 +38,7 @@ describe('readLabel', () => {
   it.each([
     'Model: EX-445N',
     'Model No.:EX-445N',
+    'MODEL TYPE: EX-445N',
     '| Modultyp: EX-445N ; :',
     'ModuleType:EX-445N PHOTOVOLTAICMODULE',
     'Tipo dem6dulo:EX-445N',

@@ -1,5 +1,5 @@
 const MODEL_LINE_PATTERN =
-  /(?:^|[^a-z])(?:model(?:o|l)?(?: ?(?:no|nr|name|number))?|(?:module? ?)?type?|tipo(?: ?de ?m.dulo)?|p\/?n)\b[ .]*:? *([a-z0-9].*)/i;
+  /(?:^|[^a-z])(?:model(?:o|l)?(?: ?(?:no|nr|name|number|type))?|(?:module? ?)?type?|tipo(?: ?de ?m.dulo)?|p\/?n)\b[ .]*:? *([a-z0-9].*)/i;
 const OTHER_TYPE_PATTERN = /(conn?ector|stecker|cell|fire|cable|enclosure|nema).*typ/i;
 // On a skewed photo, the label's heading continues the model line.
 const HEADING_PATTERN = /\s+(photovolt|grid.?tied|pv.?(module|inverter|wechsel)|inversor).*/i;

@@ -32,6 +32,8 @@ describe('readModuleValues', () => {
     ['decimal commas', MODULE_LABEL_TEXT.replace(/\./g, ',')],
     ['dropped spaces', MODULE_LABEL_TEXT.replace(/ /g, '')],
     ['a dropped decimal point', MODULE_LABEL_TEXT.replace('33.51', '3351')],
+    ['a tolerance before the unit', MODULE_LABEL_TEXT.replace('40.2 V', '40.2±3% V')],
+    ['one unit in its caption', MODULE_LABEL_TEXT.replace('40.2 V', '[V] 40.2')],
     ['no captions', '445W | 14.07A | 40.2V | 13.28A | 33.51V'],
     [
       'units in the captions',
