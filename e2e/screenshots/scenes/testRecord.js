@@ -38,10 +38,10 @@ const mixedProject = buildTestedProject({
   ]),
 });
 
-function createScene(name, project, run, settings) {
+function createScene(name, project, run, options) {
   return {
     name,
-    options: { records: { projects: [project] }, settings },
+    options: { records: { projects: [project] }, ...options },
     async run(context) {
       await openTestRecord(context.page, context.t, project.name);
       await run(context);
@@ -85,16 +85,15 @@ async function captureMixedSystem({ page, t, capture }) {
 const usSystem = buildUsSystem();
 
 export const scenes = [
-  createScene('first', buildTestedProject(), captureFirstTest),
+  createScene('first', buildTestedProject(), captureFirstTest, { samples: ['calculations'] }),
   createScene('mixed', mixedProject, captureMixedSystem, {
-    companyName: 'Noorderlicht Solar',
-    companyLogo: COMPANY_LOGO,
+    settings: { companyName: 'Noorderlicht Solar', companyLogo: COMPANY_LOGO },
   }),
   createScene(
     'passed',
     buildTestedProject({ system: usSystem, testRecord: buildTestRecord(usSystem), location: null }),
     ({ capture }) => capture(),
-    { region: 'US' },
+    { settings: { region: 'US' } },
   ),
   createScene('no-system', buildTestedProject({ system: null }), ({ capture }) => capture()),
 ];

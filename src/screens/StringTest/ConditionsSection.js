@@ -2,6 +2,7 @@ import { TipBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { useI18n } from '../../components/providers/ServicesProvider';
+import { Text } from '../../components/Text';
 import { SectionHeader } from './SectionHeader';
 
 /** Irradiance and module temperature, which do not affect the readings of optimizers. */
@@ -15,6 +16,9 @@ export function ConditionsSection({ string, previousEntry, fields, actions }) {
     <>
       <SectionHeader title={t('testRecord.conditions')} />
       <FieldGroup fields={fields} actions={actions} />
+      <Text variant="caption" color="textSecondary">
+        {t('testRecord.conditionsHint')}
+      </Text>
       {moduleTempC === null ? null : (
         <Button
           variant="secondary"

@@ -4,17 +4,29 @@ import { useI18n } from '../../components/providers/ServicesProvider';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/useTheme';
+import { joinParts } from '../../services/projects/text/describeParts';
 
-export function ExpectedValue({ test: { expectedText, limitText } }) {
+export function ExpectedValue({ test: { expectedText, limitText, deviationText, status } }) {
   const { t } = useI18n();
   const styles = useStyles();
   const label = [t('testRecord.expected'), limitText].filter(Boolean).join(' ');
   return (
-    <View accessible aria-label={`${label}: ${expectedText}`} style={styles.tile}>
+    <View
+      accessible
+      aria-label={joinParts([`${label}: ${expectedText}`, deviationText])}
+      style={styles.tile}
+    >
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="input">{expectedText}</Text>
+      <View style={styles.values}>
+        <Text variant="input">{expectedText}</Text>
+        {deviationText ? (
+          <Text variant="captionStrong" color={status}>
+            {deviationText}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -29,5 +41,12 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: SPACING.sm + 1,
     backgroundColor: colors.surfaceVariant,
     borderRadius: RADIUS.field,
+  },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
   },
 }));

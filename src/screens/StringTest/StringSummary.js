@@ -3,16 +3,17 @@ import { ResultCard } from '../../components/results/ResultCard';
 import { drawStringReading } from '../../services/drawings/drawStringReading';
 import { countStatuses } from '../../services/projects/checkSystem';
 import { describeTestedString } from '../../services/testRecords/describeTestedString';
-import { describeTestStatus } from '../../services/testRecords/describeTests';
+import { describeTestStatus, NO_VALUE } from '../../services/testRecords/describeTests';
 
 function getPicture({ string, tests: { voc } }, { t, formatNumber }) {
   const unitCount = string.optimizerCount ?? string.input.moduleCount;
   const voltageRatio = voc.deviationPercent === null ? null : 1 + voc.deviationPercent / 100;
-  const measured = formatNumber((voltageRatio ?? 0) * unitCount, { decimals: 1 });
+  const measured =
+    voltageRatio === null ? NO_VALUE : formatNumber(voltageRatio * unitCount, { decimals: 1 });
   const descriptionKey =
     string.optimizerCount === null ? 'testRecord.picture.modules' : 'testRecord.picture.optimizers';
   return {
-    description: voltageRatio === null ? null : t(descriptionKey, { measured, total: unitCount }),
+    description: t(descriptionKey, { measured, total: unitCount }),
     draw: (frame) => drawStringReading({ ...frame, unitCount, voltageRatio, status: voc.status }),
   };
 }
@@ -28,7 +29,7 @@ export function StringSummary({ entry }) {
         label: describeTestedString(entry.string, i18n).subtitle,
         value: i18n.formatNumber(countStatuses(tests).ok),
         unit: i18n.t('testRecord.summary.ofTests', { total: tests.length }),
-        note: picture.description ?? i18n.t('testRecord.picture.empty'),
+        note: picture.description,
       }}
       status={entry.status}
       statusLabel={describeTestStatus(entry.status, [entry], i18n)}

@@ -11,20 +11,24 @@ const MIN_COLUMN_WIDTH = 132;
 /** One test of describeTests: its fields, its expected value and the cause of a deviation. */
 export function TestSection({ test, fields, actions }) {
   const { fontScale } = useLayout();
-  const badgeLabel = [test.statusLabel, test.deviationText].filter(Boolean).join(' · ');
+  const fieldGroup = <FieldGroup fields={fields} actions={actions} />;
+  const expectedValue = test.expectedText ? <ExpectedValue test={test} /> : null;
   return (
     <>
       <SectionHeader title={test.title}>
-        {test.isMeasured ? <StatusBadge status={test.status} label={badgeLabel} /> : null}
+        {test.isMeasured ? <StatusBadge status={test.status} label={test.statusLabel} /> : null}
       </SectionHeader>
-      <Grid
-        maxColumnCount={fields.length === 1 ? 2 : 1}
-        minColumnWidth={MIN_COLUMN_WIDTH * fontScale}
-        shouldFillLastRow
-      >
-        <FieldGroup fields={fields} actions={actions} />
-        {test.expectedText ? <ExpectedValue test={test} /> : null}
-      </Grid>
+      {fields.length === 1 ? (
+        <Grid maxColumnCount={2} minColumnWidth={MIN_COLUMN_WIDTH * fontScale} shouldFillLastRow>
+          {fieldGroup}
+          {expectedValue}
+        </Grid>
+      ) : (
+        <>
+          {expectedValue}
+          {fieldGroup}
+        </>
+      )}
       <TestFindings findings={test.findings} />
     </>
   );

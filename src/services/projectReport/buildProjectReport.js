@@ -7,6 +7,7 @@ import { html } from '../reports/html';
 import { renderFindings, renderSection } from '../reports/reportParts';
 import { evaluateTestRecord } from '../testRecords/evaluateTestRecord';
 import { PROJECT_REPORT_STYLES } from './projectReportStyles';
+import { renderAssumptions } from './renderAssumptions';
 import { renderCalculations } from './renderCalculations';
 import { renderChecks } from './renderChecks';
 import { renderDiagram } from './renderDiagram';
@@ -51,6 +52,7 @@ function renderProjectWithSystem(project, calculations, i18n) {
     renderEquipment(system, i18n),
     renderYield(projectYield, i18n),
     renderChecks(system, chain, i18n),
+    renderAssumptions(project, i18n),
     renderTestRecord(project, testEntries, i18n),
   ];
 }

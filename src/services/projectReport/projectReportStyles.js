@@ -21,8 +21,8 @@ td small { font-size: 10px; }
 .results thead { break-after: avoid; }
 .results th { border-bottom-color: #C9CDD4; }
 .results th b { color: #111C2B; }
-.results th:nth-child(1) { width: 42%; }
-.results th:nth-child(2) { width: 20%; }
+.results th:nth-child(1) { width: 37%; }
+.results th:nth-child(2) { width: 25%; }
 .results th:nth-child(4) { width: 17%; }
 .results tr > :first-child { padding-left: 5px; }
 .results tr.fail { background: #FEF1EF; }

@@ -1,4 +1,4 @@
-import { describeCheck } from '../projects/text/describeCheck';
+import { describeCheck, describeCheckNote } from '../projects/text/describeCheck';
 import { joinParts } from '../projects/text/describeParts';
 import { renderSection } from '../reports/reportParts';
 import { NO_VALUE } from '../testRecords/describeTests';
@@ -14,7 +14,7 @@ function getCheckRow(check, system, i18n) {
   return {
     ...texts,
     title: joinParts([subject, title]),
-    messages: [message, remedy].filter(Boolean),
+    messages: [message, remedy, describeCheckNote(check, i18n)].filter(Boolean),
     limitText: limitText ?? NO_VALUE,
     status: check.status,
   };

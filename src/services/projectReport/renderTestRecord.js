@@ -38,8 +38,9 @@ function renderString(entry, standard, i18n) {
   return html`<div class="unbroken">${table}</div>`;
 }
 
-function renderDetails(testRecord, { t, formatCalendarDate }) {
+function renderDetails({ name, testRecord }, { t, formatCalendarDate }) {
   const details = [
+    [t('common.report.project'), name],
     [t('testRecord.details.tester'), testRecord?.testerName],
     [t('testRecord.details.instrument'), testRecord?.instrument],
     [t('testRecord.details.date'), testRecord && formatCalendarDate(testRecord.testDate)],
@@ -54,7 +55,7 @@ function renderDetails(testRecord, { t, formatCalendarDate }) {
 function renderSignatures({ client, testRecord }, { t }) {
   const renderLine = (label, name) => html`<p class="signature">${label}<br /><b>${name}</b></p>`;
   return html`<div class="unbroken">
-    <p class="note">${t('projectReport.tests.note')}</p>
+    <p class="note">${t('projectReport.tests.note')} ${t('projectReport.tests.numbering')}</p>
     ${renderColumns([
       renderLine(t('projectReport.tests.testerSignature'), testRecord?.testerName),
       renderLine(t('projectReport.tests.clientSignature'), client),
@@ -62,13 +63,17 @@ function renderSignatures({ client, testRecord }, { t }) {
   </div>`;
 }
 
-/** Every string's tests, measured or not, and the signature lines. Nothing without strings. */
+/** Every string's tests, measured or not, and the signature lines. */
 export function renderTestRecord(project, entries, i18n) {
+  const title = i18n.t('projectReport.tests.title');
   if (entries.length === 0) {
-    return null;
+    return renderSection(
+      title,
+      html`<p class="note">${i18n.t('projectReport.tests.noStrings')}</p>`,
+    );
   }
-  const section = renderSection(i18n.t('projectReport.tests.title'), [
-    renderDetails(project.testRecord, i18n),
+  const section = renderSection(title, [
+    renderDetails(project, i18n),
     entries.map((entry) => renderString(entry, project.system.standard, i18n)),
     renderSignatures(project, i18n),
   ]);

@@ -1,5 +1,10 @@
+import { getMonthlyChart } from '../calculators/roof/monthlyChart';
 import { html } from '../reports/html';
+import { renderPicture } from '../reports/renderPicture';
 import { renderSection, renderValueTable } from '../reports/reportParts';
+
+const CHART_WIDTH_PX = 400;
+const PLOT_HEIGHT_PX = 84;
 
 /** @param {?object} projectYield The result of estimateProjectYield. */
 export function renderYield(projectYield, i18n) {
@@ -23,6 +28,7 @@ export function renderYield(projectYield, i18n) {
     title,
     html`<div class="yield unbroken">
       <div>${figures}<p class="note">${t('projectReport.yield.note')}</p></div>
+      ${renderPicture(getMonthlyChart(projectYield, i18n, PLOT_HEIGHT_PX), CHART_WIDTH_PX)}
     </div>`,
   );
 }

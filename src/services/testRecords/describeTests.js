@@ -80,11 +80,13 @@ function describeTestVoltage(testVoltageV, i18n) {
 function describeInsulation({ string, measurement }, i18n) {
   const { minMegohm, testVoltageV } = getInsulationRequirement(string);
   const readings = [measurement.insulationPositiveMegohm, measurement.insulationNegativeMegohm];
-  const resistanceText = readings.map((megohm) => formatReading(megohm, 'MΩ', i18n)).join(' / ');
+  const [positive, negative] = readings.map((megohm) => formatReading(megohm, 'MΩ', i18n));
+  const resistanceText = `(+)\u00a0${positive} (−)\u00a0${negative}`;
+  const isMeasured = readings.some((megohm) => megohm !== null);
   const voltageText = describeTestVoltage(measurement.testVoltageV, i18n);
   return {
-    isMeasured: readings.some((megohm) => megohm !== null),
-    measuredText: voltageText ? `${resistanceText} ${voltageText}` : resistanceText,
+    isMeasured,
+    measuredText: isMeasured ? `${resistanceText} ${voltageText ?? ''}`.trim() : NO_VALUE,
     expectedText: `≥\u00a0${formatReading(minMegohm, 'MΩ', i18n)}`,
     limitText: describeTestVoltage(testVoltageV, i18n),
   };

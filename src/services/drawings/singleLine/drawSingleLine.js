@@ -19,7 +19,7 @@ export const DIAGRAM_WIDTH = 700;
 const HEADER_HEIGHT = 28;
 const ROW_HEIGHT = 44;
 const FOOTER_HEIGHT = 22;
-const SUPPLY_HEIGHT = 54;
+const SUPPLY_HEIGHT = 64;
 const INVERTER_WIDTH = 104;
 const MODULE_TEXT_X = 44;
 const X = {
@@ -94,7 +94,7 @@ export function drawInverterBranch({ palette, branch: { title, inputs, output, n
 
 /** Draws the connection from the bus, through the main fuse or breaker, to the grid. */
 export function drawSupply({ palette, supply }) {
-  const y = SUPPLY_HEIGHT / 2 - 6;
+  const y = SUPPLY_HEIGHT / 2;
   const gridText = { textAnchor: 'end' };
   const deviceX = (X.inverter + X.bus) / 2;
   const drawMainDevice = supply.hasMainBreaker ? drawBreaker : drawFuse;
