@@ -1,5 +1,6 @@
 /**
- * A drawing is `{ width, height, shapes }`. A shape is `{ type, ...attributes }` with type rect,
+ * A picture's draw({ width, palette, isPrinted }) returns a drawing: `{ width, height, shapes }`.
+ * A shape is `{ type, ...attributes }` with type rect,
  * circle, line, path or text and SVG attributes in camelCase; text also has text and isBold.
  * Colors come from a palette: surface, track, text, textSecondary, primary, solar, electrical,
  * ok, warning, fail, okMuted, warningMuted, failMuted.

@@ -27,6 +27,10 @@ function renderShape({ type, text, isBold, ...attributes }) {
 
 /** Returns a picture of src/services/drawings as inline SVG, at most widthPx wide. */
 export function renderPicture(picture, widthPx) {
-  const { width, height, shapes } = picture.draw({ width: widthPx, palette: PRINT_PALETTE });
+  const { width, height, shapes } = picture.draw({
+    width: widthPx,
+    palette: PRINT_PALETTE,
+    isPrinted: true,
+  });
   return html`<svg role="img" aria-label="${picture.description}" width="${widthPx}" viewBox="0 0 ${width} ${height}">${shapes.map(renderShape)}</svg>`;
 }

@@ -45,7 +45,9 @@ table { width: 100%; border-collapse: collapse; font: inherit; }
 tr { break-inside: avoid; }
 th, td { padding: 2.5px 0; border-bottom: 1px solid #E4E6EA; font-weight: 400; text-align: left; vertical-align: top; }
 th { color: #586273; }
-.values td { padding-left: 10px; font-weight: 700; text-align: right; }
+.values tr { display: flex; }
+.values th { flex: none; max-width: 62%; }
+.values td { flex: 1; min-width: 0; padding-left: 10px; font-weight: 700; text-align: right; }
 .grid th, .grid td { padding-right: 10px; }
 .formulas { font-size: 10px; }
 .formulas th, .formulas td { padding-right: 12px; }
