@@ -60,7 +60,7 @@ function getDropTerms(cable) {
   };
 }
 
-function getLimitStatus(percent, limitPercent) {
+export function getLimitStatus(percent, limitPercent) {
   if (limitPercent === null) {
     return null;
   }

@@ -50,9 +50,19 @@ function getTripCause(cable, { gridVoltageV, tripVoltageV }) {
 
 /** Returns the entered or the default trip voltage, on the basis of cable.voltageV. */
 export function getTripVoltage(cable) {
-  const tripVoltageV =
-    cable.tripVoltageV ?? getDefaultTripVoltage(cable.voltageV, cable.countryCode);
+  const tripVoltageV = cable.tripVoltageV ?? getDefaultTripVoltage(cable);
   return convertToCircuitBasis(tripVoltageV, cable);
+}
+
+export function hasGridMeasurement({ system, gridVoltageV }) {
+  return system !== 'dc' && Boolean(gridVoltageV);
+}
+
+/** Returns the voltage at the inverter for a rise of risePercent, and whether it trips there. */
+export function evaluateTrip(cable, risePercent) {
+  const gridVoltageV = convertToCircuitBasis(cable.gridVoltageV, cable);
+  const inverterVoltageV = gridVoltageV + (cable.voltageV * risePercent) / 100;
+  return { inverterVoltageV, isTripping: !isAtMost(inverterVoltageV, getTripVoltage(cable)) };
 }
 
 /**
@@ -67,15 +77,9 @@ export function diagnoseTrip(cable) {
   const gridVoltageV = convertToCircuitBasis(cable.gridVoltageV, cable);
 
   function evaluateVariant(variant) {
+    const { crossSectionMm2, voltageV } = variant;
     const risePercent = calculateCableDrop(variant).dropPercent;
-    const inverterVoltageV = gridVoltageV + (cable.voltageV * risePercent) / 100;
-    return {
-      crossSectionMm2: variant.crossSectionMm2,
-      voltageV: variant.voltageV,
-      risePercent,
-      inverterVoltageV,
-      isTripping: !isAtMost(inverterVoltageV, tripVoltageV),
-    };
+    return { crossSectionMm2, voltageV, risePercent, ...evaluateTrip(cable, risePercent) };
   }
 
   const { inverterVoltageV, isTripping } = evaluateVariant(cable);

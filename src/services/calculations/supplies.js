@@ -1,25 +1,30 @@
 import { getCountry } from './countries';
 
 const DEFAULT_TRIP_VOLTAGE_RATIO = 1.1;
+const MAX_READING_RATIO = 1.15;
+
+function createSupply(id, system, voltageV, phaseVoltageV, standards) {
+  return { id, system, voltageV, phaseVoltageV, standards };
+}
 
 /**
  * Nominal AC supplies. voltageV is measured between the circuit's conductors, which is
  * line-to-line for a three-phase or two-pole circuit; phaseVoltageV is line-to-neutral.
  */
 export const SUPPLIES = [
-  { id: 'singlePhase230', system: 'ac1', voltageV: 230, phaseVoltageV: 230 },
-  { id: 'splitPhase240', system: 'ac1', voltageV: 240, phaseVoltageV: 120 },
-  { id: 'twoPhase220', system: 'ac1', voltageV: 220, phaseVoltageV: 127 },
-  { id: 'twoPhase208', system: 'ac1', voltageV: 208, phaseVoltageV: 120 },
-  { id: 'singlePhase127', system: 'ac1', voltageV: 127, phaseVoltageV: 127 },
-  { id: 'singlePhase120', system: 'ac1', voltageV: 120, phaseVoltageV: 120 },
-  { id: 'singlePhase277', system: 'ac1', voltageV: 277, phaseVoltageV: 277 },
-  { id: 'threePhase400', system: 'ac3', voltageV: 400, phaseVoltageV: 230 },
-  { id: 'threePhase380', system: 'ac3', voltageV: 380, phaseVoltageV: 220 },
-  { id: 'threePhase208', system: 'ac3', voltageV: 208, phaseVoltageV: 120 },
-  { id: 'threePhase480', system: 'ac3', voltageV: 480, phaseVoltageV: 277 },
-  { id: 'threePhase220', system: 'ac3', voltageV: 220, phaseVoltageV: 127 },
-  { id: 'threePhase230', system: 'ac3', voltageV: 230, phaseVoltageV: 133 },
+  createSupply('singlePhase230', 'ac1', 230, 230, ['iec']),
+  createSupply('splitPhase240', 'ac1', 240, 120, ['nec']),
+  createSupply('twoPhase208', 'ac1', 208, 120, ['nec']),
+  createSupply('singlePhase120', 'ac1', 120, 120, ['nec']),
+  createSupply('singlePhase277', 'ac1', 277, 277, ['nec']),
+  createSupply('twoPhase220', 'ac1', 220, 127, ['iec', 'nec']),
+  createSupply('singlePhase127', 'ac1', 127, 127, ['iec', 'nec']),
+  createSupply('threePhase400', 'ac3', 400, 230, ['iec']),
+  createSupply('threePhase380', 'ac3', 380, 220, ['iec']),
+  createSupply('threePhase208', 'ac3', 208, 120, ['nec']),
+  createSupply('threePhase480', 'ac3', 480, 277, ['nec']),
+  createSupply('threePhase220', 'ac3', 220, 127, ['iec', 'nec']),
+  createSupply('threePhase230', 'ac3', 230, 133, ['iec']),
 ];
 
 /** Returns the SUPPLIES entry with this system and voltage, or null. */
@@ -61,11 +66,29 @@ export function convertToCircuitBasis(readingV, circuit) {
   return isPhaseReading ? (readingV * circuit.voltageV) / phaseVoltageV : readingV;
 }
 
-/** Returns the inverter's first overvoltage stage for the nominal voltageV, on the same basis. */
-export function getDefaultTripVoltage(voltageV, countryCode) {
+/**
+ * Returns the nominal voltage that voltageV stands for. A reading such as 247 V, or the UK's
+ * customary 240 V, belongs to a 230 V supply and must not raise the trip voltage.
+ */
+function getNominalVoltage({ standard, countryCode, system, voltageV }) {
   const country = getCountry(countryCode);
+  if (country === null && findSupply({ system, voltageV })) {
+    return voltageV;
+  }
+  const localStandard = country?.wiringRules ?? standard;
+  const candidatesV = SUPPLIES.filter(
+    (supply) => supply.system === system && supply.standards.includes(localStandard),
+  )
+    .map((supply) => supply.voltageV)
+    .filter((nominalV) => nominalV <= voltageV && voltageV <= nominalV * MAX_READING_RATIO);
+  return candidatesV.length > 0 ? Math.max(...candidatesV) : voltageV;
+}
+
+/** Returns the inverter's first overvoltage stage, on the basis of circuit.voltageV. */
+export function getDefaultTripVoltage(circuit) {
+  const country = getCountry(circuit.countryCode);
   const ratio = country
     ? country.tripVoltageV / country.singlePhaseV[0]
     : DEFAULT_TRIP_VOLTAGE_RATIO;
-  return voltageV * ratio;
+  return getNominalVoltage(circuit) * ratio;
 }

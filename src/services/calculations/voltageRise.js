@@ -1,4 +1,4 @@
-import { diagnoseTrip, getTripVoltage } from './inverterTrip';
+import { diagnoseTrip, getTripVoltage, hasGridMeasurement } from './inverterTrip';
 import { getWorstStatus } from './status';
 import { findSupply } from './supplies';
 import { calculateVoltageDrop } from './voltageDrop';
@@ -35,13 +35,12 @@ export function calculateVoltageRise(inputs) {
   const drop = calculateVoltageDrop(cable);
   const isAc = cable.system !== 'dc';
   const tripVoltageV = isAc ? getTripVoltage(cable) : null;
-  const diagnosis = isAc && cable.gridVoltageV ? diagnoseTrip(cable) : NO_DIAGNOSIS;
+  const diagnosis = hasGridMeasurement(cable) ? diagnoseTrip(cable) : NO_DIAGNOSIS;
 
   const findings = [...drop.findings];
   if (diagnosis.tripCause) {
     findings.unshift(createTripFinding(diagnosis, tripVoltageV));
   }
-  // A measured voltage typed as voltageV would raise the default trip voltage with it.
   if (isAc && !cable.tripVoltageV && !findSupply(cable)) {
     const values = { voltageV: cable.voltageV, tripVoltageV };
     findings.push({ code: 'voltageNotNominal', severity: 'info', values, fix: null });

@@ -54,6 +54,18 @@ describe('calculateVoltageRise', () => {
       expect(calculate({ countryCode, system, voltageV }).tripVoltageV).toBeCloseTo(expectedV);
     });
 
+    it.each([
+      ['iec', null, 247, 253],
+      ['iec', 'GB', 240, 262.2],
+      ['nec', 'US', 246, 264],
+      ['nec', 'MX', 240, 264],
+    ])(
+      'under %s in country %s follows the nominal supply behind %d V',
+      (standard, countryCode, voltageV, expectedV) => {
+        expect(calculate({ standard, countryCode, voltageV }).tripVoltageV).toBeCloseTo(expectedV);
+      },
+    );
+
     it('uses an entered value', () => {
       expect(calculate({ tripVoltageV: 258 }).tripVoltageV).toBe(258);
     });

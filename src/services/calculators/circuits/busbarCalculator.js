@@ -78,22 +78,23 @@ function getRatingRow(label, ratingA, { t, formatQuantity }) {
 
 function getResultRows(inputs, result, i18n) {
   const { t, formatQuantityParts } = i18n;
+  const isOppositeEndRequired = result.findings.some(({ code }) => code === 'oppositeEndRequired');
   return [
     {
       role: 'primary',
+      label: t('circuits.busbar.sum'),
+      note: isOppositeEndRequired ? t('circuits.busbar.condition') : null,
+      ...formatQuantityParts(result.sourceSumA, 'A', { upperLimit: result.limitA }),
+    },
+    {
+      role: 'stat',
       label: t('circuits.busbar.largestInverter'),
-      note: t('circuits.busbar.condition'),
       ...formatQuantityParts(result.maxInverterPowerW / 1000, 'kW', { rounding: 'down' }),
     },
     {
       role: 'stat',
       label: t('circuits.busbar.maxCurrent'),
       ...formatQuantityParts(result.maxInverterCurrentA, 'A', { decimals: 1, rounding: 'down' }),
-    },
-    {
-      role: 'stat',
-      label: t('circuits.busbar.sum'),
-      ...formatQuantityParts(result.sourceSumA, 'A', { upperLimit: result.limitA }),
     },
     { role: 'stat', ...getRatingRow(t('circuits.busbar.pvBreaker'), result.pvBreakerA, i18n) },
     ...getDerivedCurrentRows(inputs, i18n),
@@ -110,7 +111,7 @@ function getResultRows(inputs, result, i18n) {
 }
 
 function getStatusLabel(inputs, { status }, { t }) {
-  return status === 'ok' ? t('circuits.status.fits') : t('circuits.status.doesNotFit');
+  return status === 'ok' ? t('circuits.status.withinLimit') : t('circuits.status.overLimit');
 }
 
 function getPicture({ mainBreakerA }, { backfeedA, sourceSumA, limitA }, { t, formatQuantity }) {

@@ -31,11 +31,21 @@ function getDefaultValues(settings) {
     system: 'ac1',
     voltageV: singlePhaseV,
     currentA: standard === 'nec' ? 32 : 16,
-    lengthM: getTypicalLength(standard, { metres: 10, feet: 40 }),
+    lengthM: getTypicalLength(standard, { metres: 10, feet: 30 }),
     limitPercent: limits.risePercent,
     powerFactor: 1,
     conductorTempC: null,
   };
+}
+
+/** The NEC insulation rating is fixed and has no field, so the standard's field states it. */
+function getStandardFieldWithWire({ standard }, i18n) {
+  const field = getStandardField(i18n);
+  if (standard === 'iec') {
+    return field;
+  }
+  const wire = i18n.t('circuits.insulations.necWire');
+  return { ...field, hint: wire, valueText: `NEC · ${wire}` };
 }
 
 function getFields(inputs, i18n) {
@@ -55,7 +65,7 @@ function getFields(inputs, i18n) {
     getConductorField(i18n),
     getBreakerRuleField(i18n),
     ...(inputs.standard === 'nec' ? [getTerminalField(i18n)] : []),
-    getStandardField(i18n),
+    getStandardFieldWithWire(inputs, i18n),
     ...getInstallationFields(inputs, i18n),
     getConductorTempField(inputs, i18n),
     ...getPowerFactorFields(inputs, i18n).map((field) => ({ ...field, isAdvanced: true })),

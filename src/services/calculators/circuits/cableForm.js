@@ -1,6 +1,7 @@
 /** The parts of the form that Voltage drop and Voltage rise share. */
 import { getNecArea, getStandardSizes } from '../../calculations/conductorSizes';
 import { getRegionalDefaults } from '../../calculations/countries';
+import { evaluateTrip, hasGridMeasurement } from '../../calculations/inverterTrip';
 import { isSameSize } from '../../calculations/tableLookup';
 import { assessCable } from '../../calculations/voltageDrop';
 import {
@@ -66,7 +67,11 @@ function getSizeCardsField(inputs, i18n) {
     getChanges: (sizeMm2) => ({ crossSectionMm2: sizeMm2 }),
     getCaption(sizeMm2) {
       const { dropPercent, status } = assessCable({ ...cable, crossSectionMm2: sizeMm2 });
-      return { text: formatDropPercent(dropPercent, inputs.limitPercent, i18n), status };
+      const isTripping = hasGridMeasurement(cable) && evaluateTrip(cable, dropPercent).isTripping;
+      return {
+        text: formatDropPercent(dropPercent, inputs.limitPercent, i18n),
+        status: isTripping ? 'fail' : status,
+      };
     },
   };
 }

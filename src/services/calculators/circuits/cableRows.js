@@ -1,6 +1,5 @@
 /** Result rows that the cable calculators share. */
-import { HOT_CONDUCTOR_TEMP_C } from '../../calculations/cableDrop';
-import { isAtMost } from '../../calculations/tolerance';
+import { getLimitStatus, HOT_CONDUCTOR_TEMP_C } from '../../calculations/cableDrop';
 import { getLengthUnit, getTemperatureUnit } from '../../i18n/units';
 import { formatDropPercent, formatDropPercentParts } from './formatDropPercent';
 import { getLoadCount, getLoadCurrent } from './loadFields';
@@ -40,7 +39,7 @@ export function getHotConductorRows({ label, hotV, hotPercent }, inputs, i18n) {
     {
       label: i18n.t('circuits.results.atTemperature', { subject: label, temperature }),
       value: `${i18n.formatQuantity(hotV, 'V')} · ${formatDropPercent(hotPercent, inputs.limitPercent, i18n)}`,
-      status: isAtMost(hotPercent, inputs.limitPercent) ? null : 'warning',
+      status: getLimitStatus(hotPercent, inputs.limitPercent),
     },
   ];
 }

@@ -15,7 +15,15 @@ function listNeighboringSizes(circuit, selectedMm2) {
   return sizesMm2.slice(startIndex, startIndex + VISIBLE_CABLE_COUNT);
 }
 
-/** Captions each size with the quantity that governs: its drop, or the largest breaker it takes. */
+/** Formats the ampacity as installed, or the cap on the size's breaker where that is lower. */
+function formatUsableAmpacity({ ampacityA, protectionLimitA }, { formatQuantity }) {
+  return formatQuantity(Math.min(ampacityA, protectionLimitA), 'A', {
+    decimals: 0,
+    rounding: 'down',
+  });
+}
+
+/** Captions each size with the quantity that governs: its drop or its ampacity. */
 function getComparisonPicture(inputs, { crossSectionMm2, breakerA, governingCheck }, i18n) {
   const circuit = applyDefaultConditions({ ...inputs, breakerA });
   const cables = listNeighboringSizes(circuit, crossSectionMm2).map((sizeMm2) => {
@@ -29,7 +37,7 @@ function getComparisonPicture(inputs, { crossSectionMm2, breakerA, governingChec
       caption:
         governingCheck === 'voltageDrop'
           ? formatDropPercent(drop.dropPercent, inputs.limitPercent, i18n)
-          : `≤${i18n.formatQuantity(rating.maxBreakerA, 'A')}`,
+          : formatUsableAmpacity(rating, i18n),
       isSelected: sizeMm2 === crossSectionMm2,
       isAcceptable,
     };

@@ -80,6 +80,7 @@ export function getSizingRows(inputs, result, i18n) {
   }
   const { t, formatQuantityParts } = i18n;
   const dropLabel = t('circuits.results.drop');
+  const size = formatConductorSizeParts(result.crossSectionMm2, i18n);
   const noteRows = [
     { label: t('circuits.sizing.governedBy'), value: t(CRITERION_KEYS[result.governingCheck]) },
     ...getOtherSeriesRows(result, i18n),
@@ -88,12 +89,13 @@ export function getSizingRows(inputs, result, i18n) {
     {
       role: 'primary',
       label: t('circuits.sizing.cable'),
+      value: size.value,
+      unit: `${size.unit} · ${i18n.formatQuantity(result.breakerA, 'A')}`,
       note: noteRows.map(({ label, value }) => `${label}: ${value}`).join('\n'),
-      ...formatConductorSizeParts(result.crossSectionMm2, i18n),
     },
     {
       role: 'stat',
-      label: t('circuits.sizing.breaker'),
+      label: inputs.system === 'dc' ? t('circuits.sizing.dcBreaker') : t('circuits.sizing.breaker'),
       ...formatQuantityParts(result.breakerA, 'A'),
     },
     getMinBreakerRow(result, i18n),

@@ -54,14 +54,16 @@ export function getSupplyLabel({ id, voltageV, phaseVoltageV }, { t }) {
   return voltageV === phaseVoltageV ? `${voltageV} V` : `${phaseVoltageV}/${voltageV} V`;
 }
 
-/** Returns SUPPLIES with the defaults of inputs.standard and inputs.countryCode first. */
+/** Returns SUPPLIES with the defaults first, then the others that go with inputs.standard. */
 export function listSupplies(inputs) {
   const { singlePhaseV, threePhaseV } = getDefaultsForInputs(inputs);
-  const defaultSupplies = [
+  const orderedSupplies = new Set([
     findSupply({ system: 'ac1', voltageV: singlePhaseV }),
     findSupply({ system: 'ac3', voltageV: threePhaseV }),
-  ];
-  return [...defaultSupplies, ...SUPPLIES.filter((supply) => !defaultSupplies.includes(supply))];
+    ...SUPPLIES.filter((supply) => supply.standards.includes(inputs.standard)),
+    ...SUPPLIES,
+  ]);
+  return Array.from(orderedSupplies);
 }
 
 /**

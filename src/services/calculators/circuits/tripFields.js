@@ -26,11 +26,8 @@ export function getGridVoltageField({ t }) {
   };
 }
 
-export function getTripVoltageField(
-  { voltageV, tripVoltageV, countryCode },
-  { t, formatNumber, formatQuantity },
-) {
-  const defaultV = getDefaultTripVoltage(voltageV ?? 0, countryCode);
+export function getTripVoltageField(inputs, { t, formatNumber, formatQuantity }) {
+  const defaultV = getDefaultTripVoltage({ ...inputs, voltageV: inputs.voltageV ?? 0 });
   return {
     ...VOLTAGE_FIELD,
     id: 'tripVoltageV',
@@ -38,7 +35,7 @@ export function getTripVoltageField(
     tooltip: t('circuits.fields.tripVoltage.tooltip'),
     isAdvanced: true,
     placeholder: t('circuits.fields.defaultValue', { value: formatNumber(defaultV) }),
-    valueText: formatQuantity(tripVoltageV ?? defaultV, 'V'),
+    valueText: formatQuantity(inputs.tripVoltageV ?? defaultV, 'V'),
   };
 }
 

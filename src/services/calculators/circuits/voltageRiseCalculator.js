@@ -38,7 +38,7 @@ function getDefaultValues(settings) {
     loadInput: 'power',
     currentA: null,
     powerW: getTypicalInverterPower(cable.standard),
-    lengthM: getTypicalLength(cable.standard, { metres: 10, feet: 40 }),
+    lengthM: getTypicalLength(cable.standard, { metres: 10, feet: 30 }),
     limitPercent: getDefaultPvLimit('ac1', cable),
     gridVoltageV: null,
     tripVoltageV: null,
@@ -109,6 +109,7 @@ function describeFinding(finding, inputs, result, i18n) {
         voltage: formatQuantity(finding.values.voltageV, 'V'),
       }),
       message: t('circuits.findings.voltageNotNominal.message', {
+        tripVoltage: formatQuantity(finding.values.tripVoltageV, 'V'),
         field: t('circuits.fields.gridVoltage.label'),
       }),
     };
