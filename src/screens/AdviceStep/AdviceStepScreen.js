@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TipBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { FittedText } from '../../components/FittedText';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
+import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -43,11 +45,21 @@ export function AdviceStepScreen({ route }) {
   const stepCount = ADVICE_STEPS.length;
   const isLastStep = stepIndex === stepCount - 1;
   const form = useCalculatorForm(step, {});
-  // Later steps change the shared draft while this screen stays mounted below them.
-  useFocusEffect(form.reloadDraft);
+  const hasOpenedNextStepRef = useRef(false);
+  // Later steps change the shared draft while this screen stays mounted below them. After Help or
+  // the location picker the form is kept instead, because invalid answers are not in the draft.
+  useFocusEffect(
+    useStableCallback(() => {
+      if (hasOpenedNextStepRef.current) {
+        hasOpenedNextStepRef.current = false;
+        form.reloadDraft();
+      }
+    }),
+  );
   useAnnouncement(form.fields.find((field) => field.error)?.error);
 
   function openNextRoute() {
+    hasOpenedNextStepRef.current = true;
     if (isLastStep) {
       openRoute('AdviceResult', { inputs: form.inputs });
     } else {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getWorkedExample } from '../../../test/publishedCases';
 import { DEFAULT_BATTERY_ASSUMPTIONS, sizeBattery } from './battery';
 
 describe('sizeBattery', () => {
@@ -16,17 +17,13 @@ describe('sizeBattery', () => {
   });
 
   // The published nominal sizes add an efficiency or temperature factor, which is not an input.
-  it.each([
-    ['https://calculatorlib.com/solar-battery-size-calculator', 10, 2, 20],
-    ['https://batteries-solar.blogspot.com', 1, 2.5, 2.5],
-  ])(
-    'returns the usable capacity published at %s',
-    (_source, dailyKwh, autonomyDays, expectedKwh) => {
-      expect(
-        sizeBattery({ ...twoDays, dailyKwh, autonomyDays, nightSharePercent: 100 }).usableKwh,
-      ).toBe(expectedKwh);
-    },
-  );
+  it.each(['battery-two-days', 'battery-lead-acid'])('returns the usable capacity of %s', (id) => {
+    const { inputs, publishedResult } = getWorkedExample(id);
+
+    expect(sizeBattery({ ...twoDays, ...inputs, nightSharePercent: 100 }).usableKwh).toBe(
+      publishedResult.usableKwh,
+    );
+  });
 
   it('orders usable, nominal and whole-day capacity for all valid inputs', () => {
     const inputsArbitrary = fc.record({

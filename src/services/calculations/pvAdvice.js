@@ -5,6 +5,7 @@ import { roundUp } from './tolerance';
 export const DEFAULT_RESERVE_PERCENT = 10;
 export const ROOF_WP_PER_M2 = 215;
 
+const MAX_TIP_COUNT = 3;
 const LARGE_ROOF_AREA_M2 = 50;
 const LOW_SPECIFIC_YIELD_KWH_PER_KWP = 750;
 
@@ -59,6 +60,6 @@ export function calculatePvAdvice(inputs) {
     annualYieldKwh: installedKwp * specificYieldKwhPerKwp,
     roofAreaM2,
     status: null,
-    findings: tips.map((tip) => ({ ...tip, severity: 'info', fix: null })),
+    findings: tips.slice(0, MAX_TIP_COUNT).map((tip) => ({ ...tip, severity: 'info', fix: null })),
   };
 }

@@ -11,13 +11,17 @@ import {
 
 const SWEEP_SIZE_COUNT = 10;
 const CASH_FLOW_YEAR_COUNT = 25;
-const ROUND_STEP_FACTORS = [1, 2, 5, 10];
+const SWEEP_STEPS_KWH = [0.1, 0.2, 0.5, 1, 2, 3, 5, 10, 20, 50, 100];
+// Capacity beyond this share of a day's consumption is seldom used.
+const SWEEP_DAY_SHARE = 0.75;
 
-/** Returns evenly spaced round sizes from 0 that cover batteryKwh and a day's consumption. */
+export const MAX_BATTERY_KWH = 900;
+
+/** Returns evenly spaced round sizes from 0 that cover batteryKwh and every useful size. */
 function getSweepSizesKwh(consumptionKwh, batteryKwh) {
-  const minStepKwh = Math.max(consumptionKwh / DAYS_PER_YEAR, batteryKwh) / (SWEEP_SIZE_COUNT - 1);
-  const magnitude = 10 ** Math.floor(Math.log10(minStepKwh));
-  const stepKwh = magnitude * findSmallestAtLeast(ROUND_STEP_FACTORS, minStepKwh / magnitude);
+  const usefulKwh = Math.min(MAX_BATTERY_KWH, (SWEEP_DAY_SHARE * consumptionKwh) / DAYS_PER_YEAR);
+  const minStepKwh = Math.max(usefulKwh, batteryKwh) / (SWEEP_SIZE_COUNT - 1);
+  const stepKwh = findSmallestAtLeast(SWEEP_STEPS_KWH, minStepKwh);
   return Array.from({ length: SWEEP_SIZE_COUNT }, (_, index) => index * stepKwh);
 }
 
@@ -30,7 +34,7 @@ function getSweepSizesKwh(consumptionKwh, batteryKwh) {
  * @param {object} options
  * @param {object} options.tariff See calculateAnnualSaving.
  * @param {number} options.systemPrice Without the battery.
- * @param {number} options.batteryKwh Usable capacity.
+ * @param {number} options.batteryKwh Usable capacity, at most MAX_BATTERY_KWH.
  * @param {number} options.batteryPricePerKwh
  * @param {number} options.batteryLifeYears
  */

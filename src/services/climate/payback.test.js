@@ -1,4 +1,9 @@
-import { assessBattery, calculateAnnualSaving, calculateSystemPaybackYears } from './payback';
+import {
+  assessBattery,
+  calculateAnnualSaving,
+  calculateCumulativeBalances,
+  calculateSystemPaybackYears,
+} from './payback';
 
 describe('calculateAnnualSaving', () => {
   const energyBalance = { directKwh: 1000, dischargeKwh: 0, exportKwh: 4000, importKwh: 3000 };
@@ -119,5 +124,14 @@ describe('calculateSystemPaybackYears', () => {
         { price: 0, annualSaving: 0, lifeYears: 15 },
       ),
     ).toBeNull();
+  });
+});
+
+describe('calculateCumulativeBalances', () => {
+  it('starts at minus the total price and drops the battery saving after lifeYears', () => {
+    const solar = { price: 100, annualSaving: 50 };
+    const battery = { price: 40, annualSaving: 10, lifeYears: 2 };
+
+    expect(calculateCumulativeBalances(solar, battery, 3)).toEqual([-140, -80, -20, 30]);
   });
 });

@@ -11,6 +11,11 @@ const AXIS_GAP = 6;
 const AXIS_TICK_COUNT = 3;
 const MAX_COLUMN_RADIUS = 5;
 
+/** A report must fit on one page, so its plots are lower. */
+export function getPlotHeight({ isPrinted }) {
+  return isPrinted ? 84 : 124;
+}
+
 function drawLegendSymbol({ color, isLine }, x, centerY) {
   const height = isLine ? 3 : SYMBOL_WIDTH;
   return {

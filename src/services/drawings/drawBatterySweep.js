@@ -1,8 +1,13 @@
-import { LINE_HEIGHT, createColumnPlot, createPolyline, drawLegend } from './chartParts';
+import {
+  LINE_HEIGHT,
+  createColumnPlot,
+  createPolyline,
+  drawLegend,
+  getPlotHeight,
+} from './chartParts';
 import { estimateTextWidth } from './estimateTextWidth';
 import { LABEL_FONT_SIZE } from './shapes';
 
-const PLOT_HEIGHT = 112;
 const UNCERTAIN_OPACITY = 0.4;
 const COLUMN_LABEL_FONT_SIZE = 11;
 
@@ -22,10 +27,7 @@ function drawCostLine(plot, sweep, palette) {
  * Draws the range of each battery size's annual saving against its annual cost, above one row of
  * sizes and one of self-sufficiency. sweep is the batterySweep of assessInvestment.
  */
-export function drawBatterySweep(
-  { sweep, labels, formatAmount, formatSize, formatPercent },
-  frame,
-) {
+export function drawBatterySweep({ sweep, labels, formatNumber }, frame) {
   const { width, palette } = frame;
   const legend = drawLegend(
     [
@@ -37,7 +39,7 @@ export function drawBatterySweep(
     frame,
   );
   const top = legend.bottom + 8;
-  const bottom = top + PLOT_HEIGHT;
+  const bottom = top + getPlotHeight(frame);
   const savings = sweep.map((battery) => battery.annualSaving);
   const plot = createColumnPlot(
     {
@@ -46,7 +48,7 @@ export function drawBatterySweep(
       columnCount: sweep.length,
       top,
       bottom,
-      formatValue: formatAmount,
+      formatValue: formatNumber,
       minLabelWidth: estimateTextWidth('kWh', LABEL_FONT_SIZE),
     },
     frame,
@@ -62,13 +64,13 @@ export function drawBatterySweep(
       ...legend.shapes,
       plot.drawAxisLabel('kWh', sizeY),
       ...plot.drawColumnLabels(
-        sweep.map((battery) => formatSize(battery.usableKwh)),
+        sweep.map((battery) => formatNumber(battery.usableKwh)),
         sizeY,
         { fontSize: COLUMN_LABEL_FONT_SIZE },
       ),
       { ...plot.drawAxisLabel('%', percentY), ...percentStyle },
       ...plot.drawColumnLabels(
-        sweep.map((battery) => formatPercent(battery.selfSufficiencyPercent)),
+        sweep.map((battery) => formatNumber(Math.round(battery.selfSufficiencyPercent))),
         percentY,
         {
           ...percentStyle,

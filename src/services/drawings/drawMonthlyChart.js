@@ -1,4 +1,10 @@
-import { LINE_HEIGHT, createColumnPlot, createPolyline, drawLegend } from './chartParts';
+import {
+  LINE_HEIGHT,
+  createColumnPlot,
+  createPolyline,
+  drawLegend,
+  getPlotHeight,
+} from './chartParts';
 
 /**
  * Draws 12 monthly columns, with an optional line over them.
@@ -23,7 +29,7 @@ export function drawMonthlyChart(
       )
     : { shapes: [], bottom: 0 };
   const top = legend.bottom + 8;
-  const bottom = top + plotHeight;
+  const bottom = top + (plotHeight ?? getPlotHeight(frame));
   const values = [...columnSeries.values, ...(lineSeries?.values ?? [])];
   const plot = createColumnPlot(
     { values, columnCount: monthLabels.length, top, bottom, formatValue },

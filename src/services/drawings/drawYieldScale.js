@@ -1,27 +1,46 @@
 import { scaleLinear } from 'd3-scale';
-import { createBar, createCenteredText, createText } from './shapes';
+import { createCenteredText, createText } from './shapes';
 
-const TRACK_Y = 34;
-const TRACK_HEIGHT = 8;
-const HALO_RADIUS = 15;
+const COLUMN_COUNT = 17;
+const COLUMN_SHARE = 0.75;
+const MIN_COLUMN_HEIGHT = 8;
+const MAX_COLUMN_HEIGHT = 40;
+const BASELINE_Y = 60;
+const VALUE_LABEL_GAP = 8;
 
-/** Draws a sun at value on a scale from min to max. */
+/** Draws columns that rise from min to max and are filled up to value. */
 export function drawYieldScale(
   { value, min, max, valueLabel, minLabel, maxLabel },
   { width, palette },
 ) {
-  const x = scaleLinear([min, max], [HALO_RADIUS, width - HALO_RADIUS]).clamp(true)(value);
-  const trackTop = TRACK_Y - TRACK_HEIGHT / 2;
-  const labelY = TRACK_Y + HALO_RADIUS + 13;
+  const lastIndex = COLUMN_COUNT - 1;
+  const step = width / (lastIndex + COLUMN_SHARE);
+  const scaleHeight = scaleLinear([0, lastIndex], [MIN_COLUMN_HEIGHT, MAX_COLUMN_HEIGHT]);
+  const valueIndex = Math.round(scaleLinear([min, max], [0, lastIndex]).clamp(true)(value));
+  const columns = Array.from({ length: COLUMN_COUNT }, (_, index) => ({
+    type: 'rect',
+    x: index * step,
+    y: BASELINE_Y - scaleHeight(index),
+    width: step * COLUMN_SHARE,
+    height: scaleHeight(index),
+    rx: 4,
+    fill: index <= valueIndex ? palette.primary : palette.track,
+  }));
+  const valueColumn = columns[valueIndex];
+  const labelY = BASELINE_Y + 17;
+
   return {
     width,
     height: labelY + 4,
     shapes: [
-      createBar(0, width, trackTop, TRACK_HEIGHT, palette.track),
-      createBar(0, x, trackTop, TRACK_HEIGHT, palette.primary),
-      { type: 'circle', cx: x, cy: TRACK_Y, r: HALO_RADIUS, fill: palette.primary, opacity: 0.25 },
-      { type: 'circle', cx: x, cy: TRACK_Y, r: 10, fill: palette.primary },
-      createCenteredText(valueLabel, x, 12, palette.text, width),
+      ...columns,
+      createCenteredText(
+        valueLabel,
+        valueColumn.x,
+        valueColumn.y - VALUE_LABEL_GAP,
+        palette.text,
+        width,
+      ),
       createText(minLabel, 0, labelY, palette.textSecondary),
       createText(maxLabel, width, labelY, palette.textSecondary, { textAnchor: 'end' }),
     ],

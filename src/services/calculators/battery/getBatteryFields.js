@@ -44,6 +44,7 @@ export function getBatteryFields({ billingPeriod, autonomyDays }, { t }) {
       label: t('climate.battery.nightShare.label'),
       tooltip: t('climate.battery.nightShare.tooltip'),
       unit: '%',
+      min: 1,
       max: 100,
     },
     {

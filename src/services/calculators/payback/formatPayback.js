@@ -1,3 +1,5 @@
+export const TARIFF_FORMAT = { decimals: 4, minDecimals: 2 };
+
 const MAX_DISPLAYED_YEARS = 50;
 
 /**

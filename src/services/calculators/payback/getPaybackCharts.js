@@ -2,6 +2,7 @@ import { drawBatterySweep } from '../../drawings/drawBatterySweep';
 import { drawCashFlow } from '../../drawings/drawCashFlow';
 import { drawShareBars } from '../../drawings/drawShareBars';
 import { getMonthlyChart } from '../roof/monthlyChart';
+import { EXAMPLE_PRICES } from './examplePrices';
 
 const WHOLE_NUMBER = { decimals: 0 };
 
@@ -20,40 +21,28 @@ export function getCashFlowPicture({ currencyCode }, { cumulativeBalances }, i18
 }
 
 function getEnergyFlowChart(energyBalance, { t, formatQuantity }) {
-  function createBar(title, totalKwh, [directKwh, batteryKwh, gridKwh], gridLabel) {
+  const { generationKwh, consumptionKwh, directKwh, chargeKwh, dischargeKwh } = energyBalance;
+
+  function createBar(title, totalKwh, batteryKwh, gridLabel) {
+    // Rounding the running total keeps the sum at 100 and agrees with the figures on the result card.
+    const roundPercent = (energyKwh) =>
+      totalKwh > 0 ? Math.round((100 * energyKwh) / totalKwh) : 0;
+    const directPercent = roundPercent(directKwh);
+    const ownPercent = roundPercent(directKwh + batteryKwh);
     const segments = [
-      { name: t('climate.flows.direct'), value: directKwh, colorName: 'primary' },
-      { name: t('common.tools.battery'), value: batteryKwh, colorName: 'ok' },
-      { name: gridLabel, value: gridKwh, colorName: 'track' },
-    ].map((segment) => {
-      const percent = totalKwh > 0 ? (100 * segment.value) / totalKwh : 0;
-      return { ...segment, label: `${segment.name} ${formatQuantity(percent, '%', WHOLE_NUMBER)}` };
-    });
+      { name: t('climate.flows.direct'), value: directPercent, colorName: 'primary' },
+      { name: t('common.tools.battery'), value: ownPercent - directPercent, colorName: 'ok' },
+      { name: gridLabel, value: 100 - ownPercent, colorName: 'track' },
+    ].map((segment) => ({
+      ...segment,
+      label: `${segment.name} ${formatQuantity(segment.value, '%')}`,
+    }));
     return { title, total: formatQuantity(totalKwh, 'kWh', WHOLE_NUMBER), segments };
   }
 
-  const {
-    generationKwh,
-    consumptionKwh,
-    directKwh,
-    chargeKwh,
-    dischargeKwh,
-    exportKwh,
-    importKwh,
-  } = energyBalance;
   const bars = [
-    createBar(
-      t('climate.flows.solar'),
-      generationKwh,
-      [directKwh, chargeKwh, exportKwh],
-      t('climate.flows.toGrid'),
-    ),
-    createBar(
-      t('climate.flows.use'),
-      consumptionKwh,
-      [directKwh, dischargeKwh, importKwh],
-      t('climate.flows.fromGrid'),
-    ),
+    createBar(t('climate.flows.solar'), generationKwh, chargeKwh, t('climate.flows.toGrid')),
+    createBar(t('climate.flows.use'), consumptionKwh, dischargeKwh, t('climate.flows.fromGrid')),
   ];
   return {
     title: t('climate.flows.title'),
@@ -73,15 +62,13 @@ function getBatterySweepChart({ currencyCode, batteryLifeYears }, sweep, i18n) {
   const chart = {
     sweep,
     labels: {
-      saving: t('climate.sweep.saving'),
+      saving: t('climate.sweep.saving', { currency: EXAMPLE_PRICES[currencyCode].symbol }),
       cost: t('climate.sweep.cost', {
         life: formatQuantity(batteryLifeYears, t('climate.units.years')),
       }),
       selfSufficiency: t('climate.payback.selfSufficiency'),
     },
-    formatAmount,
-    formatSize: formatNumber,
-    formatPercent: (percent) => formatNumber(percent, WHOLE_NUMBER),
+    formatNumber,
   };
 
   function describeSize({ usableKwh, annualSaving, annualCost, selfSufficiencyPercent }) {

@@ -1,13 +1,13 @@
 import { isAtMost } from '../../calculations/tolerance';
 import { splitEnergyByPrice } from '../../climate/payback';
-import { formatBatteryPaybackParts, formatPaybackParts } from './formatPayback';
+import { TARIFF_FORMAT, formatBatteryPaybackParts, formatPaybackParts } from './formatPayback';
 
 export function getPaybackFormulaSteps({ currencyCode }, result, i18n) {
   const { t, formatCurrency, formatNumber, joinQuantityParts } = i18n;
   const { annualSaving, battery, paybackYears, solar, tariff, totalPrice } = result;
   const formatWhole = (value) => formatNumber(value, { decimals: 0 });
   const formatTerm = (energyKwh, price) =>
-    `${formatWhole(energyKwh)} × ${formatNumber(price, { decimals: 4 })}`;
+    `${formatWhole(energyKwh)} × ${formatNumber(price, TARIFF_FORMAT)}`;
   const { avoidedImportKwh, paidExportKwh } = splitEnergyByPrice(result.energyBalance, tariff);
   const period = joinQuantityParts(formatPaybackParts(paybackYears, i18n));
   const exceedsBatteryLife =

@@ -40,6 +40,7 @@ export function getPaybackRows(inputs, result, i18n) {
         ? t('climate.payback.exampleSavingNote', { amount })
         : t('climate.payback.savingNote', { amount }),
     },
+    { label: t('climate.payback.saving'), value: amount },
     ...(result.battery === null ? [] : getBatteryRows(inputs, result, i18n)),
     {
       role: 'stat',
@@ -51,7 +52,7 @@ export function getPaybackRows(inputs, result, i18n) {
       label: t('climate.payback.selfSufficiency'),
       ...formatPercent(energyBalance.selfSufficiencyPercent),
     },
-    { label: t('climate.payback.saving'), value: amount },
+
     {
       label: t('climate.payback.totalPrice'),
       value: formatCurrency(result.totalPrice, inputs.currencyCode),

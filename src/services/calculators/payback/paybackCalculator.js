@@ -1,5 +1,5 @@
 import { getRegionalDefaults } from '../../calculations/countries';
-import { getDefaultGenerationInputs } from '../roof/generationFields';
+import { completeGenerationInputs, getDefaultGenerationInputs } from '../roof/generationFields';
 import { validateClimateSite } from '../roof/yieldMode';
 import { calculatePaybackResult } from './calculatePaybackResult';
 import { getCashFlowPicture, getPaybackCharts } from './getPaybackCharts';
@@ -14,9 +14,9 @@ const VERDICT_LABEL_KEYS = {
   savesNothing: 'climate.verdicts.doesNotPay',
 };
 
-function getDefaultValues(settings, drafts) {
+function getDefaultValues(settings) {
   return {
-    ...getDefaultGenerationInputs(settings, drafts),
+    ...getDefaultGenerationInputs(settings),
     annualKwh: 4000,
     occupancy: 'typical',
     batteryKwh: 5,
@@ -69,6 +69,7 @@ export const paybackCalculator = {
   id: 'payback',
   getDefaultValues,
   getKeptInputs,
+  completeInputs: completeGenerationInputs,
   getFields: getPaybackFields,
   validateInputs: validateClimateSite,
   calculateResult: calculatePaybackResult,

@@ -7,7 +7,7 @@ import {
   getPanelPresets,
   getRegionPresets,
 } from './advicePresets';
-import { getAdviceRoofFields } from './getAdviceRoofFields';
+import { getAdviceRoofFields } from './adviceRoofFields';
 import { pvAdviceCalculator } from './pvAdviceCalculator';
 
 const KWH_PER_MONTH = createScaledUnit('kWh', 12, 1);
@@ -102,4 +102,5 @@ export const ADVICE_STEPS = [
   ...step,
   id: pvAdviceCalculator.id,
   getDefaultValues: pvAdviceCalculator.getDefaultValues,
+  completeInputs: pvAdviceCalculator.completeInputs,
 }));

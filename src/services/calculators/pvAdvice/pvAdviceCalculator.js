@@ -1,12 +1,10 @@
 import { getRegionalDefaults } from '../../calculations/countries';
 import { calculatePvAdvice, DEFAULT_RESERVE_PERCENT } from '../../calculations/pvAdvice';
-import { getEquatorAzimuthDeg } from '../../climate/compass';
-import { getLastLocation } from '../../climate/recentLocations';
 import { calculateRoofAdvice } from '../../climate/roofAdvice';
 import { drawSolarRoof } from '../../drawings/drawSolarRoof';
 import { describeInverterFinding } from '../inverterAdvice/describeInverterFinding';
 import { getMonthlyChart } from '../roof/monthlyChart';
-import { DEFAULT_TILT_DEG } from '../roof/orientationFields';
+import { DEFAULT_ORIENTATION } from '../roof/orientationFields';
 import {
   findClimateSite,
   getYieldModeField,
@@ -22,7 +20,7 @@ import {
 import { getHouseholds } from './advicePresets';
 import { getAdviceFormulaSteps } from './getAdviceFormulaSteps';
 import { getAdviceNextTools } from './getAdviceNextTools';
-import { getAdviceRoofFields } from './getAdviceRoofFields';
+import { completeAdviceInputs, getAdviceRoofFields } from './adviceRoofFields';
 import { getAdviceRows } from './getAdviceRows';
 
 const TIP_KEYS = {
@@ -32,8 +30,7 @@ const TIP_KEYS = {
   withoutBattery: 'advice.tips.withoutBattery',
 };
 
-function getDefaultValues(settings, drafts) {
-  const location = getLastLocation(drafts);
+function getDefaultValues(settings) {
   const [, typicalHousehold] = getHouseholds(settings);
   return {
     region: settings.region,
@@ -44,9 +41,8 @@ function getDefaultValues(settings, drafts) {
     panelWp: DEFAULT_PANEL_WP,
     yieldMode: 'manual',
     specificYieldKwhPerKwp: settings.specificYieldDefault,
-    location,
-    tiltDeg: DEFAULT_TILT_DEG,
-    azimuthDeg: getEquatorAzimuthDeg(location?.latitude ?? 0),
+    location: null,
+    ...DEFAULT_ORIENTATION,
     hasBattery: false,
     reservePercent: DEFAULT_RESERVE_PERCENT,
   };
@@ -116,6 +112,7 @@ function getCharts(inputs, result, i18n) {
 export const pvAdviceCalculator = {
   id: 'pvAdvice',
   getDefaultValues,
+  completeInputs: completeAdviceInputs,
   getFields,
   validateInputs: validateClimateSite,
   calculateResult,

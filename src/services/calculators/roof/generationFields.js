@@ -1,27 +1,25 @@
 /** The inputs that describe a system's generation, shared by Yield and Payback. */
 import { getRegionalDefaults } from '../../calculations/countries';
-import { DEFAULT_DC_AC_RATIO } from '../../calculations/inverter';
-import { adaptAzimuthToHemisphere, getEquatorAzimuthDeg } from '../../climate/compass';
+import { adaptAzimuthToHemisphere } from '../../climate/compass';
 import { getLastLocation } from '../../climate/recentLocations';
 import { sumValues } from '../../climate/sumValues';
 import { getArrayKwpField, getSpecificYieldField } from '../systemFields';
-import { DEFAULT_TILT_DEG } from './orientationFields';
+import { DEFAULT_ORIENTATION } from './orientationFields';
 import { getRoofFaceFields } from './roofFaceFields';
+import { getRoofOptionFields } from './roofOptionFields';
 import { findClimateSite, getRoofLocationField, getYieldModeField, isRoofMode } from './yieldMode';
 
 const DEFAULT_ARRAY_KWP = 5;
 
-export function getDefaultGenerationInputs(settings, drafts) {
-  const location = getLastLocation(drafts);
-  const azimuthDeg = getEquatorAzimuthDeg(location?.latitude ?? 0);
+export function getDefaultGenerationInputs(settings) {
   return {
     standard: getRegionalDefaults(settings).standard,
     yieldMode: 'manual',
     arrayKwp: DEFAULT_ARRAY_KWP,
     specificYieldKwhPerKwp: settings.specificYieldDefault,
     lossPercent: 0,
-    location,
-    roofFaces: [{ kwp: DEFAULT_ARRAY_KWP, tiltDeg: DEFAULT_TILT_DEG, azimuthDeg }],
+    location: null,
+    roofFaces: [{ kwp: DEFAULT_ARRAY_KWP, ...DEFAULT_ORIENTATION }],
     inverterKw: null,
     shadingLossPercent: 0,
     mounting: 'ventilated',
@@ -46,6 +44,19 @@ function getModeChanges(inputs, yieldMode) {
     : { yieldMode };
 }
 
+function getLocationChanges(inputs, location) {
+  const roofFaces = inputs.roofFaces.map((roofFace) => ({
+    ...roofFace,
+    azimuthDeg: adaptAzimuthToHemisphere(roofFace.azimuthDeg, inputs.location, location),
+  }));
+  return { location, roofFaces };
+}
+
+/** Fills in the town that was last chosen in any tool. */
+export function completeGenerationInputs(inputs, drafts) {
+  return getLocationChanges(inputs, inputs.location ?? getLastLocation(drafts));
+}
+
 function getManualFields(i18n) {
   const { t } = i18n;
   return [
@@ -65,56 +76,17 @@ function getManualFields(i18n) {
   ];
 }
 
-function getRoofOptionFields(inputs, { t, formatNumber, formatQuantity }) {
-  const defaultInverterKw = getTotalKwp(inputs) / DEFAULT_DC_AC_RATIO;
-  return [
-    {
-      id: 'inverterKw',
-      type: 'number',
-      label: t('advice.result.inverter'),
-      tooltip: t('climate.fields.inverter.tooltip'),
-      unit: 'kW',
-      min: 0.1,
-      max: 4000,
-      isOptional: true,
-      placeholder: formatNumber(defaultInverterKw),
-      valueText: formatQuantity(inputs.inverterKw ?? defaultInverterKw, 'kW'),
-    },
-    {
-      id: 'shadingLossPercent',
-      type: 'number',
-      label: t('climate.fields.shading.label'),
-      tooltip: t('climate.fields.shading.tooltip'),
-      unit: '%',
-      min: 0,
-      max: 90,
-    },
-    {
-      id: 'mounting',
-      type: 'choice',
-      label: t('climate.fields.mounting.label'),
-      tooltip: t('climate.fields.mounting.tooltip'),
-      options: [
-        { value: 'ventilated', label: t('climate.fields.mounting.ventilated') },
-        { value: 'unventilated', label: t('climate.fields.mounting.unventilated') },
-      ],
-    },
-  ].map((field) => ({ ...field, isAdvanced: true }));
-}
-
 function getRoofFields(inputs, i18n) {
   const locationField = {
     ...getRoofLocationField(inputs, i18n),
-    getChanges: (location) => ({
-      location,
-      roofFaces: inputs.roofFaces.map((roofFace) => ({
-        ...roofFace,
-        azimuthDeg: adaptAzimuthToHemisphere(roofFace.azimuthDeg, inputs.location, location),
-      })),
-    }),
+    getChanges: (location) => getLocationChanges(inputs, location),
   };
   return findClimateSite(inputs)
-    ? [locationField, ...getRoofFaceFields(inputs, i18n), ...getRoofOptionFields(inputs, i18n)]
+    ? [
+        locationField,
+        ...getRoofFaceFields(inputs, i18n),
+        ...getRoofOptionFields(inputs, getTotalKwp(inputs), i18n),
+      ]
     : [locationField];
 }
 

@@ -1,17 +1,11 @@
 import { drawMonthlyChart } from '../../drawings/drawMonthlyChart';
 
-const DEFAULT_PLOT_HEIGHT = 128;
-
 /**
  * Returns the chart of the monthly yield, with the monthly consumption as a line if it is given.
  *
  * @param {{ monthlyKwh: number[], monthlyConsumptionKwh?: number[] }} result
  */
-export function getMonthlyChart(
-  { monthlyKwh, monthlyConsumptionKwh },
-  i18n,
-  plotHeight = DEFAULT_PLOT_HEIGHT,
-) {
+export function getMonthlyChart({ monthlyKwh, monthlyConsumptionKwh }, i18n, plotHeight = null) {
   const { t, formatMonthName, formatNumber } = i18n;
   const formatValue = (energyKwh) => formatNumber(energyKwh, { decimals: 0 });
   const monthNames = monthlyKwh.map((_, monthIndex) => formatMonthName(monthIndex));

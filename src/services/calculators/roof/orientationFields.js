@@ -1,6 +1,8 @@
 import { getCompassPoint } from '../../climate/compass';
 
 export const DEFAULT_TILT_DEG = 35;
+/** Faces south until adaptAzimuthToHemisphere is applied for a southern location. */
+export const DEFAULT_ORIENTATION = { tiltDeg: DEFAULT_TILT_DEG, azimuthDeg: 180 };
 
 export function getTiltField({ t }) {
   return {

@@ -1,5 +1,9 @@
 import { getPaybackLink } from '../payback/getPaybackLink';
-import { getDefaultGenerationInputs, getGenerationFields } from '../roof/generationFields';
+import {
+  completeGenerationInputs,
+  getDefaultGenerationInputs,
+  getGenerationFields,
+} from '../roof/generationFields';
 import { isRoofMode, validateClimateSite } from '../roof/yieldMode';
 import { manualMode } from './manualMode';
 import { describeRoofFinding, roofMode } from './roofMode';
@@ -11,6 +15,7 @@ function getMode(inputs) {
 export const yieldCalculator = {
   id: 'yield',
   getDefaultValues: getDefaultGenerationInputs,
+  completeInputs: completeGenerationInputs,
   getFields: getGenerationFields,
   validateInputs: validateClimateSite,
   calculateResult: (inputs) => getMode(inputs).calculateResult(inputs),

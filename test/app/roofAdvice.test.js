@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { completeAdvice } from '../adviceSteps';
+import { selectTown } from '../locationSteps';
+import { enterText, pressButton, renderApp, selectOption } from '../renderApp';
+
+async function openRoofStep(townName) {
+  const services = await renderApp();
+  await pressButton('Start');
+  await enterText('Yearly use', '4000');
+  await pressButton('Next');
+  await pressButton('Next');
+  await selectOption('By roof');
+  await selectTown(townName);
+  return services;
+}
+
+async function showAdvice() {
+  await pressButton('Next');
+  await selectOption('Yes, include a battery');
+  await pressButton('Show my advice');
+}
+
+describe('Quick PV Advice by roof', () => {
+  it('adds the monthly chart and the self-sufficiency to the result', async () => {
+    await openRoofStep('Utrecht');
+
+    await showAdvice();
+
+    expect(screen.getByLabelText('To cover 4,000 kWh a year: 11 panels')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: /^Solar, kWh: January.* Your use: January/ }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Self-sufficiency: 70%')).toBeOnTheScreen();
+  });
+
+  it('advises more panels for a roof that faces east', async () => {
+    await openRoofStep('Utrecht');
+
+    await selectOption('East');
+    await showAdvice();
+
+    expect(screen.getByLabelText('To cover 4,000 kWh a year: 14 panels')).toBeOnTheScreen();
+  });
+
+  it('prints the chart and the self-sufficiency', async () => {
+    const services = await openRoofStep('Utrecht');
+    await showAdvice();
+
+    await pressButton('PDF');
+
+    expect(services.sharing.sharedFiles[0].getText()).toMatch(
+      /Month by month.*<svg.*Self-sufficiency/s,
+    );
+  });
+
+  it('offers the manual number for a town without climate data', async () => {
+    await openRoofStep('Tamanrasset');
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+
+    await pressButton('Enter a specific yield');
+
+    expect(screen.getByLabelText('Specific yield')).toHaveDisplayValue('900');
+  });
+
+  it('continues in Payback with the same yield and self-sufficiency', async () => {
+    await openRoofStep('Utrecht');
+    await showAdvice();
+
+    await pressButton('When does it pay back?');
+
+    expect(screen.getByRole('heading', { name: 'Payback' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Yearly yield: 4,696 kWh')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Self-sufficiency: 70%')).toBeOnTheScreen();
+  });
+});
+
+describe('Quick PV Advice with a manual specific yield', () => {
+  it('continues in Payback with the advised sizes', async () => {
+    await renderApp();
+    await completeAdvice();
+
+    await pressButton('When does it pay back?');
+
+    expect(screen.getByLabelText('Array power')).toHaveDisplayValue('5.16');
+    expect(screen.getByLabelText('Usable battery')).toHaveDisplayValue('6.6');
+  });
+});
