@@ -45,7 +45,7 @@ describe('equipment picker', () => {
 
     await pressButton('CS6K-300MS');
 
-    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /· Module ·/ });
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /· \d+.W/ });
     expect(firstRow).toHaveTextContent(/CS6K-300MS/);
     expect(secondRow).toHaveTextContent(/NC-440-54N/);
   });

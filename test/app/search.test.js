@@ -38,7 +38,7 @@ describe('typed search', () => {
     await selectOption('Optimizers');
 
     expect(screen.getByRole('button', { name: 'MERC-1100W-P' })).toBeOnTheScreen();
-    expect(screen.queryByText(/Huawei · Inverter/)).toBeNull();
+    expect(screen.queryByText(/KTL/)).toBeNull();
   });
 
   it('offers to clear a filter that hides the match', async () => {

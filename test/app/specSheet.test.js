@@ -28,7 +28,7 @@ describe('spec sheet', () => {
   it('lists only the documents that mention the model', async () => {
     await openSpecSheet('P401', {
       async seedStores(stores, services) {
-        await addSamplePdf({ stores, services }, 'Roof A.pdf', ['Ten P401 optimizers']);
+        await addSamplePdf({ stores, services }, 'Roof A.pdf', ['Ten p401 optimizers']);
         await addSamplePdf({ stores, services }, 'Roof B.pdf', ['Ten P401I optimizers']);
       },
     });

@@ -54,7 +54,7 @@ export function CatalogSearchLayout({
     () => (result === null ? idleSections : getResultSections(result)),
     [idleSections, result],
   );
-  const isTyping = !request.isScan && request.text !== '';
+  const isTyping = result !== null && !result.request.isScan;
 
   function changeQuery(query) {
     scan.clearFailure();

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { getEntrySummary } from '../../services/catalog/describeEntry';
 import { isUserEntry } from '../../services/catalog/entry';
-import { KIND_ICONS } from '../../services/catalog/specFields';
+import { getKindLabel, KIND_ICONS } from '../../services/catalog/specFields';
 import { ListRow } from '../ListRow';
 import { useI18n } from '../providers/ServicesProvider';
 
@@ -14,6 +14,7 @@ export const EquipmentRow = memo(function EquipmentRow({ entry, onPress, ...rowP
       tone={isUserEntry(entry) ? 'solar' : 'electrical'}
       title={entry.model}
       subtitle={getEntrySummary(entry, i18n)}
+      accessibilityHint={getKindLabel(entry.kind, i18n)}
       onPress={() => onPress(entry)}
       {...rowProps}
     />

@@ -1,4 +1,4 @@
-import { getEntrySummary } from '../../services/catalog/describeEntry';
+import { getEntryCaption } from '../../services/catalog/describeEntry';
 import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
 import { useI18n } from '../providers/ServicesProvider';
@@ -18,7 +18,7 @@ export function NoMatchNotice({ result, hasDocuments, onAdd, onClearFilter }) {
       <Banner
         icon="filter-outline"
         title={t('catalog.search.otherKind')}
-        message={`${otherKindMatch.model}\n${getEntrySummary(otherKindMatch, i18n)}`}
+        message={`${otherKindMatch.model}\n${getEntryCaption(otherKindMatch, i18n)}`}
         action={
           onClearFilter ? { label: t('catalog.search.showAll'), onPress: onClearFilter } : null
         }
@@ -29,32 +29,25 @@ export function NoMatchNotice({ result, hasDocuments, onAdd, onClearFilter }) {
     ? t('catalog.search.noLabelMatchHint')
     : t('catalog.search.noTypedMatchHint');
   const action = { label: t('catalog.search.addToMyEquipment'), icon: 'plus', onPress: onAdd };
-  if (similar.length > 0) {
+  if (similar.length === 0 && !hasDocuments) {
     return (
-      <Banner
-        tone="solar"
-        icon="information-outline"
-        title={t('catalog.search.noExactMatch')}
+      <EmptyState
+        icon="magnify"
+        title={t('catalog.search.noMatch')}
         message={message}
         action={action}
       />
     );
   }
-  if (hasDocuments) {
-    return request.isScan ? (
-      <Banner
-        tone="solar"
-        icon="information-outline"
-        title={t('catalog.search.noMatch')}
-        message={message}
-        action={action}
-      />
-    ) : null;
+  // A typed query that only documents contain was probably not meant as a model.
+  if (similar.length === 0 && !request.isScan) {
+    return null;
   }
   return (
-    <EmptyState
-      icon="magnify"
-      title={t('catalog.search.noMatch')}
+    <Banner
+      tone="solar"
+      icon="information-outline"
+      title={t('catalog.search.noExactMatch')}
       message={message}
       action={action}
     />

@@ -11,7 +11,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 
-const MAX_LENGTH_BEFORE_MODEL = 36;
+/** Limits the text before the model to about one line, so that the model is never cut off. */
+const WIDTH_PER_CHARACTER = 10;
 const EXCERPT_LINE_COUNT = 3;
 const MAX_FONT_SCALE_WITH_PHOTO = 1.3;
 
@@ -22,12 +23,14 @@ function collapseWhitespace(text) {
 /** The part of text around modelRange, with that range highlighted. */
 function Excerpt({ text, modelRange }) {
   const styles = useStyles();
+  const { contentWidth, fontScale } = useLayout();
+  const maxLengthBefore = Math.round(contentWidth / (WIDTH_PER_CHARACTER * fontScale));
   const { start, end } = modelRange ?? { start: 0, end: 0 };
   const textBefore = collapseWhitespace(text.slice(0, start));
-  const isCut = textBefore.length > MAX_LENGTH_BEFORE_MODEL;
+  const isCut = textBefore.length > maxLengthBefore;
   return (
     <Text variant="note" numberOfLines={EXCERPT_LINE_COUNT}>
-      {isCut ? textBefore.slice(-MAX_LENGTH_BEFORE_MODEL).replace(/^(\S* )?/, '…') : textBefore}
+      {isCut ? textBefore.slice(-maxLengthBefore).replace(/^(\S* )?/, '…') : textBefore}
       <Text variant="label" color="solar" style={styles.highlight}>
         {collapseWhitespace(text.slice(start, end))}
       </Text>
@@ -50,7 +53,7 @@ export function RecognizedTextCard({ search }) {
       {hasPhoto ? <LabelPhoto imageUri={request.imageUri} style={styles.photo} /> : null}
       <View style={styles.content}>
         <View style={styles.header}>
-          <Text variant="caption" color="textSecondary" style={styles.content}>
+          <Text variant="caption" color="textSecondary" style={styles.caption}>
             {t('catalog.search.recognizedText')}
           </Text>
           <IconButton
@@ -112,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     marginRight: 2 - SPACING.lg,
     marginBottom: -SPACING.sm,
   },
+  caption: { flex: 1, paddingVertical: SPACING.md },
   excerpt: { minHeight: MIN_TOUCH_SIZE },
   highlight: { backgroundColor: colors.solarContainer },
   input: { flexGrow: 0, flexBasis: 'auto', height: 132, textAlignVertical: 'top' },

@@ -42,12 +42,10 @@ export function getEntryCaption({ kind, manufacturer }, i18n) {
   return joinParts([manufacturer, getKindLabel(kind, i18n)]);
 }
 
-/** Returns 'Canadian Solar · Module · 300 W'. An unknown power is left out. */
+/** Returns 'Canadian Solar · 300 W', or the caption if the power is unknown. */
 export function getEntrySummary(entry, i18n) {
-  const powerKey = POWER_KEYS[entry.kind];
-  const powerW = entry.specs[powerKey];
-  return joinParts([
-    getEntryCaption(entry, i18n),
-    powerW === null ? null : formatSpec(powerKey, powerW, i18n),
-  ]);
+  const isPowerKnown = entry.specs[POWER_KEYS[entry.kind]] !== null;
+  return isPowerKnown
+    ? joinParts([entry.manufacturer, getPowerRow(entry, i18n).value])
+    : getEntryCaption(entry, i18n);
 }

@@ -31,7 +31,7 @@ describe('createEquipmentField', () => {
   it('shows only the summary once the missing value is entered', () => {
     const field = createField({ module: entry, iscA: 14.2, maxSeriesFuseA: 25 });
 
-    expect(field.subtitle).toBe('Nova Cell · Module · 440\u00a0W');
+    expect(field.subtitle).toBe('Nova Cell · 440\u00a0W');
   });
 
   it('marks the entry in the report when a listed value was changed', () => {

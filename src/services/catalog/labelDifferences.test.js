@@ -4,7 +4,7 @@ import { findLabelDifferences } from './labelDifferences';
 const getModuleLabel = (vocText) =>
   `Pmax 300 W\nVmp 32.6 V\nImp 9.20 A\nVoc ${vocText} V\nIsc 9.70 A`;
 const getInverterLabel = (voltageV) =>
-  `PV Inverter\nMax. DC input voltage ${voltageV} V\nMPPT voltage range 200-450 V`;
+  `PV Inverter\nMax. DC input voltage ${voltageV} V\nMPPT voltage range 200-${voltageV - 30} V`;
 
 describe('findLabelDifferences', () => {
   it('reports a rating that differs from the listed one', () => {

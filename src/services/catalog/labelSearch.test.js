@@ -21,6 +21,8 @@ describe('searchLabel', () => {
     ['a next line that would extend the model', 'CS6K-300M\nSerial 1234', 'CS6K-300M'],
     ['a part number', 'SolarEdge\nPN: P370-SRM4MRM', 'P370'],
     ['a misread variant letter', 'SolarEdge\nP4011-5RM4MRM', 'P401I'],
+    ['a bar for the letter I', 'solaredge\nPN: P401|-5RM4MRM', 'P401I'],
+    ['a dollar sign for the letter S', '$440-1GM4MRM', 'S440'],
     ['a part number and no manufacturer', 'S5008-1GM4MRM', 'S500B'],
   ])('matches a label with %s', (_, text, expectedModel) => {
     expect(searchBundled(text).bestMatch.model).toBe(expectedModel);

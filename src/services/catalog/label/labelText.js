@@ -3,11 +3,17 @@ import { foldHomoglyphs, getSearchKey } from '../searchKey';
 /** Matches a run of ASCII letters and digits, or one character that may normalize to some. */
 const KEY_PART_PATTERN = /[a-z0-9]+|[\u00c0-\uffff]/gi;
 
+/** Restores the letters that OCR read as symbols inside a word, without moving any character. */
+function restoreLetters(text) {
+  return text.replace(/\b[|!](?=[\w-])/g, 'I').replace(/[$§](?=\w)|\b[$§]/g, 'S');
+}
+
 /**
  * Returns { text, key, foldedKey, offsets }. key is the search key of the whole text, because OCR
  * adds and drops spaces. offsets holds the position in text of each character of key.
  */
-export function parseLabelText(text) {
+export function parseLabelText(ocrText) {
+  const text = restoreLetters(ocrText);
   const keyParts = [];
   const offsets = [];
   for (const match of text.matchAll(KEY_PART_PATTERN)) {
