@@ -29,11 +29,11 @@ export async function addInitialData(services, options) {
   if (settings) {
     await stores.settings.getState().updateSettings(settings);
   }
-  for (const area of SAMPLE_AREAS.filter((name) => samples.includes(name))) {
-    await SAMPLE_WRITERS[area]({ stores, services });
-  }
   for (const [storeName, storeRecords] of Object.entries(records ?? {})) {
     await Promise.all(storeRecords.map(stores[storeName].getState().putRecord));
+  }
+  for (const area of SAMPLE_AREAS.filter((name) => samples.includes(name))) {
+    await SAMPLE_WRITERS[area]({ stores, services });
   }
   for (const [key, value] of Object.entries(storedValues ?? {})) {
     await services.keyValueStorage.setItem(key, value);

@@ -62,11 +62,12 @@ export function buildProjectReport(project, calculations, i18n) {
   const renderProject = hasInverters(project.system)
     ? renderProjectWithSystem
     : renderProjectWithoutSystem;
+  const appendix = renderCalculations(calculations, i18n);
   return {
     title: i18n.t('projectReport.title'),
     subtitle: project.name,
     details: getDetails(project, i18n),
-    body: [renderProject(project, calculations, i18n), renderCalculations(calculations, i18n)],
-    styles: PROJECT_REPORT_STYLES,
+    body: [renderProject(project, calculations, i18n), appendix.markup],
+    styles: PROJECT_REPORT_STYLES + appendix.styles,
   };
 }

@@ -1,21 +1,32 @@
 import { getCalculator } from '../calculators/getCalculator';
+import { buildOptimizerReport } from '../optimizers/buildOptimizerReport';
+import { findOptimizer } from '../optimizers/optimizerSearch';
+import { getCompatibility } from '../optimizers/replacements';
 import { joinParts } from '../projects/text/describeParts';
 import { buildCalculationReport } from '../reports/buildCalculationReport';
 import { html } from '../reports/html';
 import { sortByUpdatedAt } from '../storage/sortRecords';
 
-function renderCalculation({ tool, name, inputs, outputs, updatedAt }, i18n) {
-  const report = buildCalculationReport(getCalculator(tool), { inputs, result: outputs }, i18n);
-  return html`<article class="unbroken">
-    <p class="note">${i18n.t('projectReport.savedOn', { date: i18n.formatDate(updatedAt) })}</p>
-    <h3>${joinParts([report.title, name])}</h3>
-    ${report.body}
-  </article>`;
+function buildOwnReport({ tool, inputs, outputs }, i18n) {
+  if (tool !== 'optimizer') {
+    return buildCalculationReport(getCalculator(tool), { inputs, result: outputs }, i18n);
+  }
+  const { moduleInputs } = inputs;
+  const compatibility = getCompatibility(findOptimizer(outputs.model), moduleInputs);
+  return buildOptimizerReport({ compatibility, moduleInputs }, i18n);
 }
 
-/** Each saved calculation as in its own report, oldest first. */
+/** Returns { markup, styles } with each saved calculation as in its own report, oldest first. */
 export function renderCalculations(calculations, i18n) {
-  return sortByUpdatedAt(calculations)
+  const reports = sortByUpdatedAt(calculations)
     .reverse()
-    .map((calculation) => renderCalculation(calculation, i18n));
+    .map((calculation) => ({ ...buildOwnReport(calculation, i18n), calculation }));
+  const markup = reports.map(
+    ({ title, body, calculation: { name, updatedAt } }) => html`<article class="unbroken">
+      <p class="note">${i18n.t('projectReport.savedOn', { date: i18n.formatDate(updatedAt) })}</p>
+      <h1>${joinParts([title, name])}</h1>
+      ${body}
+    </article>`,
+  );
+  return { markup, styles: [...new Set(reports.map((report) => report.styles))].join('') };
 }

@@ -77,5 +77,5 @@ export function renderTestRecord(project, entries, i18n) {
     entries.map((entry) => renderString(entry, project.system.standard, i18n)),
     renderSignatures(project, i18n),
   ]);
-  return html`<div class="new-page">${section}</div>`;
+  return html`<div class="tests">${section}</div>`;
 }
