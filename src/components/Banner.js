@@ -16,7 +16,7 @@ const MIN_TEXT_WIDTH = 170;
  */
 export function Banner({ tone, icon, title, message, action }) {
   const { colors } = useTheme();
-  const { fontScale } = useLayout();
+  const { fontScale, isFontLarge } = useLayout();
   const { foreground, background } = getToneColorNames(tone);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
@@ -25,7 +25,7 @@ export function Banner({ tone, icon, title, message, action }) {
         role={tone === 'fail' ? 'alert' : undefined}
         style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
       >
-        {icon ? <Icon name={icon} size={20} color={foreground} /> : null}
+        {icon && !isFontLarge ? <Icon name={icon} size={20} color={foreground} /> : null}
         <View style={styles.texts}>
           {title ? (
             <Text variant="label" color={foreground}>

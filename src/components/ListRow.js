@@ -7,7 +7,6 @@ import { Text } from './Text';
 import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
 import { Touchable } from './Touchable';
 
-const LARGE_FONT_SCALE = 1.5;
 const INDICATOR_WIDTH = 36;
 
 function renderIndicator(isSelected, isExpanded) {
@@ -46,8 +45,7 @@ export function ListRow({
   onPress,
   ...rowProps
 }) {
-  const { contentWidth, fontScale } = useLayout();
-  const isFontLarge = fontScale >= LARGE_FONT_SCALE;
+  const { contentWidth, isFontLarge } = useLayout();
   const isStacked = isTrailingBelow || isFontLarge;
   const hasIcon = Boolean(icon) && !isFontLarge;
   const hasIndicator = trailing === undefined && Boolean(onPress) && !action;

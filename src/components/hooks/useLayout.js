@@ -3,6 +3,9 @@ import { estimateTextWidth } from '../../services/drawings/estimateTextWidth';
 import { MAX_COLUMN_WIDTH, SPACING } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
 
+// From this scale on, decorative icons leave their width to the text.
+const LARGE_FONT_SCALE = 1.5;
+
 /** Returns the width between the screen's margins, and text widths at the system font scale. */
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();
@@ -20,6 +23,7 @@ export function useLayout() {
   return {
     contentWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.lg,
     fontScale,
+    isFontLarge: fontScale >= LARGE_FONT_SCALE,
     getTextWidth,
     getLongestWordWidth,
   };
