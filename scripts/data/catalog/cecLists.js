@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { convertCecModuleRow } from '../../../src/services/catalog/cecModules';
+import { hasPlusSign } from '../../../src/services/catalog/entry';
 import { getSearchKey } from '../../../src/services/catalog/searchKey';
 import { resolveProjectPath } from '../../projectFiles';
 import { convertCecInverterRows } from './cecInverters';
@@ -10,6 +11,23 @@ function convertCecRows(kind, rows, source) {
   return kind === 'inverter'
     ? convertCecInverterRows(rows, source)
     : rows.map((row) => convertCecModuleRow(row, source)).filter(Boolean);
+}
+
+function getProductKey(entry) {
+  return getSearchKey(entry.id) + (hasPlusSign(entry) ? '+' : '');
+}
+
+/** A product in both lists keeps its older name, because newer lists drop decimal points. */
+function mergeLists(olderEntries, newerEntries) {
+  const olderEntriesByKey = new Map(olderEntries.map((entry) => [getProductKey(entry), entry]));
+  const newerKeys = new Set(newerEntries.map(getProductKey));
+  return [
+    ...olderEntries.filter((entry) => !newerKeys.has(getProductKey(entry))),
+    ...newerEntries.map((entry) => {
+      const { id, model } = olderEntriesByKey.get(getProductKey(entry)) ?? entry;
+      return { ...entry, id, model };
+    }),
+  ];
 }
 
 /**
@@ -31,8 +49,7 @@ export function readCecLists(inputDirectory, kind) {
     if (listEntries.length === 0) {
       throw new Error(`${fileName} has no ${kind} rows in the CSV layout of SAM`);
     }
-    const listKeys = new Set(listEntries.map((entry) => getSearchKey(entry.id)));
-    entries = [...entries.filter((entry) => !listKeys.has(getSearchKey(entry.id))), ...listEntries];
+    entries = mergeLists(entries, listEntries);
   }
   return entries;
 }

@@ -42,6 +42,15 @@ describe('readCecLists', () => {
     ]);
   });
 
+  it('keeps the decimal point that a newer list drops from a model', () => {
+    writeInverterList('2019-03-05', ['Nova: N-3.6,240,3600,480']);
+    writeInverterList('2024-01-15', ['Nova: N-36,240,3680,480']);
+
+    expect(readCecLists(inputDirectory, 'inverter')).toMatchObject([
+      { model: 'N-3.6', specs: { acPowerW: 3680 } },
+    ]);
+  });
+
   it('throws for a file name without a date', () => {
     writeInverterList('new', ['Nova: N6000,240,6000,480']);
 

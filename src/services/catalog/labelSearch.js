@@ -4,13 +4,11 @@ import { parseLabelText } from './label/labelText';
 import { findNameCandidates } from './label/nameCandidates';
 import { findRatingCandidates } from './label/ratingCandidates';
 import { hasSimilarName, isMatch, isSimilar, scoreEvidence } from './label/scoring';
+import { selectMatches } from './label/selectMatches';
 import { findLabelManufacturer } from './labelManufacturer';
 import { selectSimilar } from './searchResult';
 
 const CANDIDATE_LIMIT = 60;
-
-/** A match is the best match only if it leads every other match by more than this score. */
-const DECISIVE_SCORE_LEAD = 0.3;
 
 function sortByScore(results) {
   return results
@@ -40,41 +38,6 @@ function rankIndex(index, label, { kind, manufacturer, limit }) {
     (nameIndex) => ({ nameIndex, hitCount: 0, end: modelEnd }),
   );
   return [...results, ...assessCandidates(ratingCandidates)];
-}
-
-function isOverlapping(firstRange, secondRange) {
-  return firstRange.start < secondRange.end && secondRange.start < firstRange.end;
-}
-
-/** Returns whether result is a revision that scores as top does, or a further model of a datasheet. */
-function isAlternative({ evidence, score }, top) {
-  if (isOverlapping(evidence.range, top.evidence.range)) {
-    return score >= top.score - DECISIVE_SCORE_LEAD;
-  }
-  const { kind, manufacturer } = top.evidence.entry;
-  return evidence.entry.kind === kind && evidence.entry.manufacturer === manufacturer;
-}
-
-/**
- * Returns the entries that the label names. An entry of an earlier index, such as the user's
- * completed copy, replaces one with the same name unless its ratings fit the label worse.
- */
-function selectMatches(indexes, results) {
-  if (!results[0]?.isMatch) {
-    return [];
-  }
-  const matchResults = results.filter((result) => result.isMatch);
-  const findReplacement = ({ index, key, entry, ratingCount }) =>
-    matchResults.find(
-      ({ evidence }) =>
-        indexes.indexOf(evidence.index) < indexes.indexOf(index) &&
-        evidence.key === key &&
-        evidence.entry.kind === entry.kind &&
-        evidence.ratingCount >= ratingCount,
-    );
-  return matchResults
-    .filter((result) => isAlternative(result, results[0]))
-    .map((result) => (findReplacement(result.evidence) ?? result).evidence.entry);
 }
 
 /** Finds the entries that text names, given its manufacturer or null. See searchLabel. */

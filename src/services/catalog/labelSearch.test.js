@@ -81,6 +81,16 @@ describe('searchLabel', () => {
     expect(result.matches).toHaveLength(2);
   });
 
+  it('chooses the named manufacturer among those that list one model', () => {
+    const { bestMatch } = searchBundled('Hanwha SolarOne\nModel: HSL60P6-PB-4-250');
+
+    expect(bestMatch.manufacturer).toBe('Hanwha SolarOne');
+  });
+
+  it('does not ask to choose between two spellings with the same specs', () => {
+    expect(searchBundled('Sungrow\nModel: SG60KU-M').bestMatch.specs.acPowerW).toBe(60000);
+  });
+
   it('returns the position of the model in text with diacritics', () => {
     const text = 'Módulo fotovoltaico ½ Größe\nModelo: CS6K-3O0MS\nPotência 300 W';
 

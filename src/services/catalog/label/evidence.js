@@ -44,7 +44,7 @@ export function createEvidenceCollector(index, label) {
       const { keys } = index.manufacturers.find((manufacturer) => manufacturer.name === name);
       manufacturersByName.set(name, {
         keys,
-        isOnLabel: keys.some((key) => locateManufacturer(label, key) !== -1),
+        keysOnLabel: keys.filter((key) => locateManufacturer(label, key) !== -1),
       });
     }
     return manufacturersByName.get(name);
@@ -72,7 +72,8 @@ export function createEvidenceCollector(index, label) {
       hasLineBreak: label.text.slice(range.start, range.end).includes('\n'),
       hasKindWord: labelKinds.includes(entry.kind),
       isAlias: index.rowIndexes[candidate.nameIndex] === index.rowIndexes[candidate.nameIndex - 1],
-      hasManufacturer: manufacturer.isOnLabel,
+      hasManufacturer: manufacturer.keysOnLabel.length > 0,
+      hasFullManufacturerName: manufacturer.keysOnLabel.includes(manufacturer.keys[0]),
       ratingCount: countRatingsOnLabel(entry, labelNumbers),
       ...getModelContext(label.text, range, { entry, key, manufacturerKeys: manufacturer.keys }),
     };

@@ -7,7 +7,7 @@ const ATTACHED_PREFIX_PATTERN = /[a-z0-9]+[-/_.]?$/i;
 const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
 /** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
 const VARIANT_WORD_PATTERN =
-  /^\)? {1,2}\(?([a-z0-9]{1,3}|blk\w+|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid)\b/i;
+  /^\)? {1,2}\(?([a-z0-9]{1,3}|blk\w+|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid|lite|premium)\b/i;
 /** Matches the start of the label's next item: a quantity, a caption or a conformity mark. */
 const NEXT_ITEM_PATTERN =
   /^( +\d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(ph[o0]t[o0]v|fotov|grid|power ?opt|pm[ap]|serial)| +([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;

@@ -8,6 +8,7 @@ const SCORES_BY_FLAG = {
   hasManufacturer: 5,
   isMarkedAsModel: 2,
   hasKindWord: 2,
+  hasFullManufacturerName: 0.5,
   hasLineBreak: -2.5,
   isAlias: -0.1,
 };
