@@ -91,7 +91,13 @@ export function EquipmentEditorScreen({ navigation, route: { params = {} } }) {
     >
       <OriginNotice params={params} labelValueCount={form.labelValueCount} />
       <IdentityFields
-        form={form}
+        entryId={form.draft.id}
+        kind={form.edits.kind}
+        manufacturer={form.edits.manufacturer}
+        model={form.edits.model}
+        onChangeKind={form.changeKind}
+        onChangeManufacturer={form.setManufacturer}
+        onChangeModel={form.setModel}
         isKindEditable={!(params.kind || params.entryId || params.copyOf || params.imported)}
         modelError={hasPressedSave && isModelMissing ? t('equipment.editor.modelRequired') : null}
       />

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { TextField } from '../../components/fields/TextField';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useI18n, useRecords } from '../../components/providers/ServicesProvider';
@@ -8,20 +8,28 @@ import { getKindLabel } from '../../services/catalog/specFields';
 import { getNameKey, MAX_NAME_LENGTH } from '../../services/equipment/entryDraft';
 import { getUserEntries } from '../../services/equipment/equipmentRecords';
 
-/** The kind, manufacturer and model of a useEntryForm. */
-export function IdentityFields({ form, isKindEditable, modelError }) {
+export const IdentityFields = memo(function IdentityFields({
+  entryId,
+  kind,
+  manufacturer,
+  model,
+  isKindEditable,
+  modelError,
+  onChangeKind,
+  onChangeManufacturer,
+  onChangeModel,
+}) {
   const i18n = useI18n();
   const { t } = i18n;
-  const { draft, edits } = form;
   const records = useRecords('equipment');
   const otherNameKeys = useMemo(
     () =>
       new Set(
         getUserEntries(records)
-          .filter(({ id }) => id !== draft.id)
+          .filter(({ id }) => id !== entryId)
           .map(getNameKey),
       ),
-    [records, draft.id],
+    [records, entryId],
   );
   useAnnouncement(modelError);
 
@@ -31,8 +39,8 @@ export function IdentityFields({ form, isKindEditable, modelError }) {
         <SegmentedControl
           label={t('equipment.editor.kind')}
           options={ENTRY_KINDS.map((kind) => ({ value: kind, label: getKindLabel(kind, i18n) }))}
-          value={edits.kind}
-          onChange={form.changeKind}
+          value={kind}
+          onChange={onChangeKind}
         />
       ) : null}
       <TextField
@@ -41,20 +49,24 @@ export function IdentityFields({ form, isKindEditable, modelError }) {
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
-        value={edits.manufacturer}
-        onChangeText={form.setManufacturer}
+        value={manufacturer}
+        onChangeText={onChangeManufacturer}
       />
       <TextField
         label={t('equipment.editor.model')}
         placeholder={t('equipment.editor.modelPlaceholder')}
         error={modelError}
-        hint={otherNameKeys.has(getNameKey(edits)) ? t('equipment.editor.duplicate') : undefined}
+        hint={
+          otherNameKeys.has(getNameKey({ manufacturer, model }))
+            ? t('equipment.editor.duplicate')
+            : undefined
+        }
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}
-        value={edits.model}
-        onChangeText={form.setModel}
+        value={model}
+        onChangeText={onChangeModel}
       />
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useForm } from '../../components/fields/useForm';
+import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { useRecord } from '../../components/providers/ServicesProvider';
 import { createDraft } from '../../services/equipment/entryDraft';
 import { getFormSpecs, SPEC_FORM } from '../../services/equipment/specForm';
@@ -16,11 +17,11 @@ export function useEntryForm(params) {
   const specs = getFormSpecs(specForm.inputs);
 
   /** Reads the label again as kind. Values that are already in the form stay. */
-  function changeKind(kind) {
+  const changeKind = useStableCallback((kind) => {
     const draftState = createDraft({ ...params, kind });
     setDraftState(draftState);
     specForm.actions.applyChanges({ ...draftState.draft.specs, ...specForm.inputs, kind });
-  }
+  });
 
   return {
     edits: { kind: draft.kind, manufacturer, model, specs },

@@ -57,25 +57,25 @@ function createRow(cells, columns) {
   return row;
 }
 
-/** Calls onChunk(rows, progress) for each chunk of text and yields to the event loop in between. */
-function parseInChunks(text, delimiter, onChunk) {
+/**
+ * Calls onChunk(rows, progress) for each run of whole lines and yields to the event loop in between.
+ * Papa's own chunkSize option copies the remaining text per chunk, which is quadratic on Hermes.
+ */
+async function parseInChunks(text, delimiter, onChunk) {
   const yieldIfDue = createTimeSlicer();
-  return new Promise((resolve, reject) => {
-    Papa.parse(text, {
+  let start = 0;
+  while (start < text.length) {
+    const lineEnd = text.indexOf('\n', start + CHUNK_LENGTH);
+    const end = lineEnd === -1 ? text.length : lineEnd + 1;
+    const { data } = Papa.parse(text.slice(start, end), {
       delimiter,
       newline: '\n',
-      chunkSize: CHUNK_LENGTH,
       skipEmptyLines: 'greedy',
-      chunk({ data, meta }, parser) {
-        onChunk(data, meta.cursor / text.length);
-        parser.pause();
-        yieldIfDue()
-          .then(() => parser.resume())
-          .catch(reject);
-      },
-      complete: resolve,
     });
-  });
+    onChunk(data, end / text.length);
+    await yieldIfDue();
+    start = end;
+  }
 }
 
 /**
