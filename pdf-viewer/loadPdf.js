@@ -35,20 +35,27 @@ class BridgeTransport extends PDFDataRangeTransport {
 /** A file:// page cannot start a module worker, so the worker is a classic script in a Blob. */
 function createWorker() {
   const blob = new Blob([getEmbeddedText('worker-source')], { type: 'text/javascript' });
-  return new PDFWorker({ port: new Worker(URL.createObjectURL(blob)) });
+  return new Worker(URL.createObjectURL(blob));
 }
 
 /** @param {({ offset, length }) => Promise<string>} readRange Resolves to base64. */
 export function loadPdf(sizeBytes, readRange) {
-  return getDocument({
+  const worker = createWorker();
+  const { promise } = getDocument({
     range: new BridgeTransport(sizeBytes, readRange),
     rangeChunkSize: RANGE_SIZE_BYTES,
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,
     StandardFontDataFactory: EmbeddedFontFactory,
-    worker: createWorker(),
-  }).promise;
+    worker: new PDFWorker({ port: worker }),
+  });
+  return new Promise((resolve, reject) => {
+    worker.addEventListener('error', ({ message }) =>
+      reject(new Error(`Worker error: ${message}`)),
+    );
+    promise.then(resolve, reject);
+  });
 }
 
 /** Returns the text of a page, or '' for a damaged page, so that the others remain searchable. */

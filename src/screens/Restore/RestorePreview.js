@@ -21,11 +21,13 @@ function RestoreOutcome({ plan, title, message }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   return (
-    <Screen
-      title={t('backup.restore.title')}
-      footer={<Button label={t('common.actions.done')} onPress={() => navigation.popTo('Home')} />}
-    >
-      <EmptyState icon="check-bold" title={title} message={message} />
+    <Screen title={t('backup.restore.title')}>
+      <EmptyState
+        icon="check-bold"
+        title={title}
+        message={message}
+        action={{ label: t('common.actions.done'), onPress: () => navigation.popTo('Home') }}
+      />
       <RestorePlanList plan={plan} />
     </Screen>
   );
@@ -36,6 +38,7 @@ export function RestorePreview({ backup }) {
   const { t, formatDate } = useI18n();
   const services = useServices();
   const stores = useStores();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [plan] = useState(() => planRestore(stores, backup));
@@ -43,7 +46,10 @@ export function RestorePreview({ backup }) {
   useAnnouncement(isRestored ? t('backup.restore.doneTitle') : null);
 
   const [startRestore] = useAction(async () => {
-    const result = await runTask((options) => restoreBackup({ services, stores }, backup, options));
+    // The Retry toast outlives this screen, but the picked file does not.
+    const result = navigation.isFocused()
+      ? await runTask((options) => restoreBackup({ services, stores }, backup, options))
+      : null;
     if (result === null) {
       showToast(t('backup.restore.stopped'));
     } else {

@@ -50,7 +50,7 @@ export function RestoreScreen({ navigation, route }) {
         <EmptyState
           icon="file-alert-outline"
           title={t('backup.restore.refusedTitle')}
-          message={errorMessage}
+          message={`${errorMessage} ${t('backup.restore.unchanged')}`}
           action={{
             label: t('backup.restore.chooseOther'),
             isBusy: isPicking,

@@ -50,17 +50,21 @@ function isInsideRun(text, index) {
   );
 }
 
-function hasValidBoundaries({ key, isWholeWord }, text, { start, end }) {
+export function canStartInsideWord({ key, isWholeWord }) {
+  return !isWholeWord && key.length >= MIN_INFIX_LENGTH && LETTER_PATTERN.test(key[0]);
+}
+
+function hasValidBoundaries(term, text, { start, end }) {
   const isAtWordStart = !isInsideRun(text, start);
   const isAtWordEnd = !isAlphanumeric(text.charAt(end));
-  if (isWholeWord) {
+  if (term.isWholeWord) {
     return isAtWordStart && isAtWordEnd;
   }
   if (!SEPARATOR_PATTERN.test(text.slice(start, end))) {
-    return isAtWordStart || (key.length >= MIN_INFIX_LENGTH && LETTER_PATTERN.test(key[0]));
+    return isAtWordStart || canStartInsideWord(term);
   }
   // Across separators "p370" must not match "top 370", nor "isc" "is connected".
-  return isAtWordStart && (isAtWordEnd || DIGIT_PATTERN.test(key));
+  return isAtWordStart && (isAtWordEnd || DIGIT_PATTERN.test(term.key));
 }
 
 /**

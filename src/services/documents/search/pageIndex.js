@@ -5,7 +5,7 @@
  *
  * This layout and hash are stored and backed up. A change needs a new schema version.
  */
-import { getSearchKey } from '../../catalog/searchKey';
+import { normalizeSearchText } from '../../i18n/normalizeSearchText';
 
 const HEADER_BYTES = 8;
 const FILTER_BYTES = 1024;
@@ -14,23 +14,44 @@ const ENTRY_BYTES = HEADER_BYTES + FILTER_BYTES;
 const FILTER_BIT_COUNT = 8191;
 const GRAM_LENGTHS = [3, 4];
 const HASH_MULTIPLIER = 131;
+const WORD_START_SEED = ' '.charCodeAt(0);
 
 /** A shorter key has no gram, so the index cannot exclude any page for it. */
 export const MIN_INDEXED_KEY_LENGTH = GRAM_LENGTHS[0];
 
-/** Returns the filter bit of each gram of key. */
-export function getFilterBits(key) {
-  const bits = [];
+function getGramBit(key, start, gramLength, seed = 0) {
+  let hash = seed;
+  for (let index = start; index < start + gramLength; index += 1) {
+    hash = hash * HASH_MULTIPLIER + key.charCodeAt(index);
+  }
+  return hash % FILTER_BIT_COUNT;
+}
+
+/**
+ * Returns the filter bit of each gram of key. The 3-gram at each of wordOffsets sets a second bit,
+ * so that the word "ion" does not make every page with "installation" a candidate.
+ */
+export function getFilterBits(key, wordOffsets) {
+  const bits = wordOffsets
+    .filter((offset) => offset + MIN_INDEXED_KEY_LENGTH <= key.length)
+    .map((offset) => getGramBit(key, offset, MIN_INDEXED_KEY_LENGTH, WORD_START_SEED));
   for (const gramLength of GRAM_LENGTHS) {
     for (let start = 0; start + gramLength <= key.length; start += 1) {
-      let hash = 0;
-      for (let index = start; index < start + gramLength; index += 1) {
-        hash = hash * HASH_MULTIPLIER + key.charCodeAt(index);
-      }
-      bits.push(hash % FILTER_BIT_COUNT);
+      bits.push(getGramBit(key, start, gramLength));
     }
   }
   return bits;
+}
+
+function getPageBits(pageText) {
+  const words = normalizeSearchText(pageText).match(/[a-z]+|\d+/g) ?? [];
+  const wordOffsets = [];
+  let keyLength = 0;
+  for (const word of words) {
+    wordOffsets.push(keyLength);
+    keyLength += word.length;
+  }
+  return getFilterBits(words.join(''), wordOffsets);
 }
 
 /** @param {number} textOffset The start of pageText in its segment, in UTF-16 code units. */
@@ -39,7 +60,7 @@ export function createIndexEntry(pageText, textOffset) {
   const header = new DataView(entry.buffer);
   header.setUint32(0, textOffset);
   header.setUint32(4, textOffset + pageText.length);
-  for (const bit of getFilterBits(getSearchKey(pageText))) {
+  for (const bit of getPageBits(pageText)) {
     entry[HEADER_BYTES + (bit >> 3)] |= 1 << (bit & 7);
   }
   return entry;

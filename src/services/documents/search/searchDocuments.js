@@ -2,7 +2,7 @@ import { createTimeSlicer } from '../../scheduling/createTimeSlicer';
 import { getIndexFileName } from '../documentFiles';
 import { sortByImportTime } from '../documentRecords';
 import { isPdfDocument } from '../documentSchema';
-import { createTermMatcher } from './createTermMatcher';
+import { canStartInsideWord, createTermMatcher } from './createTermMatcher';
 import { findPageMatch } from './findPageMatch';
 import {
   findCandidatePages,
@@ -19,7 +19,7 @@ const TITLE_MATCH = { pageNumber: null, snippet: null, matchedText: null };
 function compileTerm(term) {
   return {
     isIndexed: term.key.length >= MIN_INDEXED_KEY_LENGTH,
-    bits: getFilterBits(term.key),
+    bits: getFilterBits(term.key, canStartInsideWord(term) ? [] : [0]),
     findMatch: createTermMatcher(term),
     findOcrMatch: createTermMatcher(term, true),
   };
