@@ -67,7 +67,7 @@ export function buildOptimizerInverter(fields) {
   return buildInverter({
     topology: 'optimizer',
     equipment: buildInverterEquipment(
-      { maxDcVoltageV: 480 },
+      { maxDcVoltageV: 480, mpptMinV: null, mpptMaxV: null },
       { manufacturer: 'SolarEdge', model: 'SE5000H' },
     ),
     optimizer: createEquipment('optimizer', {

@@ -6,6 +6,9 @@ import { estimateProjectYield } from '../../services/projects/estimateProjectYie
 import { UNKNOWN_VALUE_PARTS } from '../../services/projects/text/describeCheck';
 import { summarizeChecks } from '../../services/projects/text/describeFindings';
 
+/** Five digits would not fit the three columns of the card. */
+const MIN_KWH_SHOWN_AS_MWH = 10000;
+
 export function SystemSummary({ project, result }) {
   const i18n = useI18n();
   const { t } = i18n;
@@ -23,7 +26,9 @@ export function SystemSummary({ project, result }) {
     },
     statRows: [
       createRow('projects.summary.ratio', result.dcAcRatio, '', { minDecimals: 2 }),
-      createRow('projects.summary.yield', annualKwh, 'kWh', { decimals: 0 }),
+      annualKwh >= MIN_KWH_SHOWN_AS_MWH
+        ? createRow('projects.summary.yield', annualKwh / 1000, 'MWh', { decimals: 1 })
+        : createRow('projects.summary.yield', annualKwh, 'kWh', { decimals: 0 }),
       {
         label: t('projects.summary.checks'),
         value: t('projects.summary.passed', {

@@ -37,7 +37,9 @@ export function useProjectAutosave(projectId, form, getChanges) {
   const writtenInputsRef = useRef(inputs);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
-  const saveInputs = useStableCallback(async () => {
+  const saveInputs = useStableCallback(writeInputs);
+
+  async function writeInputs() {
     if (inputs === writtenInputsRef.current) {
       return;
     }
@@ -53,7 +55,7 @@ export function useProjectAutosave(projectId, form, getChanges) {
         onPress: saveInputs,
       });
     }
-  });
+  }
 
   useEffect(() => {
     const timer = setTimeout(saveInputs, SAVE_DELAY_MS);

@@ -18,8 +18,7 @@ export const ProjectRow = memo(function ProjectRow({ project }) {
   const summary = result && summarizeChecks(result.checks, i18n);
   const subtitle = joinParts([
     result?.arrayKwp && i18n.formatQuantity(result.arrayKwp, 'kWp'),
-    project.client,
-    project.location?.name,
+    project.client || project.location?.name,
   ]);
   return (
     <ListRow

@@ -25,6 +25,7 @@ export function SuggestLayoutScreen({ navigation, route }) {
     () => (isValid ? previewLayout({ system, inverterId }, inputs, i18n) : null),
     [system, inverterId, inputs, isValid, i18n],
   );
+  const formFix = preview?.formFix;
 
   const [saveLayout, isSaving] = useAction(async () => {
     if (navigation.isFocused() && preview?.system) {
@@ -49,9 +50,17 @@ export function SuggestLayoutScreen({ navigation, route }) {
       }
       form={form}
       view={preview?.view ?? null}
-      resultDetails={preview?.findings.map((finding, index) => (
-        <FindingBanner key={index} finding={finding} onApplyFix={form.actions.applyChanges} />
-      ))}
+      resultDetails={
+        formFix ? (
+          <Button
+            variant="secondary"
+            label={formFix.label}
+            onPress={() => form.actions.applyChanges(formFix.changes)}
+          />
+        ) : (
+          preview?.findings.map((finding, index) => <FindingBanner key={index} finding={finding} />)
+        )
+      }
     />
   );
 }

@@ -69,7 +69,7 @@ export function SystemEditorScreen({ navigation, route }) {
       helpTopicId="projects"
       footer={<DoneButton />}
       form={form}
-      view={system && describeHeadline(editor, checks, system, i18n)}
+      view={system ? describeHeadline(editor, checks, system, i18n) : null}
       resultDetails={
         system ? (
           <FindingBanners

@@ -28,7 +28,8 @@ export function checkInput(context) {
   ];
 }
 
-function checkInverterChain(system, inverter) {
+/** Checks one inverter from its modules to its breaker. */
+export function checkInverterChain(system, inverter) {
   const context = createInverterContext(system, inverter);
   return [
     ...inverter.inputs.flatMap((input) => checkInput({ ...context, input })),

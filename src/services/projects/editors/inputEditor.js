@@ -2,7 +2,7 @@ import { STRING_FUSE_RULES } from '../../calculations/stringFuse';
 import { getModuleCountField, getStringCountField } from '../../calculators/strings/countFields';
 import { SPEC_FORM } from '../../equipment/specForm';
 import { checkInput } from '../checkSystem';
-import { updateInput } from '../systemEdits';
+import { updateInverter } from '../systemEdits';
 import { getModuleCount } from '../systemModel';
 import { MAX_ARRAY_MODULE_COUNT, MAX_STRING_COUNT } from '../systemSchema';
 import { getInputName } from '../text/describeParts';
@@ -53,6 +53,19 @@ function getCountFields(inputs, { system, inverter }, i18n) {
   ];
 }
 
+function applyInputs(system, { inverterId, inputId }, inputs) {
+  const module = readEquipment('module', inputs);
+  const editInput = (input) => {
+    if (input.id === inputId) {
+      return { ...input, ...pickKeys(inputs, INPUT_KEYS), module };
+    }
+    return inputs.isModuleShared ? { ...input, module } : input;
+  };
+  return updateInverter(system, inverterId, (inverter) => ({
+    inputs: inverter.inputs.map(editInput),
+  }));
+}
+
 export const inputEditor = {
   headlineCodes: ['coldVoc', 'stringPower'],
   getTitle: ({ inverter, input }, i18n) => getInputName(inverter, input, i18n),
@@ -62,9 +75,15 @@ export const inputEditor = {
       ? { moduleCount: getModuleCount([input]), stringCount: 1 }
       : {}),
     ...getEquipmentInputs('module', input.module),
+    isModuleShared: inverter.inputs.every(
+      ({ module }) => JSON.stringify(module) === JSON.stringify(input.module),
+    ),
   }),
   getFields: (inputs, context, i18n) => [
     getEquipmentPicker('module', inputs, i18n),
+    ...(context.inverter.inputs.length > 1
+      ? [{ id: 'isModuleShared', type: 'switch', label: i18n.t('projects.fields.sharedModule') }]
+      : []),
     ...getCountFields(inputs, context, i18n),
     ...getRoofFaceFields(
       inputs,
@@ -80,10 +99,6 @@ export const inputEditor = {
     ...validateSpecs('module', inputs, i18n),
     ...validateRoofFaces(inputs, getModuleCount([inputs]), i18n),
   }),
-  applyInputs: (system, path, inputs) =>
-    updateInput(system, path, {
-      ...pickKeys(inputs, INPUT_KEYS),
-      module: readEquipment('module', inputs),
-    }),
+  applyInputs,
   listChecks: checkInput,
 };

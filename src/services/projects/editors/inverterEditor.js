@@ -1,6 +1,8 @@
 import { createSpecField, SPEC_FORM } from '../../equipment/specForm';
 import { checkInverter } from '../checks/inverterChecks';
+import { checkInverterChain } from '../checkSystem';
 import { updateInverter } from '../systemEdits';
+import { addOtherViolations } from './addOtherViolations';
 import { EDITED_SPEC_KEYS, validateSpecs } from './equipmentFields';
 import {
   getInverterInputs,
@@ -42,5 +44,9 @@ export const inverterEditor = {
   validateInputs: (inputs, i18n) => validateSpecs('inverter', inputs, i18n),
   applyInputs: (system, { inverterId }, inputs) =>
     updateInverter(system, inverterId, () => readInverterFields(inputs)),
-  listChecks: checkInverter,
+  listChecks: (context) =>
+    addOtherViolations(
+      checkInverter(context),
+      checkInverterChain(context.system, context.inverter),
+    ),
 };

@@ -32,6 +32,15 @@ import {
 } from './supplyEditor';
 
 const AC_CONDITION_KEYS = ['conductor', ...Object.keys(DEFAULT_CONDITIONS)];
+const SUMMARIZED_FIELD_IDS = [
+  'conductor',
+  'insulation',
+  'installationMethod',
+  'ambientTempC',
+  'minTempC',
+  'acRiseLimitPercent',
+  'breakerRule',
+];
 const REQUIRED_MESSAGE_KEYS = {
   module: 'projects.layout.moduleRequired',
   inverter: 'projects.layout.inverterRequired',
@@ -102,6 +111,8 @@ function getCableLengthFields(inputs, i18n) {
     id,
     label: i18n.t(labelKey),
     tooltip: i18n.t(tooltipKey),
+    // The suggestion asks for an empty length, so a fresh form shows no error.
+    isOptional: true,
   });
   if (inputs.topology === 'micro') {
     return [
@@ -139,7 +150,11 @@ function getFields(inputs, { system: baseSystem, location }, i18n) {
     { id: 'supplyHeading', type: 'heading', label: i18n.t('projects.parts.supply') },
     ...getConnectionFields(inputs, i18n),
     ...getPhaseFields(inputs, system.supply, i18n),
-    ...advancedFields.map((field) => ({ ...field, isAdvanced: true })),
+    ...advancedFields.map((field) => ({
+      ...field,
+      isAdvanced: true,
+      summary: SUMMARIZED_FIELD_IDS.includes(field.id) ? field.summary : null,
+    })),
   ];
 }
 

@@ -1,13 +1,11 @@
+import { listSupplies } from '../../calculators/circuits/supplyFields';
 import { checkSystem } from '../checkSystem';
 import { suggestLayout } from '../layout/suggestLayout';
 import { addInverters, replaceInverter } from '../systemEdits';
 import { sumModuleCounts } from '../systemModel';
 import { describeFindings } from '../text/describeFindings';
-import {
-  describeLayout,
-  describeLayoutProblem,
-  describeMissingLayout,
-} from '../text/describeLayout';
+import { describeFix } from '../text/describeFix';
+import { describeLayout, describeLayoutProblem } from '../text/describeLayout';
 import { readLayoutRequest } from './layoutForm';
 import { applySupplyInputs } from './supplyEditor';
 
@@ -30,6 +28,18 @@ function findNearestModuleCount(system, inputs, { code, values }) {
   return COUNT_OFFSETS.map((offset) => startCount + offset).find(hasLayout) ?? null;
 }
 
+/** Returns { label, changes } for the change of the form that resolves problem, or null. */
+function findFormFix(system, inputs, problem, i18n) {
+  if (problem.values.check?.code === 'supplyPhases') {
+    const supplyId = listSupplies(inputs).find((supply) => supply.system === 'ac3').id;
+    return { label: i18n.t('projects.layout.useThreePhase'), changes: { supplyId } };
+  }
+  const changes = { moduleCount: findNearestModuleCount(system, inputs, problem) };
+  return changes.moduleCount === null
+    ? null
+    : { label: describeFix({ code: 'setModuleCount', values: changes }, i18n), changes };
+}
+
 /** Each input keeps the id of the one at its position, so its measurements stay in the record. */
 function inheritIds([first, ...others], previous) {
   const inputs = first.inputs.map((input, index) => ({
@@ -42,21 +52,19 @@ function inheritIds([first, ...others], previous) {
 /**
  * Evaluates valid inputs of the layout form. The layout replaces inverterId if that is given.
  *
- * @returns {{ system: ?object, view: object, findings: object[] }} system has the layout in it, or
- *   is null if none is valid. view and findings are for ResultCard and FindingBanner.
+ * @returns {object} system has the layout in it, or is null if none is valid; formFix may then
+ *   offer a change. view and findings are for ResultCard and FindingBanner.
  */
 export function previewLayout({ system: storedSystem, inverterId }, inputs, i18n) {
   const baseSystem = applySupplyInputs(storedSystem, inputs);
   const { inverters, problem } = suggestLayout(baseSystem, readLayoutRequest(inputs));
   if (problem !== null) {
-    const values = {
-      ...problem.values,
-      nearestModuleCount: findNearestModuleCount(baseSystem, inputs, problem),
-    };
+    const view = describeLayoutProblem(problem, inputs.standard, i18n);
     return {
       system: null,
-      view: describeMissingLayout(problem, i18n),
-      findings: [describeLayoutProblem({ ...problem, values }, inputs, i18n)],
+      view,
+      findings: [],
+      formFix: findFormFix(baseSystem, inputs, problem, i18n),
     };
   }
   const system = inverterId
@@ -76,5 +84,6 @@ export function previewLayout({ system: storedSystem, inverterId }, inputs, i18n
     system,
     view: describeLayout(inverters, checks, i18n),
     findings: findings.slice(0, MAX_FINDING_COUNT),
+    formFix: null,
   };
 }

@@ -14,9 +14,11 @@ import {
 } from '../../calculators/strings/temperatureFields';
 import { getCountryOptions } from '../../settings/settingsForm';
 import { checkSupply } from '../checks/supplyChecks';
+import { checkSystem } from '../checkSystem';
 import { NEC_MAX_VOLTAGES_V } from '../stringVoltageWindow';
 import { getAcSystem } from '../systemModel';
 import { describePhaseCount, getMainFuseName, joinParts } from '../text/describeParts';
+import { addOtherViolations } from './addOtherViolations';
 import { pickKeys } from './equipmentFields';
 import { createOptionalField } from './inverterFields';
 
@@ -184,5 +186,5 @@ export const supplyEditor = {
   ],
   validateInputs: validateRules,
   applyInputs: (system, _path, inputs) => applySupplyInputs(system, inputs),
-  listChecks: ({ system }) => checkSupply(system),
+  listChecks: ({ system }) => addOtherViolations(checkSupply(system), checkSystem(system).checks),
 };

@@ -31,11 +31,12 @@ function checkPairing(context) {
 }
 
 function listMissingLayoutFields(context, pairingChecks) {
-  const { topology, equipment } = context.inverter;
+  const { topology, equipment, acCable } = context.inverter;
   // Microinverters form branches whatever their input ratings are.
   const isRequired = (check) => topology !== 'micro' || check.stage !== 'array';
   const missing = [
     ...pairingChecks.filter(isRequired).flatMap((check) => check.missing),
+    ...listMissingFields('acCircuit', acCable, ['lengthM']),
     ...listMissingOutputFields(context),
     ...listMissingFields('inverter', equipment.specs, topology === 'micro' ? [] : ['mpptCount']),
   ].filter(({ field }) => !OPTIONAL_FIELDS.includes(field));

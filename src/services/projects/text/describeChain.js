@@ -109,16 +109,17 @@ function createNode(stage, texts, scopeChecks, i18n) {
 }
 
 function describeBranch(system, inverter, checks, i18n) {
-  const describeRun = (labelKey, cable) => ({
-    title: joinParts([i18n.t(labelKey), describeCable(cable, system.standard, i18n)]),
-  });
+  const describeRun = (cable, prefixKey, nameKey) => {
+    const cableText = describeCable(cable, system.standard, i18n);
+    return { title: cableText ? joinParts([i18n.t(prefixKey), cableText]) : i18n.t(nameKey) };
+  };
   const textsByStage = {
     array: describeArray(inverter, checks, i18n),
     ...(inverter.topology === 'micro'
       ? {}
-      : { dcCable: describeRun('projects.chain.dc', inverter.dcCable) }),
+      : { dcCable: describeRun(inverter.dcCable, 'projects.chain.dc', 'projects.parts.dcCable') }),
     inverter: describeInverter(inverter, i18n),
-    acCable: describeRun('projects.chain.ac', inverter.acCable),
+    acCable: describeRun(inverter.acCable, 'projects.chain.ac', 'projects.parts.acCable'),
     breaker: describeBreaker(inverter, system.supply, i18n),
   };
   return {

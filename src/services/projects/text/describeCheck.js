@@ -7,7 +7,6 @@ import { describeFix } from './describeFix';
 import { getInputName, getInverterName, getMainFuseName, joinParts } from './describeParts';
 
 const FIELD_NAME_KEYS = {
-  lengthM: 'projects.fields.cableLength',
   crossSectionMm2: 'projects.fields.cableSize',
   breakerA: 'projects.fields.breaker',
   busbarA: 'projects.fields.busbar',
@@ -28,13 +27,19 @@ const STAGE_NAME_KEYS = {
 
 export const UNKNOWN_VALUE_PARTS = { value: '–', unit: '' };
 
+function getMissingFieldName({ target, field }, standard, i18n) {
+  if (field === 'mainFuseA') {
+    return getMainFuseName(standard, i18n);
+  }
+  if (field === 'lengthM') {
+    return i18n.t(target === 'dcCable' ? 'projects.fields.dcLength' : 'projects.fields.acLength');
+  }
+  return i18n.t(FIELD_NAME_KEYS[field] ?? SPEC_FIELDS[field].labelKey);
+}
+
 /** Returns the names of the missing values as one list. */
 export function describeMissingFields(missing, standard, i18n) {
-  const getName = ({ field }) =>
-    field === 'mainFuseA'
-      ? getMainFuseName(standard, i18n)
-      : i18n.t(FIELD_NAME_KEYS[field] ?? SPEC_FIELDS[field].labelKey);
-  return missing.map(getName).join(', ');
+  return missing.map((item) => getMissingFieldName(item, standard, i18n)).join(', ');
 }
 
 function formatParts({ code, unit }, number, options, i18n) {

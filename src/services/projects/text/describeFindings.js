@@ -1,3 +1,4 @@
+import { formatConductorSize } from '../../calculators/circuits/formatConductorSize';
 import { applyFix } from '../applyFix';
 import { isViolated } from '../checks/createCheck';
 import { checkSystem, countStatuses, getOverallStatus } from '../checkSystem';
@@ -34,6 +35,7 @@ function describeFixEffect(check, system, i18n) {
     ({ id }) => id === check.id,
   );
   return i18n.t('projects.fixes.effect', {
+    size: formatConductorSize(check.fix.values.crossSectionMm2, i18n),
     value: describeCheck(fixedCheck, system, i18n).valueText,
   });
 }

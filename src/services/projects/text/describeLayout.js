@@ -1,5 +1,4 @@
 import { formatConductorSizeParts } from '../../calculators/circuits/formatConductorSize';
-import { listSupplies } from '../../calculators/circuits/supplyFields';
 import { getArrayPowerW, getUnitCount } from '../systemModel';
 import { CHECK_TEXT_KEYS } from './checkTextKeys';
 import { describeMissingFields, describeProblem } from './describeCheck';
@@ -51,52 +50,31 @@ export function describeLayout(inverters, checks, i18n) {
   };
 }
 
-/** Returns the ResultCard props that stand in for a layout. */
-export function describeMissingLayout({ code }, { t }) {
-  const value = t(
-    code === 'missingValues' ? 'projects.layout.valuesNeeded' : 'projects.layout.none',
-  );
-  return {
-    primaryRow: { label: t('projects.layout.title'), isLabelHidden: true, value },
-    status: null,
-  };
-}
-
-function describeMismatch(check, inputs, i18n) {
-  const { t } = i18n;
-  const finding = {
-    severity: 'fail',
-    title: describeProblem(check, i18n),
-    message: t(CHECK_TEXT_KEYS[check.code].advice),
-  };
-  if (check.code !== 'supplyPhases') {
-    return finding;
-  }
-  const supplyId = listSupplies(inputs).find(({ system }) => system === 'ac3').id;
-  return { ...finding, fix: { supplyId }, fixLabel: t('projects.layout.useThreePhase') };
-}
-
-/** Returns why no layout is valid, as a finding whose fix changes the inputs of the layout form. */
-export function describeLayoutProblem({ code, values }, inputs, i18n) {
+function describeCause({ code, values }, standard, i18n) {
   const { t } = i18n;
   if (code === 'equipmentMismatch') {
-    return describeMismatch(values.check, inputs, i18n);
+    return `${describeProblem(values.check, i18n)} ${t(CHECK_TEXT_KEYS[values.check.code].advice)}`;
   }
   if (code === 'missingValues') {
-    const fields = describeMissingFields(values.missing, inputs.standard, i18n);
-    return {
-      severity: 'info',
-      title: t('projects.unchecked.missing', { fields }),
-      message: t('projects.problems.missingValues'),
-    };
+    return t('projects.problems.missingValues', {
+      fields: describeMissingFields(values.missing, standard, i18n),
+    });
   }
-  const finding = { severity: 'fail', message: t(PROBLEM_KEYS[code], values) };
-  const count = values.nearestModuleCount;
-  return count
-    ? {
-        ...finding,
-        fix: { moduleCount: count },
-        fixLabel: t('projects.fixes.use', { value: t('projects.parts.modules', { count }) }),
-      }
-    : finding;
+  return t(PROBLEM_KEYS[code], values);
+}
+
+/** Returns the ResultCard props that say why no layout is valid. */
+export function describeLayoutProblem(problem, standard, i18n) {
+  const { t } = i18n;
+  return {
+    status: null,
+    primaryRow: {
+      label: t('projects.layout.title'),
+      isLabelHidden: true,
+      value: t(
+        problem.code === 'missingValues' ? 'projects.layout.valuesNeeded' : 'projects.layout.none',
+      ),
+      note: describeCause(problem, standard, i18n),
+    },
+  };
 }

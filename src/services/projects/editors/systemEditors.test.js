@@ -1,0 +1,41 @@
+import {
+  buildMicroBranch,
+  buildOptimizerInverter,
+  buildSystem,
+  buildUsSystem,
+} from '../../../../test/systemBuilders';
+import { evaluateForm } from '../../forms/evaluateForm';
+import { getI18n } from '../../i18n/getI18n';
+import { createEditorContext, createEditorForm, SYSTEM_EDITORS } from './systemEditors';
+
+const SYSTEMS = [
+  ['plain strings', buildSystem()],
+  ['the NEC', buildUsSystem()],
+  ['optimizers', buildSystem({ inverters: [buildOptimizerInverter()] })],
+  ['microinverters', buildSystem({ inverters: [buildMicroBranch()] })],
+];
+
+function getFirstInputPath({ inverters: [inverter] }) {
+  return { inverterId: inverter.id, inputId: inverter.inputs[0].id };
+}
+
+describe.each(Object.entries(SYSTEM_EDITORS))('the %s editor', (_editorId, editor) => {
+  it.each(SYSTEMS)('opens with a valid form for %s', (_, system) => {
+    const context = createEditorContext({ system, location: null }, getFirstInputPath(system));
+
+    const { fields } = evaluateForm(
+      createEditorForm(editor, context),
+      { inputs: editor.getInputs(context) },
+      getI18n('en'),
+    );
+
+    expect(fields.filter(({ error }) => error)).toEqual([]);
+  });
+
+  it.each(SYSTEMS)('changes nothing with untouched inputs for %s', (_, system) => {
+    const path = getFirstInputPath(system);
+    const inputs = editor.getInputs(createEditorContext({ system, location: null }, path));
+
+    expect(editor.applyInputs(system, path, inputs)).toEqual(system);
+  });
+});

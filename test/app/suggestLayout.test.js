@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getRow,
+  readStoredInverter,
+  readStoredProjects,
+  renderProject,
+  restartAtProject,
+} from '../projectSteps';
+import { doubleTapButton, enterText, pressButton } from '../renderApp';
+import {
+  buildInverterEquipment,
+  buildMicroBranch,
+  buildSystem,
+  buildSystemWithInverter,
+} from '../systemBuilders';
+
+const REPLACE_LABEL = 'Replace the current layout';
+
+async function openLayoutOfFirstInverter() {
+  await pressButton(/^(\d+ strings? ×|\d+ modules)/);
+  await pressButton(/^Suggest a layout/);
+}
+
+async function renderLayout(system = buildSystem()) {
+  const services = await renderProject({ system });
+  await openLayoutOfFirstInverter();
+  return services;
+}
+
+describe('Suggest a layout', () => {
+  it('says why no layout is valid and cannot be applied', async () => {
+    await renderLayout();
+
+    await enterText('Number of modules', '24');
+
+    expect(screen.getByText(/this inverter takes at most 17 of these modules/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: REPLACE_LABEL })).toBeDisabled();
+  });
+
+  it('offers the nearest module count that has a layout', async () => {
+    await renderLayout();
+    await enterText('Number of modules', '24');
+
+    await pressButton('Use 17 modules');
+
+    expect(screen.getByLabelText('2 strings, 17 modules: 10 + 7')).toBeOnTheScreen();
+  });
+
+  it('asks for a limit that the inverter lacks', async () => {
+    await renderLayout(
+      buildSystemWithInverter({ equipment: buildInverterEquipment({ maxDcVoltageV: null }) }),
+    );
+    expect(screen.getByText('Enter below: Max. DC voltage')).toBeOnTheScreen();
+
+    await enterText('Max. DC voltage', '600');
+
+    expect(screen.getByRole('button', { name: REPLACE_LABEL })).toBeEnabled();
+  });
+
+  it('changes the supply for a three-phase inverter only when the user says so', async () => {
+    const services = await renderLayout(
+      buildSystemWithInverter({ equipment: buildInverterEquipment({ phaseCount: 3 }) }),
+    );
+
+    await pressButton('The supply is 3-phase');
+    await pressButton(REPLACE_LABEL);
+
+    expect(readStoredProjects(services)[0].system.supply).toMatchObject({
+      phaseCount: 3,
+      voltageV: 400,
+    });
+  });
+
+  it('keeps the input ids, which the test record refers to', async () => {
+    const system = buildSystem();
+    const services = await renderLayout(system);
+
+    await enterText('Number of modules', '16');
+    await pressButton(REPLACE_LABEL);
+
+    const [firstId, secondId] = system.inverters[0].inputs.map(({ id }) => id);
+    expect(readStoredInverter(services).inputs).toMatchObject([
+      { id: firstId, moduleCount: 9 },
+      { id: secondId, moduleCount: 7 },
+    ]);
+  });
+
+  it('stores the branches of microinverters once on a double tap', async () => {
+    const services = await renderLayout(buildSystem({ inverters: [buildMicroBranch()] }));
+    await enterText('Number of modules', '15');
+
+    await doubleTapButton(REPLACE_LABEL);
+
+    expect(readStoredProjects(services)[0].system.inverters).toHaveLength(2);
+    expect(getRow('8 microinverters')).toBeOnTheScreen();
+  });
+
+  it('keeps its input over a restart', async () => {
+    const services = await renderLayout();
+    await enterText('Number of modules', '16');
+
+    await restartAtProject(services);
+    await openLayoutOfFirstInverter();
+
+    expect(screen.getByLabelText('Number of modules')).toHaveDisplayValue('16');
+  });
+});
