@@ -5,7 +5,9 @@ import { scoreLabelSearch } from '../../../test/catalog/scoreLabelSearch';
 import recordedLabels from '../../../test/fixtures/labels.json';
 import { getBundledIndex } from './bundledIndex';
 import { buildCatalogIndex, getAllEntries } from './catalogIndex';
+import { getModelNames } from './entry';
 import { searchLabel } from './labelSearch';
+import { getSearchKey } from './searchKey';
 import { getResultEntries } from './searchResult';
 
 const CS6K_300MS_RATINGS = 'Pmax 300 W\nVoc 39,7 V\nVmp 32,6 V\nIsc 9.70 A\nImp 9.20 A';
@@ -151,6 +153,21 @@ describe('searchLabel accuracy', () => {
 
   it('returns no wrong best match for the recorded labels', () => {
     expect(recordedScore.wrongMatches).toEqual([]);
+  });
+
+  it('takes under 1% of unlisted models for a listed sibling', () => {
+    const entries = getAllEntries(getBundledIndex());
+    const labels = generateLabels(sampleEntries(entries, 200, 8), 8);
+    const removedKeys = new Set(labels.map(({ model }) => getSearchKey(model)));
+    const index = buildCatalogIndex(
+      entries.filter(
+        (entry) => !getModelNames(entry).some((name) => removedKeys.has(getSearchKey(name))),
+      ),
+    );
+
+    const { wrongMatches } = scoreLabelSearch([index], labels);
+
+    expect(wrongMatches.length / labels.length).toBeLessThan(0.01);
   });
 
   it('ranks the expected entry first for 90% of generated labels', () => {

@@ -1,8 +1,11 @@
 /** A match is the best match only if it leads every other match by more than this score. */
 const DECISIVE_SCORE_LEAD = 0.3;
 
-function hasSameSpecs(firstEntry, secondEntry) {
-  return Object.entries(firstEntry.specs).every(([key, value]) => secondEntry.specs[key] === value);
+function isSameProduct(firstEntry, secondEntry) {
+  return (
+    firstEntry.manufacturer === secondEntry.manufacturer &&
+    Object.entries(firstEntry.specs).every(([key, value]) => secondEntry.specs[key] === value)
+  );
 }
 
 function isOverlapping(firstRange, secondRange) {
@@ -13,7 +16,7 @@ function isOverlapping(firstRange, secondRange) {
 function isAlternative({ evidence, score }, top) {
   if (isOverlapping(evidence.range, top.evidence.range)) {
     return (
-      score >= top.score - DECISIVE_SCORE_LEAD && !hasSameSpecs(evidence.entry, top.evidence.entry)
+      score >= top.score - DECISIVE_SCORE_LEAD && !isSameProduct(evidence.entry, top.evidence.entry)
     );
   }
   const { kind, manufacturer } = top.evidence.entry;
