@@ -1,4 +1,5 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
+import { createColumnsPath } from './createColumnsPath';
 import { estimateTextWidth } from './estimateTextWidth';
 import { LABEL_FONT_SIZE, createText } from './shapes';
 
@@ -9,7 +10,6 @@ const SYMBOL_GAP = 5;
 const LEGEND_ITEM_GAP = 10;
 const AXIS_GAP = 6;
 const AXIS_TICK_COUNT = 3;
-const MAX_COLUMN_RADIUS = 5;
 
 /** A report must fit on one page, so its plots are lower. */
 export function getPlotHeight({ isPrinted }) {
@@ -61,7 +61,8 @@ export function createColumnPlot(
   { values, columnCount, top, bottom, formatValue, minLabelWidth = 0 },
   { width, palette },
 ) {
-  const scaleY = scaleLinear([Math.min(0, ...values), Math.max(1, ...values)], [bottom, top]);
+  const maxValue = Math.max(1, ...values);
+  const scaleY = scaleLinear([Math.min(0, ...values), maxValue], [bottom, top]);
   const ticks = scaleY
     .ticks(AXIS_TICK_COUNT)
     .filter(Number.isInteger)
@@ -79,17 +80,30 @@ export function createColumnPlot(
     return createText(text, labelWidth, y, palette.textSecondary, { textAnchor: 'end' });
   }
 
-  function drawColumn(columnIndex, value, attributes) {
-    const height = Math.abs(scaleY(value) - scaleY(0));
-    return {
-      type: 'rect',
+  function drawColumns(columnValues, attributes) {
+    const columns = columnValues.map((value, columnIndex) => ({
       x: scaleX(columnIndex),
       y: scaleY(Math.max(0, value)),
       width: scaleX.bandwidth(),
-      height,
-      rx: Math.min(MAX_COLUMN_RADIUS, height / 2),
-      ...attributes,
+      height: Math.abs(scaleY(value) - scaleY(0)),
+    }));
+    return createColumnsPath(columns, attributes);
+  }
+
+  /** Draws a line through points, each [columnIndex, value], outlined to stand out on a column. */
+  function drawLine(points) {
+    const coordinates = points.map(([index, value]) => [getCenterX(index), scaleY(value)]);
+    const line = {
+      type: 'path',
+      d: `M${coordinates.join('L')}`,
+      fill: 'none',
+      strokeLinecap: 'round',
+      strokeLinejoin: 'round',
     };
+    return [
+      { ...line, stroke: palette.surface, strokeWidth: 5 },
+      { ...line, stroke: palette.electrical, strokeWidth: 2.5 },
+    ];
   }
 
   function drawColumnLabels(labels, y, attributes) {
@@ -105,18 +119,5 @@ export function createColumnPlot(
     { type: 'line', x1: left, x2: width, y1: y, y2: y, stroke: palette.track },
     drawAxisLabel(label, y + 4),
   ]);
-  return { scaleY, getCenterX, gridShapes, drawAxisLabel, drawColumn, drawColumnLabels };
-}
-
-/** Returns a line through points, each [x, y]. */
-export function createPolyline(points, stroke) {
-  return {
-    type: 'path',
-    d: `M${points.join('L')}`,
-    fill: 'none',
-    stroke,
-    strokeWidth: 2.5,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  };
+  return { maxValue, gridShapes, drawAxisLabel, drawColumns, drawLine, drawColumnLabels };
 }

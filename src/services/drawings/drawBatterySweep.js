@@ -1,10 +1,4 @@
-import {
-  LINE_HEIGHT,
-  createColumnPlot,
-  createPolyline,
-  drawLegend,
-  getPlotHeight,
-} from './chartParts';
+import { LINE_HEIGHT, createColumnPlot, drawLegend, getPlotHeight } from './chartParts';
 import { estimateTextWidth } from './estimateTextWidth';
 import { LABEL_FONT_SIZE } from './shapes';
 
@@ -12,15 +6,10 @@ const UNCERTAIN_OPACITY = 0.4;
 const COLUMN_LABEL_FONT_SIZE = 11;
 
 /** Draws the annual cost, which is proportional to the size, up to the top of the plot. */
-function drawCostLine(plot, sweep, palette) {
+function drawCostLine(plot, sweep) {
   const costPerColumn = sweep[1].annualCost;
-  const [, maxValue] = plot.scaleY.domain();
-  const endIndex = Math.min(sweep.length - 1, maxValue / costPerColumn);
-  const points = [0, endIndex].map((index) => [
-    plot.getCenterX(index),
-    plot.scaleY(index * costPerColumn),
-  ]);
-  return createPolyline(points, palette.electrical);
+  const endIndex = Math.min(sweep.length - 1, plot.maxValue / costPerColumn);
+  return plot.drawLine([0, endIndex].map((index) => [index, index * costPerColumn]));
 }
 
 /**
@@ -41,6 +30,7 @@ export function drawBatterySweep({ sweep, labels, formatNumber }, frame) {
   const top = legend.bottom + 8;
   const bottom = top + getPlotHeight(frame);
   const savings = sweep.map((battery) => battery.annualSaving);
+  const reducedSavings = sweep.map((battery) => battery.reducedAnnualSaving);
   const plot = createColumnPlot(
     {
       // The cost of the third size keeps part of the line in view where no size saves anything.
@@ -78,11 +68,9 @@ export function drawBatterySweep({ sweep, labels, formatNumber }, frame) {
         },
       ),
       ...plot.gridShapes,
-      ...sweep.flatMap(({ annualSaving, reducedAnnualSaving }, index) => [
-        plot.drawColumn(index, annualSaving, { fill: palette.primary, opacity: UNCERTAIN_OPACITY }),
-        plot.drawColumn(index, reducedAnnualSaving, { fill: palette.primary }),
-      ]),
-      drawCostLine(plot, sweep, palette),
+      plot.drawColumns(savings, { fill: palette.primary, opacity: UNCERTAIN_OPACITY }),
+      plot.drawColumns(reducedSavings, { fill: palette.primary }),
+      ...drawCostLine(plot, sweep),
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { createColumnsPath } from './createColumnsPath';
 import { createCenteredText, createText } from './shapes';
 
 const TITLE_HEIGHT = 18;
@@ -16,34 +17,32 @@ export function drawCashFlow({ cumulativeBalances, title }, { width, palette }) 
   const lastYear = cumulativeBalances.length - 1;
   const step = width / (lastYear + COLUMN_SHARE);
 
-  const shapes = cumulativeBalances.flatMap((balance, year) => {
-    const column = {
-      type: 'rect',
-      x: year * step,
-      y: scaleY(Math.max(0, balance)),
-      width: step * COLUMN_SHARE,
-      height: Math.max(MIN_COLUMN_HEIGHT, Math.abs(scaleY(balance) - scaleY(0))),
-      rx: 2,
-      fill: balance < 0 ? palette.textSecondary : palette.primary,
-      opacity: balance < 0 ? 0.6 : 1,
-    };
-    if (year % YEAR_LABEL_STEP !== 0) {
-      return [column];
-    }
-    return [
-      column,
-      createCenteredText(
-        String(year),
-        column.x + column.width / 2,
-        PLOT_BOTTOM + 16,
-        palette.textSecondary,
-        width,
-      ),
-    ];
-  });
+  const columns = cumulativeBalances.map((balance, year) => ({
+    x: year * step,
+    y: scaleY(Math.max(0, balance)),
+    width: step * COLUMN_SHARE,
+    height: Math.max(MIN_COLUMN_HEIGHT, Math.abs(scaleY(balance) - scaleY(0))),
+    year,
+    isNegative: balance < 0,
+  }));
+  const negativeColumns = columns.filter((column) => column.isNegative);
+  const positiveColumns = columns.filter((column) => !column.isNegative);
+  const labelY = PLOT_BOTTOM + 16;
+  const yearLabels = columns
+    .filter(({ year }) => year % YEAR_LABEL_STEP === 0)
+    .map((column) => {
+      const centerX = column.x + column.width / 2;
+      return createCenteredText(String(column.year), centerX, labelY, palette.textSecondary, width);
+    });
+
   return {
     width,
-    height: PLOT_BOTTOM + 20,
-    shapes: [createText(title, 0, 11, palette.textSecondary), ...shapes],
+    height: labelY + 4,
+    shapes: [
+      createText(title, 0, 11, palette.textSecondary),
+      createColumnsPath(negativeColumns, { fill: palette.textSecondary, opacity: 0.6 }),
+      createColumnsPath(positiveColumns, { fill: palette.primary }),
+      ...yearLabels,
+    ],
   };
 }

@@ -1,10 +1,4 @@
-import {
-  LINE_HEIGHT,
-  createColumnPlot,
-  createPolyline,
-  drawLegend,
-  getPlotHeight,
-} from './chartParts';
+import { LINE_HEIGHT, createColumnPlot, drawLegend, getPlotHeight } from './chartParts';
 
 /**
  * Draws 12 monthly columns, with an optional line over them.
@@ -40,16 +34,8 @@ export function drawMonthlyChart(
     ...legend.shapes,
     ...plot.drawColumnLabels(monthLabels, bottom + LINE_HEIGHT),
     ...plot.gridShapes,
-    ...columnSeries.values.map((value, index) =>
-      plot.drawColumn(index, value, { fill: palette.primary }),
-    ),
+    plot.drawColumns(columnSeries.values, { fill: palette.primary }),
+    ...(lineSeries ? plot.drawLine([...lineSeries.values.entries()]) : []),
   ];
-  if (lineSeries) {
-    const points = lineSeries.values.map((value, index) => [
-      plot.getCenterX(index),
-      plot.scaleY(value),
-    ]);
-    shapes.push(createPolyline(points, palette.electrical));
-  }
   return { width, height: bottom + LINE_HEIGHT + 2, shapes };
 }

@@ -1,12 +1,13 @@
 import { scaleLinear } from 'd3-scale';
+import { createColumnsPath } from './createColumnsPath';
 import { createCenteredText, createText } from './shapes';
 
 const COLUMN_COUNT = 17;
 const COLUMN_SHARE = 0.75;
-const MIN_COLUMN_HEIGHT = 8;
-const MAX_COLUMN_HEIGHT = 40;
-const BASELINE_Y = 60;
-const VALUE_LABEL_GAP = 8;
+const MIN_COLUMN_HEIGHT = 12;
+const MAX_COLUMN_HEIGHT = 32;
+const BASELINE_Y = 54;
+const VALUE_LABEL_GAP = 11;
 
 /** Draws columns that rise from min to max and are filled up to value. */
 export function drawYieldScale(
@@ -23,8 +24,6 @@ export function drawYieldScale(
     y: BASELINE_Y - scaleHeight(index),
     width: step * COLUMN_SHARE,
     height: scaleHeight(index),
-    rx: 4,
-    fill: index <= valueIndex ? palette.primary : palette.track,
   }));
   const valueColumn = columns[valueIndex];
   const labelY = BASELINE_Y + 17;
@@ -33,7 +32,8 @@ export function drawYieldScale(
     width,
     height: labelY + 4,
     shapes: [
-      ...columns,
+      createColumnsPath(columns.slice(0, valueIndex + 1), { fill: palette.primary }),
+      createColumnsPath(columns.slice(valueIndex + 1), { fill: palette.track }),
       createCenteredText(
         valueLabel,
         valueColumn.x,

@@ -82,7 +82,9 @@ function getBatterySweepChart({ currencyCode, batteryLifeYears }, sweep, i18n) {
 
   return {
     title: t('climate.sweep.title'),
-    caption: t('climate.sweep.caption'),
+    caption: sweep.every(({ verdict }) => verdict === 'savesNothing')
+      ? t('climate.sweep.noSavingCaption')
+      : t('climate.sweep.caption'),
     description: sweep.map(describeSize).join(' '),
     draw: (frame) => drawBatterySweep(chart, frame),
   };

@@ -20,7 +20,8 @@ function getBatteryRows({ currencyCode }, { battery, solar }, i18n) {
     },
     {
       label: t('climate.payback.batterySaving'),
-      value: t('climate.payback.amountRange', { min, max }),
+      value:
+        battery.verdict === 'savesNothing' ? max : t('climate.payback.amountRange', { min, max }),
     },
   ];
 }
