@@ -1,15 +1,10 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { describeResult } from '../../services/calculators/describeResult';
 import { buildCalculationReport } from '../../services/reports/buildCalculationReport';
-import { ChartCard } from '../charts/ChartCard';
 import { useI18n } from '../providers/ServicesProvider';
-import { FindingBanner } from '../results/FindingBanner';
-import { ValueList } from '../results/ValueList';
-import { SectionTitle } from '../SectionTitle';
 import { CalculationFooter } from './CalculationFooter';
-import { FormulaCard } from './FormulaCard';
 import { LiveResultScreen } from './LiveResultScreen';
-import { NextToolList } from './NextToolList';
+import { ChartList, FindingList, ResultDetails } from './ResultDetails';
 
 /**
  * A calculator's whole screen: live result, findings, fields, details, formula, PDF and Save.
@@ -19,6 +14,7 @@ import { NextToolList } from './NextToolList';
 export function CalculatorLayout({ calculator, form, title, actions, hasChartsFirst = false }) {
   const i18n = useI18n();
   const { inputs, isValid } = form;
+  const { applyChanges } = form.actions;
   const result = useMemo(
     () => (isValid ? calculator.calculateResult(inputs) : null),
     [calculator, inputs, isValid],
@@ -27,16 +23,9 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
     () => (result ? describeResult(calculator, inputs, result, i18n) : null),
     [calculator, inputs, result, i18n],
   );
-
-  function renderFindings(severities) {
-    return view?.findings
-      .filter((finding) => severities.includes(finding.severity))
-      .map((finding, index) => (
-        <FindingBanner key={index} finding={finding} onApplyFix={form.actions.applyChanges} />
-      ));
-  }
-
-  const chartCards = view?.charts.map((chart) => <ChartCard key={chart.title} chart={chart} />);
+  // Charts and details render after the frame that answers a keystroke.
+  const deferredView = useDeferredValue(view);
+  const chartList = deferredView ? <ChartList charts={deferredView.charts} /> : null;
 
   return (
     <LiveResultScreen
@@ -47,8 +36,14 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
       view={view}
       resultDetails={
         <>
-          {renderFindings(['fail', 'warning'])}
-          {hasChartsFirst ? chartCards : null}
+          {view ? (
+            <FindingList
+              findings={view.findings}
+              severities={['fail', 'warning']}
+              onApplyFix={applyChanges}
+            />
+          ) : null}
+          {hasChartsFirst ? chartList : null}
         </>
       }
       footer={
@@ -60,16 +55,8 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
         />
       }
     >
-      {hasChartsFirst ? null : chartCards}
-      {view?.detailRows.length > 0 ? (
-        <>
-          <SectionTitle>{i18n.t('common.calculator.details')}</SectionTitle>
-          <ValueList rows={view.detailRows} />
-        </>
-      ) : null}
-      {view?.formulaSteps.length > 0 ? <FormulaCard steps={view.formulaSteps} /> : null}
-      {view?.nextTools.length > 0 ? <NextToolList nextTools={view.nextTools} /> : null}
-      {renderFindings(['info'])}
+      {hasChartsFirst ? null : chartList}
+      {deferredView ? <ResultDetails view={deferredView} onApplyFix={applyChanges} /> : null}
     </LiveResultScreen>
   );
 }

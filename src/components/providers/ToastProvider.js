@@ -1,17 +1,20 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useLayout } from '../hooks/useLayout';
 import { Text } from '../Text';
-import { CENTERED_COLUMN_STYLE, RADIUS, SPACING } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { CENTERED_COLUMN_STYLE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { Touchable } from '../Touchable';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 12000;
 const FOOTER_CLEARANCE = 76;
+const MIN_MESSAGE_WIDTH = 140;
 
 const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
+  const { fontScale } = useLayout();
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message, action) => {
@@ -19,6 +22,15 @@ export function ToastProvider({ children }) {
     AccessibilityInfo.announceForAccessibility(message);
     setToast((previous) => ({ message, action, key: (previous?.key ?? 0) + 1 }));
   }, []);
+
+  function dismissToast() {
+    setToast((current) => (current === toast ? null : current));
+  }
+
+  function runToastAction() {
+    dismissToast();
+    toast.action.onPress();
+  }
 
   return (
     <ToastContext value={showToast}>
@@ -28,14 +40,26 @@ export function ToastProvider({ children }) {
           key={toast.key}
           visible
           duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-          action={toast.action ? { ...toast.action, labelStyle: TEXT_STYLES.label } : undefined}
-          onDismiss={() => setToast((current) => (current === toast ? null : current))}
+          onDismiss={dismissToast}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}
         >
-          <Text variant="note" color="onResultCard">
-            {toast.message}
-          </Text>
+          <View style={styles.content}>
+            <Text
+              variant="note"
+              color="onResultCard"
+              style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+            >
+              {toast.message}
+            </Text>
+            {toast.action ? (
+              <Touchable onPress={runToastAction} style={styles.action}>
+                <Text variant="label" color="primary">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            ) : null}
+          </View>
         </Snackbar>
       ) : null}
     </ToastContext>
@@ -51,4 +75,14 @@ const styles = StyleSheet.create({
   // Snackbar adds the bottom inset itself.
   wrapper: { ...CENTERED_COLUMN_STYLE, bottom: FOOTER_CLEARANCE },
   snackbar: { borderRadius: RADIUS.field, marginHorizontal: SPACING.lg },
+  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    marginLeft: 'auto',
+    marginVertical: -SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -75,7 +75,7 @@ export function ResultCard({ primaryRow, status, statusLabel, picture, statRows 
             {statusLabel ? <StatusBadge status={status} label={statusLabel} /> : null}
           </View>
           {note ? (
-            <Text variant="caption" color="onResultCardSecondary">
+            <Text variant="caption" color="onResultCardSecondary" style={styles.note}>
               {note}
             </Text>
           ) : null}
@@ -116,5 +116,6 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.xs + 2,
   },
   value: { maxWidth: '100%' },
+  note: { marginTop: SPACING.xs },
   unit: { fontFamily: FONT_FAMILIES.regular },
 }));

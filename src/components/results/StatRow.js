@@ -20,9 +20,10 @@ export function StatRow({ rows, isOnResultCard = false }) {
     'caption',
   );
   const valueWidth = getLongestWordWidth(rows.map(joinQuantityParts), 'figure');
+  const lineCount = Math.ceil(rows.length / MAX_COLUMN_COUNT);
   return (
     <Grid
-      maxColumnCount={Math.min(rows.length, MAX_COLUMN_COUNT)}
+      maxColumnCount={Math.ceil(rows.length / lineCount)}
       minColumnWidth={Math.max(labelWidth, valueWidth)}
       inset={CARD_PADDING}
     >
