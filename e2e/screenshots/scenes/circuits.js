@@ -51,6 +51,21 @@ export const scenes = [
     },
   },
   {
+    name: 'voltage-rise-nec',
+    options: US_OPTIONS,
+    async run({ page, t, capture, captureReport }) {
+      await pressButton(page, t('common.tools.voltageRise'));
+      await pressButton(page, t('catalog.picker.titles.inverter'));
+      await page.getByRole('searchbox').fill('IQ7PLUS-72-x-US');
+      await pressButton(page, t('catalog.picker.choose'));
+      await enterText(page, t('circuits.fields.inverterCount.label'), '13');
+      await expandSections(page, t);
+      await capture();
+      await pressButton(page, t('common.actions.pdf'));
+      await captureReport();
+    },
+  },
+  {
     name: 'cable-breaker',
     async run(context) {
       const { page, t, capture } = context;

@@ -1,23 +1,20 @@
 import { MIN_DWELLING_SERVICE_A } from '../../calculations/busbar';
 import { roundDown } from '../../calculations/tolerance';
-import { getLoadCurrent, hasMicroinverters } from './loadFields';
+import { getLoadCount, getLoadCurrent } from './loadFields';
 
-/** Converts a lower inverterCurrentA to form inputs: a current, or fewer microinverters. */
+/** Converts a lower inverterCurrentA to form inputs: fewer inverters, or else a smaller one. */
 function describeInverterFix({ inverterCurrentA }, inputs, { t, formatQuantity }) {
-  if (!hasMicroinverters(inputs)) {
+  const currentPerInverterA = getLoadCurrent(inputs) / getLoadCount(inputs);
+  const inverterCount = roundDown(inverterCurrentA / currentPerInverterA);
+  if (inverterCount > 0) {
     return {
-      fix: { inverter: null, loadInput: 'current', currentA: inverterCurrentA },
-      fixLabel: t('circuits.busbar.useInverter', {
-        current: formatQuantity(inverterCurrentA, 'A'),
-      }),
+      fix: { inverterCount },
+      fixLabel: t('circuits.busbar.useCount', { count: inverterCount }),
     };
   }
-  const inverterCount = roundDown(
-    (inverterCurrentA / getLoadCurrent(inputs)) * inputs.inverterCount,
-  );
   return {
-    fix: inverterCount > 0 ? { inverterCount } : null,
-    fixLabel: t('circuits.findings.use', { value: inverterCount }),
+    fix: { inverter: null, loadInput: 'current', currentA: inverterCurrentA },
+    fixLabel: t('circuits.busbar.useInverter', { current: formatQuantity(inverterCurrentA, 'A') }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { createEquipmentField } from '../../catalog/equipmentField';
-import { hasMicroinverters, validateLoad } from './loadFields';
+import { validateLoad } from './loadFields';
 import { getSystemChanges } from './supplyFields';
 
 // No inverter is this small, so a lower value was typed in kW.
@@ -17,11 +17,11 @@ function getInverterInputs({ phaseCount, maxAcCurrentA, acPowerW }, inputs) {
   return { ...getSystemChanges(isThreePhase ? 'ac3' : 'ac1', inputs), ...load };
 }
 
-/** Returns the inverter picker and, for a microinverter, the number of them. */
+/** Returns the inverter picker and, once one is chosen, the number of them on the circuit. */
 export function getInverterFields(inputs, i18n) {
   const getEntryInputs = (specs) => getInverterInputs(specs, inputs);
   const pickerField = createEquipmentField({ kind: 'inverter', inputs, getEntryInputs }, i18n);
-  if (!hasMicroinverters(inputs)) {
+  if (inputs.inverter === null) {
     return [pickerField];
   }
   return [

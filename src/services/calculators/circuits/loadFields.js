@@ -64,13 +64,9 @@ export function getLoadField(inputs, i18n) {
   };
 }
 
-export function hasMicroinverters({ inverter }) {
-  return inverter?.specs.inverterType === 'micro';
-}
-
 /** Returns how many times the entered load is on the circuit. */
-export function getLoadCount(inputs) {
-  return hasMicroinverters(inputs) ? inputs.inverterCount : 1;
+export function getLoadCount({ inverter, inverterCount }) {
+  return inverter ? inverterCount : 1;
 }
 
 /** Returns the circuit's current in A. */
