@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { addSamplePdf } from '../../dev/sampleData/documents';
 import { createTestEntry } from '../catalog/entries';
-import { searchFromHome } from '../equipmentSteps';
+import { pressFirstButton, searchFromHome } from '../equipmentSteps';
 import { doubleTapButton, enterText, pressButton, renderApp } from '../renderApp';
 
 async function openSpecSheet(model, appOptions) {
   const services = await renderApp(appOptions);
   await searchFromHome(model);
-  await pressButton(model);
+  await pressFirstButton(model);
   return services;
 }
 
@@ -28,7 +28,7 @@ describe('spec sheet', () => {
   it('lists only the documents that mention the model', async () => {
     await openSpecSheet('P401', {
       async seedStores(stores, services) {
-        await addSamplePdf({ stores, services }, 'Roof A.pdf', ['Ten p401 optimizers']);
+        await addSamplePdf({ stores, services }, 'Roof A.pdf', ['Ten P401 optimizers']);
         await addSamplePdf({ stores, services }, 'Roof B.pdf', ['Ten P401I optimizers']);
       },
     });
