@@ -1,3 +1,4 @@
+import { STC_TEMP_C } from '../calculations/moduleVoltage';
 import { convertToRadians } from './angles';
 import { getSky } from './sky';
 import {
@@ -12,7 +13,6 @@ export const SYSTEM_LOSS_PERCENT = 14.08;
 
 const ALBEDO = 0.2;
 const STC_IRRADIANCE_W_PER_M2 = 1000;
-const STC_TEMP_C = 25;
 const POWER_COEFFICIENT_PER_K = -0.0037;
 // Reflection at the glass (Martin and Ruiz 2001).
 const ANGULAR_LOSS_COEFFICIENT = 0.16;

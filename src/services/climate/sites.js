@@ -1,4 +1,5 @@
 import { convertToRadians } from './angles';
+import { memoizeLast } from './memoizeLast';
 
 export const MAX_SITE_DISTANCE_KM = 200;
 
@@ -21,7 +22,7 @@ export function calculateDistanceKm(from, to) {
 }
 
 /** Returns { site, distanceKm }, or null if no site is within MAX_SITE_DISTANCE_KM of location. */
-export function findNearestSite(location) {
+export const findNearestSite = memoizeLast((location) => {
   const minLatitude = location.latitude - MAX_LATITUDE_DIFFERENCE_DEG;
   const maxLatitude = location.latitude + MAX_LATITUDE_DIFFERENCE_DEG;
   const [nearest] = getSites()
@@ -30,4 +31,4 @@ export function findNearestSite(location) {
     .filter(({ distanceKm }) => distanceKm <= MAX_SITE_DISTANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm);
   return nearest ?? null;
-}
+});

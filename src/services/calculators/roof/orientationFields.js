@@ -29,7 +29,7 @@ export function getAzimuthField({ t }) {
 }
 
 /** Returns 'South-west', or 'South-west (215°)' for an azimuth between two compass points. */
-export function formatDirection(azimuthDeg, { t, formatQuantity }) {
+function formatDirection(azimuthDeg, { t, formatQuantity }) {
   const point = getCompassPoint(azimuthDeg);
   const name = t(point.nameKey);
   return azimuthDeg === point.azimuthDeg ? name : `${name} (${formatQuantity(azimuthDeg, '°')})`;
