@@ -68,7 +68,11 @@ function getFields(inputs, i18n) {
     getStandardFieldWithWire(inputs, i18n),
     ...getInstallationFields(inputs, i18n),
     getConductorTempField(inputs, i18n),
-    ...getPowerFactorFields(inputs, i18n).map((field) => ({ ...field, isAdvanced: true })),
+    ...getPowerFactorFields(inputs, i18n).map((field) => ({
+      ...field,
+      isAdvanced: true,
+      summary: inputs.powerFactor === 1 ? null : undefined,
+    })),
   ];
 }
 

@@ -98,5 +98,10 @@ const DESCRIBERS_BY_CODE = {
 
 /** Returns the texts of a finding of calculateVoltageDrop. */
 export function describeCableFinding(finding, inputs, result, i18n) {
-  return DESCRIBERS_BY_CODE[finding.code](finding, inputs, i18n);
+  const texts = DESCRIBERS_BY_CODE[finding.code](finding, inputs, i18n);
+  // The fix of an overload or a trip also meets the limit, so one button is enough.
+  const isFixOfferedAbove =
+    finding.code === 'overLimit' &&
+    result.findings.some(({ code, fix }) => fix && ['overloaded', 'inverterTrips'].includes(code));
+  return isFixOfferedAbove ? { ...texts, fixLabel: null } : texts;
 }

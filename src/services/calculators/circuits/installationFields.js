@@ -50,12 +50,17 @@ export function getTerminalField({ t, formatQuantity }) {
   };
 }
 
-export function getAmbientTempField({ standard }, { t }) {
+export function getAmbientTempField({ standard, ambientTempC }, { t, formatQuantity }) {
+  const base = getTemperatureFieldBase(standard);
+  const temperature = Number.isFinite(ambientTempC)
+    ? formatQuantity(ambientTempC, base.unit)
+    : null;
   return {
-    ...getTemperatureFieldBase(standard),
+    ...base,
     id: 'ambientTempC',
     label: t('circuits.fields.ambientTemp.label'),
     tooltip: t('circuits.fields.ambientTemp.tooltip'),
+    summary: temperature ? t('circuits.fields.ambientTemp.summary', { temperature }) : undefined,
   };
 }
 
@@ -177,7 +182,10 @@ function getIecFields(inputs, i18n) {
   return [
     getInsulationField(i18n),
     ...(hasMethod ? [getMethodField(i18n)] : []),
-    getCircuitCountField(i18n),
+    {
+      ...getCircuitCountField(i18n),
+      summary: i18n.t('circuits.fields.circuitCount.summary', { count: inputs.circuitCount ?? 1 }),
+    },
     ...(hasGroupingChoice ? [getGroupingField(i18n)] : []),
     isBuried ? getGroundTempField(inputs, i18n) : getAmbientTempField(inputs, i18n),
   ];

@@ -24,21 +24,28 @@ function getBreakerStep(
   };
 }
 
-function getAmpacityStep(source, rating, { t, formatNumber, formatQuantity }) {
+function getAmpacitySource({ standard, insulation }) {
+  if (standard === 'nec') {
+    return 'NEC 310.16, 90 °C';
+  }
+  return insulation === SOLAR_INSULATION ? 'EN 50618' : 'IEC 60364-5-52';
+}
+
+/** Returns the step that derates a cable; rating is its rateCable result. */
+export function getAmpacityStep(cable, rating, { t, formatNumber, formatQuantity }) {
   const factors = [rating.baseAmpacityA, rating.temperatureFactor, rating.groupingFactor];
   const product = factors.map((factor) => formatNumber(factor)).join(' × ');
   return {
-    label: t('circuits.formulas.ampacity', { source }),
+    label: t('circuits.formulas.ampacity', { source: getAmpacitySource(cable) }),
     formula: t('circuits.formulas.ampacityRule'),
     substitution: `Iz = ${product} = ${formatQuantity(rating.deratedAmpacityA, 'A', AMPACITY_FORMAT)}`,
   };
 }
 
-function getIecSteps({ insulation, currentA }, { breakerA, rating }, i18n) {
+function getIecSteps({ currentA }, { breakerA, rating }, i18n) {
   const { t, formatQuantity } = i18n;
   const isCapped = rating.protectionRule === 'countryCap';
   return [
-    getAmpacityStep(insulation === SOLAR_INSULATION ? 'EN 50618' : 'IEC 60364-5-52', rating, i18n),
     {
       label: t('circuits.formulas.protection', { source: 'IEC 60364-4-43' }),
       formula: isCapped ? t('circuits.formulas.countryCapRule') : 'I ≤ In ≤ Iz',
@@ -52,7 +59,6 @@ function getNecSteps({ currentA }, { breakerA, rating }, i18n) {
   const factor = formatNumber(CONTINUOUS_LOAD_FACTOR);
   const isSmallConductor = rating.protectionRule === 'smallConductor';
   return [
-    getAmpacityStep('NEC 310.16, 90 °C', rating, i18n),
     {
       label: t('circuits.formulas.terminals', { source: 'NEC 690.8(B)' }),
       formula: t('circuits.formulas.terminalRule', {
@@ -83,6 +89,7 @@ export function getSizingFormulaSteps(inputs, result, i18n) {
   const getStandardSteps = inputs.standard === 'nec' ? getNecSteps : getIecSteps;
   return [
     breakerStep,
+    getAmpacityStep(inputs, result.rating, i18n),
     ...getStandardSteps(inputs, result, i18n),
     getDropStep({ ...inputs, crossSectionMm2 }, i18n.t('common.tools.voltageDrop'), i18n),
   ];
