@@ -3,15 +3,22 @@ import { Button } from '../../components/Button';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { Text } from '../../components/Text';
+import { memoizeByContent } from './memoizeByContent';
 import { SectionHeader } from './SectionHeader';
 
 /** Irradiance and module temperature, which do not affect the readings of optimizers. */
-export function ConditionsSection({ string, previousEntry, fields, actions }) {
+export const ConditionsSection = memoizeByContent(function ConditionsSection({
+  hasOptimizers,
+  previousLabel,
+  previousMeasurement,
+  fields,
+  actions,
+}) {
   const { t } = useI18n();
-  if (string.optimizerCount !== null) {
+  if (hasOptimizers) {
     return <TipBanner message={t('testRecord.optimizerTip')} />;
   }
-  const { irradianceWPerM2 = null, moduleTempC = null } = previousEntry?.measurement ?? {};
+  const { irradianceWPerM2 = null, moduleTempC = null } = previousMeasurement ?? {};
   return (
     <>
       <SectionHeader title={t('testRecord.conditions')} />
@@ -24,10 +31,10 @@ export function ConditionsSection({ string, previousEntry, fields, actions }) {
           variant="secondary"
           isCompact
           icon="content-copy"
-          label={t('testRecord.copyConditions', { label: previousEntry.string.label })}
+          label={t('testRecord.copyConditions', { label: previousLabel })}
           onPress={() => actions.applyChanges({ irradianceWPerM2, moduleTempC })}
         />
       )}
     </>
   );
-}
+});

@@ -41,6 +41,7 @@ export function StringTestScreen({ navigation, route }) {
   const entries = evaluateWithForm(project, stringId, form.fields);
   const index = entries.findIndex(({ string }) => string.id === stringId);
   const entry = entries[index];
+  const previousEntry = entries[index - 1];
   const nextString = entries[index + 1]?.string;
   const tests = describeTests(entry, i18n);
   const getSectionFields = (section) => form.fields.filter((field) => field.section === section);
@@ -83,8 +84,9 @@ export function StringTestScreen({ navigation, route }) {
     >
       <StringSummary entry={entry} />
       <ConditionsSection
-        string={entry.string}
-        previousEntry={entries[index - 1]}
+        hasOptimizers={entry.string.optimizerCount !== null}
+        previousLabel={previousEntry?.string.label}
+        previousMeasurement={previousEntry?.measurement}
         fields={getSectionFields('conditions')}
         actions={form.actions}
       />

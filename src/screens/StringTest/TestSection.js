@@ -3,13 +3,14 @@ import { Grid } from '../../components/Grid';
 import { useLayout } from '../../components/hooks/useLayout';
 import { StatusBadge } from '../../components/StatusBadge';
 import { ExpectedValue } from './ExpectedValue';
+import { memoizeByContent } from './memoizeByContent';
 import { SectionHeader } from './SectionHeader';
 import { TestFindings } from './TestFindings';
 
 const MIN_COLUMN_WIDTH = 132;
 
 /** One test of describeTests: its fields, its expected value and the cause of a deviation. */
-export function TestSection({ test, fields, actions }) {
+export const TestSection = memoizeByContent(function TestSection({ test, fields, actions }) {
   const { fontScale } = useLayout();
   const fieldGroup = <FieldGroup fields={fields} actions={actions} />;
   const expectedValue = test.expectedText ? <ExpectedValue test={test} /> : null;
@@ -32,4 +33,4 @@ export function TestSection({ test, fields, actions }) {
       <TestFindings findings={test.findings} />
     </>
   );
-}
+});
