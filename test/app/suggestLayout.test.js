@@ -1,4 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { listStrings } from '../../src/services/projects/systemModel';
+import {
+  createTestRecord,
+  updateMeasurement,
+} from '../../src/services/testRecords/testRecordEdits';
+import { EMPTY_MEASUREMENT } from '../../src/services/testRecords/testRecordSchema';
 import {
   getRow,
   readStoredInverter,
@@ -83,6 +89,23 @@ describe('Suggest a layout', () => {
       { id: firstId, moduleCount: 9 },
       { id: secondId, moduleCount: 7 },
     ]);
+  });
+
+  it('asks before it removes a string that has measurements', async () => {
+    const system = buildSystem();
+    const testRecord = updateMeasurement(createTestRecord(new Date()), listStrings(system)[1].id, {
+      ...EMPTY_MEASUREMENT,
+      vocV: 270,
+    });
+    const services = await renderProject({ system, testRecord });
+    await openLayoutOfFirstInverter();
+    await pressButton('Remove Roof face 2');
+    await enterText('Number of modules', '12');
+
+    await pressButton(REPLACE_LABEL);
+    await pressButton('Cancel');
+
+    expect(readStoredInverter(services).inputs).toHaveLength(2);
   });
 
   it('stores the branches of microinverters once on a double tap', async () => {

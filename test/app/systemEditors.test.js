@@ -127,6 +127,15 @@ describe('the module of an input', () => {
     expect(readFuseRatings(services)).toEqual([30, 30]);
   });
 
+  it('is restored on the other inputs when sharing is switched off afterwards', async () => {
+    const services = await openFirstInput();
+
+    await enterText('Max. series fuse', '30');
+    await pressControl('switch', 'Same module on all inputs');
+
+    expect(readFuseRatings(services)).toEqual([30, 25]);
+  });
+
   it('is edited alone after sharing is switched off', async () => {
     const services = await openFirstInput();
 

@@ -106,6 +106,10 @@ export const scenes = [
       await pressButton(page, t('common.actions.back'));
       await pressButton(page, 'Farm and workshop');
       await captureBehind(scene, t('projects.chain.inverter', { power: '5 kW' }), '4-optimizers');
+      await pressButton(page, t('projects.parts.modules', { count: 8 }));
+      await pressButton(page, t('projects.layout.title'));
+      await enterText(page, t('projects.fields.moduleCount'), '23');
+      await capture('5-microinverter-layout');
     },
   },
 ];

@@ -6,7 +6,7 @@ import { useI18n, useStores } from '../../components/providers/ServicesProvider'
 import { createInput } from '../../services/projects/createSystem';
 import { replaceInput, replaceInverter, updateInverter } from '../../services/projects/systemEdits';
 
-/** Returns addInput(template), removeInput(inputId, name) and removeInverter(name). */
+/** Returns addInput(template), removeInput(inputId, name) and removeInverter(name, onRemoved). */
 export function useInverterActions(projectId, inverterId) {
   const { t } = useI18n();
   const navigation = useNavigation();
@@ -50,9 +50,9 @@ export function useInverterActions(projectId, inverterId) {
         saveEdit((system) => replaceInput(system, { inverterId, inputId }, () => []));
       }
     },
-    async removeInverter(name) {
+    async removeInverter(name, onRemoved) {
       if (await confirmRemoval(name, 'projects.inputs.removeInverterMessage')) {
-        saveEdit((system) => replaceInverter(system, inverterId, () => []), navigation.goBack);
+        saveEdit((system) => replaceInverter(system, inverterId, () => []), onRemoved);
       }
     },
   };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { LiveResultScreen } from '../../components/calculator/LiveResultScreen';
 import { useAction } from '../../components/hooks/useAction';
+import { useDialogs } from '../../components/providers/DialogProvider';
 import {
   useI18n,
   useRecord,
@@ -10,6 +11,7 @@ import {
 } from '../../components/providers/ServicesProvider';
 import { FindingBanner } from '../../components/results/FindingBanner';
 import { previewLayout } from '../../services/projects/editors/previewLayout';
+import { removesMeasuredString } from '../../services/projects/projectEdits';
 import { useLayoutForm } from './useLayoutForm';
 
 /** Adds an inverter with a suggested layout or, with the param inverterId, replaces one. */
@@ -19,7 +21,9 @@ export function SuggestLayoutScreen({ navigation, route }) {
   const { t } = i18n;
   const { haptics } = useServices();
   const { updateRecord } = useStores().projects.getState();
-  const { form, system } = useLayoutForm(useRecord('projects', projectId), inverterId);
+  const { requestConfirmation } = useDialogs();
+  const project = useRecord('projects', projectId);
+  const { form, system } = useLayoutForm(project, inverterId);
   const { inputs, isValid } = form;
   const preview = useMemo(
     () => (isValid ? previewLayout({ system, inverterId }, inputs, i18n) : null),
@@ -27,8 +31,20 @@ export function SuggestLayoutScreen({ navigation, route }) {
   );
   const formFix = preview?.formFix;
 
+  function confirmReplacement() {
+    return (
+      !removesMeasuredString(project, preview.system) ||
+      requestConfirmation({
+        title: t('projects.layout.replaceTitle'),
+        message: t('projects.layout.replaceMessage'),
+        confirmLabel: t('projects.layout.replaceConfirm'),
+        isDestructive: true,
+      })
+    );
+  }
+
   const [saveLayout, isSaving] = useAction(async () => {
-    if (navigation.isFocused() && preview?.system) {
+    if (navigation.isFocused() && preview?.system && (await confirmReplacement())) {
       await updateRecord(projectId, { system: preview.system });
       haptics.playLightImpact();
       navigation.popTo('Project', { projectId });

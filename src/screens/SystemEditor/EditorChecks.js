@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { ListCard } from '../../components/ListCard';
 import { useDialogs } from '../../components/providers/DialogProvider';
@@ -6,8 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { CHECK_TEXT_KEYS } from '../../services/projects/text/checkTextKeys';
 import { CheckRow, getCheckRowProps } from '../Project/CheckRow';
 
-/** The checks of the part being edited. Their rules open in a sheet, so that the form stays. */
-export function EditorChecks({ checks, system }) {
+const CheckList = memo(function CheckList({ checks, system }) {
   const i18n = useI18n();
   const { t } = i18n;
   const { showInfo } = useDialogs();
@@ -25,4 +25,12 @@ export function EditorChecks({ checks, system }) {
       </ListCard>
     </>
   );
+});
+
+/**
+ * The checks of the part being edited. Their rules open in a sheet, so that the form stays. The
+ * list is below the fields and renders after a keystroke's own result.
+ */
+export function EditorChecks(listProps) {
+  return <CheckList {...useDeferredValue(listProps)} />;
 }

@@ -45,7 +45,7 @@ export function SystemEditorScreen({ navigation, route }) {
     [editor, context, requestedFieldIds],
   );
   const form = useForm(definition, editor.getInputs(context));
-  useProjectAutosave(projectId, form, (stored, inputs) => ({
+  const allowLeaving = useProjectAutosave(projectId, form, (stored, inputs) => ({
     system: editor.applyInputs(stored.system, path, inputs),
   }));
 
@@ -62,6 +62,11 @@ export function SystemEditorScreen({ navigation, route }) {
       form.actions.resetInputs(editor.getInputs(createEditorContext(fixedProject, path)));
     }
   }, 'common.errors.saveFailed');
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   return (
     <LiveResultScreen
@@ -83,7 +88,7 @@ export function SystemEditorScreen({ navigation, route }) {
     >
       {system ? <EditorChecks checks={checks} system={system} /> : null}
       {editorId === 'inverter' ? (
-        <RemoveInverterButton projectId={projectId} context={context} />
+        <RemoveInverterButton projectId={projectId} context={context} onRemoved={closeEditor} />
       ) : null}
     </LiveResultScreen>
   );

@@ -7,6 +7,7 @@ import {
   getDefaultRoofFace,
 } from './createSystem';
 import { addInverters } from './systemEdits';
+import { listStrings } from './systemModel';
 
 const DEFAULT_MODULE_COUNT = 10;
 
@@ -38,4 +39,15 @@ export function addBlankInverter(project, settings) {
   return addInverters(getProjectSystem(project, settings), [
     createBlankInverter(project, settings),
   ]);
+}
+
+/** Returns whether nextSystem lacks a string of the project that has measurements. */
+export function removesMeasuredString({ system, testRecord }, nextSystem) {
+  if (system === null || testRecord === null) {
+    return false;
+  }
+  const nextIds = listStrings(nextSystem).map(({ id }) => id);
+  return listStrings(system).some(
+    ({ id }) => id in testRecord.measurementsByStringId && !nextIds.includes(id),
+  );
 }

@@ -1,6 +1,7 @@
 import { calculateCableDrop } from '../../calculations/cableDrop';
 import { MAX_CIRCUIT_COUNT } from '../../calculations/sizingFindings';
 import { getStringCableSizes, rateStringCable } from '../../calculations/stringCable';
+import { memoizeLast } from '../../climate/memoizeLast';
 import { getStringCount } from '../systemModel';
 import { createCheck, isViolated, listMissingFields } from './createCheck';
 import {
@@ -57,12 +58,18 @@ function checkDrop(context, crossSectionMm2, findFix) {
   return createCheck('dcDrop', inputContext, { value, max, status, values: { cable }, findFix });
 }
 
-function checkAmpacity(context, { code, requirementKey, ampacityA, findFix }) {
+function checkAmpacity(context, { code, requirementKey, ampacityA, rating, findFix }) {
   const getRequiredA = (inputContext) => getRequiredAmpacities(inputContext)[requirementKey];
   const inputContext = findGoverningContext(context, listMissingAmpacityFields, getRequiredA);
   const missing = listMissingAmpacityFields(inputContext);
   const value = missing.length > 0 ? null : getRequiredA(inputContext);
-  return createCheck(code, inputContext, { value, max: ampacityA, missing, findFix });
+  return createCheck(code, inputContext, {
+    value,
+    max: ampacityA,
+    missing,
+    values: { rating },
+    findFix,
+  });
 }
 
 /** Checks the DC cable as if it had crossSectionMm2. findFix is optional. */
@@ -80,7 +87,9 @@ export function checkDcCableSize(context, crossSectionMm2, findFix) {
   ].filter(({ ampacityA }) => ampacityA !== null);
   return [
     checkDrop(context, crossSectionMm2, findFix),
-    ...ampacityCriteria.map((criterion) => checkAmpacity(context, { ...criterion, findFix })),
+    ...ampacityCriteria.map((criterion) =>
+      checkAmpacity(context, { ...criterion, rating, findFix }),
+    ),
   ];
 }
 
@@ -94,8 +103,9 @@ export function findDcCableSize(context, minSizeMm2) {
 /** Checks drop and ampacity of an inverter's DC cable, each on the input that loads it most. */
 export function checkDcCable(context) {
   const installedSizeMm2 = context.inverter.dcCable.crossSectionMm2;
-  return checkDcCableSize(context, installedSizeMm2, () => {
+  const findFix = memoizeLast(() => {
     const crossSectionMm2 = findDcCableSize(context, installedSizeMm2);
     return crossSectionMm2 === null ? null : { code: 'setDcCable', values: { crossSectionMm2 } };
   });
+  return checkDcCableSize(context, installedSizeMm2, findFix);
 }

@@ -1,3 +1,4 @@
+import { memoizeLast } from '../../climate/memoizeLast';
 import {
   calculateVoltageWindow,
   getColdVocLimit,
@@ -7,9 +8,8 @@ import { createCheck, listMissingFields } from './createCheck';
 import { createModuleCountFix, findLengthFix } from './stringFixes';
 
 /** Where no length meets every limit, a length that is at least safe still fixes an overvoltage. */
-function findOvervoltageFix(context, { maxSafeModuleCount }) {
-  const safeFix = maxSafeModuleCount >= 1 ? createModuleCountFix(maxSafeModuleCount) : null;
-  return findLengthFix(context) ?? safeFix;
+function findSafeLengthFix({ maxSafeModuleCount }) {
+  return maxSafeModuleCount >= 1 ? createModuleCountFix(maxSafeModuleCount) : null;
 }
 
 /** Checks cold Voc and both ends of the MPPT window for one input. */
@@ -26,7 +26,7 @@ export function checkVoltages(context) {
   ];
   const vocFields = ['vocV', 'vocCoefficientPercentPerC'];
   const vmpFields = [...vocFields, 'vmpV'];
-  const findWindowFix = () => (hasStrings ? findLengthFix(context) : null);
+  const findWindowFix = memoizeLast(() => (hasStrings ? findLengthFix(context) : null));
 
   return [
     createCheck('coldVoc', context, {
@@ -34,7 +34,7 @@ export function checkVoltages(context) {
       max: vocLimit?.limitV,
       missing: listMissing(vocFields, 'maxDcVoltageV'),
       values: { moduleCount, limitSource: vocLimit?.source ?? null },
-      findFix: () => (hasStrings ? findOvervoltageFix(context, voltageWindow) : null),
+      findFix: () => (hasStrings ? (findWindowFix() ?? findSafeLengthFix(voltageWindow)) : null),
     }),
     createCheck('mpptMin', context, {
       value: voltageWindow?.hotVmpV,

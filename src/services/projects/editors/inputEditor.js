@@ -59,7 +59,12 @@ function applyInputs(system, { inverterId, inputId }, inputs) {
     if (input.id === inputId) {
       return { ...input, ...pickKeys(inputs, INPUT_KEYS), module };
     }
-    return inputs.isModuleShared ? { ...input, module } : input;
+    return {
+      ...input,
+      module: inputs.isModuleShared
+        ? module
+        : (inputs.initialModulesById[input.id] ?? input.module),
+    };
   };
   return updateInverter(system, inverterId, (inverter) => ({
     inputs: inverter.inputs.map(editInput),
@@ -75,6 +80,8 @@ export const inputEditor = {
       ? { moduleCount: getModuleCount([input]), stringCount: 1 }
       : {}),
     ...getEquipmentInputs('module', input.module),
+    // Switching isModuleShared off gives the other inputs their own modules back.
+    initialModulesById: Object.fromEntries(inverter.inputs.map(({ id, module }) => [id, module])),
     isModuleShared: inverter.inputs.every(
       ({ module }) => JSON.stringify(module) === JSON.stringify(input.module),
     ),

@@ -94,6 +94,13 @@ export function readLayoutRequest(inputs) {
   };
 }
 
+function getAskedSpecField(key, i18n) {
+  const field = createSpecField(key, i18n);
+  return key === 'mpptCount'
+    ? { ...field, tooltip: i18n.t('projects.checks.inputCount.rule') }
+    : field;
+}
+
 /** Returns a required picker, followed by a field for each value that its entry lacks. */
 function getEquipmentFields(picker, inputs, i18n) {
   const kind = picker.id;
@@ -101,8 +108,16 @@ function getEquipmentFields(picker, inputs, i18n) {
   const isAsked = (key) => (inputs[kind] === null ? isTyped : inputs[kind].specs[key] === null);
   return [
     { ...picker, isOptional: isTyped, requiredMessage: i18n.t(REQUIRED_MESSAGE_KEYS[kind]) },
-    ...CHECKED_SPEC_KEYS[kind].filter(isAsked).map((key) => createSpecField(key, i18n)),
+    ...CHECKED_SPEC_KEYS[kind].filter(isAsked).map((key) => getAskedSpecField(key, i18n)),
   ];
+}
+
+/** The module's fuse rating matters only if the inverter can take strings in parallel. */
+function getFuseRatingFields({ module, iscA, maxIscPerMpptA }, i18n) {
+  const allowsParallelStrings = iscA !== null && maxIscPerMpptA >= 2 * iscA;
+  return allowsParallelStrings && !module?.specs.maxSeriesFuseA
+    ? [createSpecField('maxSeriesFuseA', i18n)]
+    : [];
 }
 
 function getCableLengthFields(inputs, i18n) {
@@ -137,6 +152,7 @@ function getFields(inputs, { system: baseSystem, location }, i18n) {
   ];
   return [
     ...getEquipmentFields(getEquipmentPicker('module', inputs, i18n), inputs, i18n),
+    ...getFuseRatingFields(inputs, i18n),
     ...getEquipmentFields(getInverterPicker(inputs, i18n), inputs, i18n),
     getTopologyField(i18n),
     ...(inputs.topology === 'optimizer'

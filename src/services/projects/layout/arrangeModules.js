@@ -4,6 +4,7 @@
  */
 import { getMinBreakerRating } from '../../calculations/breakers';
 import { roundDown } from '../../calculations/tolerance';
+import { listMissingFields } from '../checks/createCheck';
 import { createInput } from '../createSystem';
 import { getAcOutput, getRoofFaces, getUnitCount } from '../systemModel';
 import { MAX_INPUT_COUNT } from '../systemSchema';
@@ -50,6 +51,10 @@ export function arrangeStrings(context) {
   const splits = findSplits(context, groups, limits);
   if (splits === null) {
     return { problem: { code: getSplitProblemCode(groups, limits), values: limits } };
+  }
+  const missing = listMissingFields('module', input.module.specs, ['maxSeriesFuseA']);
+  if (missing.length > 0 && splits.flat().some(({ stringCount }) => stringCount > 1)) {
+    return { problem: { code: 'missingValues', values: { missing } } };
   }
   const inputs = groups.flatMap((group, index) =>
     createSplitInputs({ ...context, input: group }, splits[index]),

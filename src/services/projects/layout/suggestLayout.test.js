@@ -76,6 +76,23 @@ describe('suggestLayout', () => {
     ]);
   });
 
+  it('asks for maxSeriesFuseA before it connects strings in parallel', () => {
+    const inverter = buildInverterWithSpecs({
+      mpptCount: 1,
+      maxInputCurrentPerMpptA: 30,
+      maxIscPerMpptA: 40,
+    });
+    const module = buildModule({ maxSeriesFuseA: null });
+
+    const { problem } = suggestLayout(buildSystem(), {
+      module,
+      roofFaces: buildRoofFaces([14]),
+      inverter,
+    });
+
+    expect(problem.values.missing).toEqual([{ target: 'module', field: 'maxSeriesFuseA' }]);
+  });
+
   it('connects no strings in parallel while the Isc limit is unknown', () => {
     const inverter = buildInverterWithSpecs({ mpptCount: 1, maxIscPerMpptA: null });
 
