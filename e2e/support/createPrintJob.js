@@ -18,21 +18,27 @@ const FONT_DATA_BY_WEIGHT = {
   ),
 };
 
+/**
+ * Returns the print job of a report under the longest names.
+ *
+ * @param {(names: { name, projectName }, context: { i18n, settings }) => object} buildReport
+ */
+export function createReportPrintJob(buildReport, language, region) {
+  const settings = { ...getDefaultSettings(), region, companyName: LONGEST_COMPANY_NAME };
+  const context = { i18n: getI18n(language), settings, date: new Date() };
+  const report = buildReport({ name: LONGEST_NAME, projectName: LONGEST_NAME }, context);
+  return { html: renderReportHtml(report, context, FONT_DATA_BY_WEIGHT), ...getPageFormat(region) };
+}
+
 /** Returns the print job of a tool's defaults with changes applied, under the longest names. */
 export function createPrintJob(toolId, language, region, changes = {}) {
-  const i18n = getI18n(language);
-  const settings = { ...getDefaultSettings(), region, companyName: LONGEST_COMPANY_NAME };
   const calculator = getCalculator(toolId);
-  const inputs = { ...calculator.getDefaultValues(settings), ...changes };
-  const calculation = {
-    inputs,
-    result: calculator.calculateResult(inputs),
-    name: LONGEST_NAME,
-    projectName: LONGEST_NAME,
-  };
-  const report = buildCalculationReport(calculator, calculation, i18n);
-  return {
-    html: renderReportHtml(report, { i18n, settings, date: new Date() }, FONT_DATA_BY_WEIGHT),
-    ...getPageFormat(region),
-  };
+
+  function buildReport(names, { i18n, settings }) {
+    const inputs = { ...calculator.getDefaultValues(settings), ...changes };
+    const result = calculator.calculateResult(inputs);
+    return buildCalculationReport(calculator, { inputs, result, ...names }, i18n);
+  }
+
+  return createReportPrintJob(buildReport, language, region);
 }

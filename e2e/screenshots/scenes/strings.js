@@ -1,9 +1,16 @@
 import { enterText, pressButton } from '../../support/controls';
+import { selectTown } from '../../support/selectTown';
 
 async function enterValues(page, t, textsByLabelKey) {
   for (const [labelKey, text] of Object.entries(textsByLabelKey)) {
     await enterText(page, t(labelKey), text);
   }
+}
+
+async function chooseEquipment(page, t, titleKey, model) {
+  await pressButton(page, t(titleKey));
+  await page.getByRole('searchbox').fill(model);
+  await pressButton(page, t('catalog.picker.choose'));
 }
 
 export const scenes = [
@@ -28,6 +35,22 @@ export const scenes = [
       await captureReport();
       await enterText(page, t('catalog.specs.vocCoefficientPercentPerC'), '0.0028');
       await capture('4-invalid');
+    },
+  },
+  {
+    name: 'us-equipment',
+    options: { settings: { region: 'US' } },
+    async run({ page, t, capture, captureReport }) {
+      await pressButton(page, t('common.tools.stringVoltage'));
+      await chooseEquipment(page, t, 'catalog.picker.titles.module', 'CS6W-530MS');
+      await chooseEquipment(page, t, 'catalog.picker.titles.inverter', 'SUN-5K-SG04LP3');
+      await selectTown(page, t, 'Dallas');
+      await enterText(page, t('strings.fields.moduleCount.label'), '4');
+      await capture('1-below-mppt');
+      await enterText(page, t('strings.fields.moduleCount.label'), '14');
+      await capture('2-above-mppt');
+      await pressButton(page, t('common.actions.pdf'));
+      await captureReport();
     },
   },
   {

@@ -102,5 +102,10 @@ const useStyles = createStylesHook((colors) => ({
   },
   name: { flexShrink: 1 },
   divider: { height: 1, backgroundColor: colors.outline },
-  toggle: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md, justifyContent: 'center' },
+  toggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+    justifyContent: 'center',
+  },
 }));

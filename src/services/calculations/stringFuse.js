@@ -3,8 +3,6 @@ import { checkInputCurrent, MAX_CURRENT_FACTOR } from './inputCurrent';
 import { getStatusFromFindings, getWorstStatus } from './status';
 import { isAtLeast, isAtMost, roundDown } from './tolerance';
 
-export const NEC_CONTINUOUS_FACTOR = CONTINUOUS_LOAD_FACTOR;
-
 /** Each factor multiplies the module's Isc at STC. */
 export const STRING_FUSE_RULES = {
   // IEC 62548:2016, with commercial gPV ratings (IEC 60269-6).

@@ -1,7 +1,8 @@
 import { estimateTextWidth } from './estimateTextWidth';
 import { createText, LABEL_FONT_SIZE } from './shapes';
 
-const MAX_DRAWN_STRING_COUNT = 5;
+const MAX_DRAWN_STRING_COUNT = 4;
+const ELLIPSIS_INDEX = 1;
 const MAX_COLUMN_PITCH = 56;
 const BUS_Y = 13;
 const ARROW_Y = 24;
@@ -55,7 +56,7 @@ function drawEllipsis(x, palette) {
 
 /**
  * Draws parallel strings that feed their current into the last, faulty one. Above
- * MAX_DRAWN_STRING_COUNT, an ellipsis replaces the middle string.
+ * MAX_DRAWN_STRING_COUNT, an ellipsis replaces one string.
  *
  * @param {{ caption: string, current: string, limit: string }} array.labels
  */
@@ -78,7 +79,7 @@ export function drawParallelStrings(
   const faultColor = isUnprotected ? palette.fail : palette.warning;
 
   const stringShapes = columnXs.flatMap((x, index) => {
-    const isElided = stringCount > columnCount && index === lastIndex / 2;
+    const isElided = stringCount > columnCount && index === ELLIPSIS_INDEX;
     const isFaulty = stringCount > 1 && index === lastIndex;
     return isElided
       ? drawEllipsis(x, palette)

@@ -3,7 +3,6 @@ import { getInputRows } from '../reports/buildCalculationReport';
 import { html } from '../reports/html';
 import {
   renderBadge,
-  renderColumns,
   renderFindings,
   renderHeadline,
   renderSection,
@@ -18,10 +17,11 @@ const STYLES = `
 .replacement .ratings { flex: none; width: 200px; }
 .replacement h3 { display: flex; justify-content: space-between; gap: 8px; margin: 0; font-size: 14px; }
 .replacement h3 .badge { font-size: 10px; }
+.replacement .module-heading { text-align: right; }
 .replacement ul { margin: 2px 0; padding-left: 14px; }
 `;
 
-function renderRatingTable(ratingRows, checkRows, { joinQuantityParts }) {
+function renderRatingTable(ratingRows, checkRows, { t, joinQuantityParts }) {
   const rows = ratingRows.map((row, index) => {
     const check = checkRows?.[index];
     const checkCell = check
@@ -29,7 +29,10 @@ function renderRatingTable(ratingRows, checkRows, { joinQuantityParts }) {
       : null;
     return html`<tr><th>${row.label}</th><td>${joinQuantityParts(row)}</td>${checkCell}</tr>`;
   });
-  return html`<table class="values">${rows}</table>`;
+  const heading = checkRows
+    ? html`<tr><th colspan="3" class="module-heading">${t('catalog.kinds.module')}</th></tr>`
+    : null;
+  return html`<table class="values">${heading}${rows}</table>`;
 }
 
 function renderReplacement(replacement, i18n) {
@@ -52,6 +55,10 @@ function renderReplacement(replacement, i18n) {
       <p class="secondary">${replacement.source}</p>
     </div>
   </div>`;
+}
+
+function renderReplacementBadge({ model, badge }) {
+  return renderBadge(badge.status, `${model}: ${badge.label}`);
 }
 
 function renderModuleSection(moduleInputs, i18n) {
@@ -85,7 +92,7 @@ export function buildOptimizerReport({ compatibility, moduleInputs, name, projec
   const body = [
     renderHeadline(
       { label: t('optimizer.replacing', { family: optimizer.family }), value: optimizer.model },
-      null,
+      replacements.length > 0 ? renderReplacementBadge(replacements[0]) : null,
       renderRatingTable(optimizer.ratingRows, null, i18n),
     ),
     renderFindings(findings),

@@ -1,18 +1,6 @@
-import { getStatusFromFindings } from '../calculations/status';
-import { isAtMost, roundDown } from '../calculations/tolerance';
 import { checkModuleAgainstOptimizer } from './moduleCheck';
 import { findOptimizer } from './optimizerSearch';
 import { findStringRule } from './stringRules';
-
-const FINDING_CODES_BY_QUANTITY = {
-  power: 'optimizerPowerExceeded',
-  coldVoc: 'optimizerVoltageExceeded',
-  isc: 'optimizerCurrentExceeded',
-};
-
-function createFinding(code, severity, values = {}, fix = null) {
-  return { code, severity, values, fix };
-}
 
 /**
  * Returns whether the inverter sets the string voltage when every module has this optimizer (an
@@ -32,7 +20,13 @@ function getMaxStringPower(rule, stringCount) {
 
 /**
  * Returns the string limits in modules and watts, or null if no rule is known. Each limit is null
- * if the rule lacks it. The parameters are those of checkOptimizerString.
+ * if the rule lacks it.
+ *
+ * @param {object} inputs optimizer and inverter are equipment entries.
+ * @param {'EU'|'US'} inputs.region
+ * @param {number} [inputs.gridVoltageV] Line-to-line.
+ * @param {number} [inputs.stringCount] Strings on the inverter.
+ * @param {number} inputs.modulesPerOptimizer
  */
 export function getOptimizerStringLimits({
   optimizer,
@@ -40,7 +34,7 @@ export function getOptimizerStringLimits({
   region,
   gridVoltageV = null,
   stringCount = null,
-  modulesPerOptimizer = optimizer.specs.modulesPerOptimizer ?? 1,
+  modulesPerOptimizer,
 }) {
   const tableRow = findOptimizer(optimizer.model);
   if (tableRow === null) {
@@ -72,85 +66,39 @@ export function getOptimizerStringLimits({
   };
 }
 
-/** Returns the change to the nearest moduleCount within all limits, or null if there is none. */
-function findCountFix(moduleCount, pmaxW, { minModuleCount, maxModuleCount, maxPowerW }) {
-  const countAtMaxPower =
-    maxPowerW === null || pmaxW === null ? Infinity : roundDown(maxPowerW / pmaxW);
-  const lowerBound = minModuleCount ?? 1;
-  const upperBound = Math.min(maxModuleCount ?? Infinity, countAtMaxPower);
-  return lowerBound <= upperBound
-    ? { moduleCount: Math.min(Math.max(moduleCount, lowerBound), upperBound) }
-    : null;
-}
-
-function getStringFindings(moduleCount, pmaxW, limits) {
-  if (limits === null) {
-    return [createFinding('optimizerStringRulesUnknown', 'warning')];
-  }
-  const { minModuleCount, maxModuleCount, maxPowerW } = limits;
-  const fix = findCountFix(moduleCount, pmaxW, limits);
-  const findings = [];
-  const addFailure = (code, value, limit) =>
-    findings.push(createFinding(code, 'fail', { value, limit }, fix));
-
-  if (minModuleCount !== null && moduleCount < minModuleCount) {
-    addFailure('optimizerStringTooShort', moduleCount, minModuleCount);
-  }
-  if (maxModuleCount !== null && moduleCount > maxModuleCount) {
-    addFailure('optimizerStringTooLong', moduleCount, maxModuleCount);
-  }
-  if (maxPowerW !== null && pmaxW !== null && !isAtMost(moduleCount * pmaxW, maxPowerW)) {
-    addFailure('optimizerStringPowerExceeded', moduleCount * pmaxW, maxPowerW);
-  }
-  if ([minModuleCount, maxModuleCount, maxPowerW].includes(null)) {
-    findings.push(createFinding('optimizerStringRulesUnknown', 'warning'));
-  }
-  return findings;
-}
-
-function getModuleFindings({ checks }) {
-  const findings = checks
-    .filter((check) => check.status === 'fail')
-    .map(({ quantity, value, limit }) =>
-      createFinding(FINDING_CODES_BY_QUANTITY[quantity], 'fail', { value, limit }),
-    );
-  if (checks.some((check) => check.status === null)) {
-    findings.push(createFinding('optimizerModuleNotChecked', 'warning'));
-  }
-  return findings;
-}
-
 function getInverterFindings({ manufacturer, series }, inverter) {
   const inverterManufacturer = inverter.manufacturer.toLowerCase().replace(/[\s-]/g, '');
   if (inverterManufacturer !== '' && !inverterManufacturer.includes(manufacturer.toLowerCase())) {
-    return [createFinding('optimizerInverterMismatch', 'fail', { manufacturer })];
+    return [
+      { code: 'optimizerInverterMismatch', severity: 'fail', values: { manufacturer }, fix: null },
+    ];
   }
   // Source: SolarEdge String Sizing, North America.
   if (series === 'P-commercial' && inverter.specs.phaseCount === 1) {
-    return [createFinding('optimizerNeedsThreePhase', 'fail')];
+    return [{ code: 'optimizerNeedsThreePhase', severity: 'fail', values: {}, fix: null }];
   }
   return [];
 }
 
 /**
- * Checks a string in which every module has an optimizer: the module against the optimizer's
- * ratings and, if the string voltage is regulated, the inverter, string length and string power.
+ * Checks the equipment of a string in which every module has an optimizer. The limits on its length
+ * and power are those of getOptimizerStringLimits.
  *
  * @param {object} inputs optimizer, module and inverter are equipment entries.
  * @param {number} inputs.moduleCount Modules in the string.
- * @param {number} [inputs.modulesPerOptimizer] Defaults to the optimizer's capacity.
- * @param {number} [inputs.stringCount] Strings on the inverter.
+ * @param {number} inputs.modulesPerOptimizer
  * @param {number} inputs.minTempC
- * @param {'EU'|'US'} inputs.region
- * @param {number} [inputs.gridVoltageV] Line-to-line.
+ * @returns moduleCheck as from checkModuleAgainstOptimizer, and findings on the inverter.
  */
-export function checkOptimizerString(inputs) {
-  const { optimizer, module, inverter, moduleCount, minTempC } = inputs;
-  const { pmaxW } = module.specs;
+export function checkOptimizerString({
+  optimizer,
+  module,
+  inverter,
+  moduleCount,
+  modulesPerOptimizer,
+  minTempC,
+}) {
   const tableRow = findOptimizer(optimizer.model);
-  const modulesPerOptimizer =
-    inputs.modulesPerOptimizer ?? optimizer.specs.modulesPerOptimizer ?? 1;
-  const limits = getOptimizerStringLimits({ ...inputs, modulesPerOptimizer });
   const moduleCheck = checkModuleAgainstOptimizer({
     // The entry's ratings apply, because the user may have completed them from the label.
     optimizer: {
@@ -163,20 +111,8 @@ export function checkOptimizerString(inputs) {
     minTempC,
     moduleCount: Math.min(modulesPerOptimizer, moduleCount),
   });
-
-  const findings = getModuleFindings(moduleCheck);
-  if (tableRow?.hasRegulatedStringVoltage) {
-    findings.push(...getInverterFindings(tableRow, inverter));
-    findings.push(...getStringFindings(moduleCount, pmaxW, limits));
-  }
-
   return {
-    status: getStatusFromFindings(findings),
-    findings,
-    limits,
-    optimizerCount: Math.ceil(moduleCount / modulesPerOptimizer),
-    stringPowerW: pmaxW === null ? null : moduleCount * pmaxW,
-    stringCurrentA: optimizer.specs.maxOutputCurrentA,
     moduleCheck,
+    findings: tableRow?.hasRegulatedStringVoltage ? getInverterFindings(tableRow, inverter) : [],
   };
 }

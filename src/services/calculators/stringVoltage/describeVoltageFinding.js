@@ -29,7 +29,7 @@ export function describeVoltageFinding({ code, values, fix }, inputs, result, i1
   if (code === 'necDwellingLimitExceeded') {
     return {
       title: t('strings.voltage.findings.necDwelling.title'),
-      message: t('strings.voltage.findings.necDwelling.message', { max: values.maxModuleCount }),
+      message: t('strings.voltage.findings.necDwelling.message'),
     };
   }
   if (code === 'minTempAboveSiteMinimum') {

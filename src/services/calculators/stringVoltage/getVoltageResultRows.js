@@ -11,10 +11,21 @@ function getMpptStatus(voltageV, limitV, isWithinLimit) {
   return isWithinLimit(voltageV, limitV) ? 'ok' : 'warning';
 }
 
+/** Returns the text below the main figure, or null if a finding already gives the module count. */
+function getNote(inputs, result, i18n) {
+  const dwellingFinding = result.findings.find(({ code }) => code === 'necDwellingLimitExceeded');
+  if (dwellingFinding) {
+    return i18n.t('strings.voltage.range.dwelling', {
+      count: dwellingFinding.values.maxModuleCount,
+    });
+  }
+  const isViolated = result.status === 'fail' || result.status === 'warning';
+  return isViolated ? null : describeModuleCountRange(inputs, result, i18n);
+}
+
 export function getVoltageResultRows(inputs, result, i18n) {
   const { t, formatQuantityParts } = i18n;
   const { coldVoc, hotVmp, coldVmp } = formatStringVoltages(inputs, result, i18n);
-  const isViolated = result.status === 'fail' || result.status === 'warning';
 
   function getLabel(key, tempC) {
     return t(key, { temperature: formatTemperature(tempC, inputs.standard, i18n) });
@@ -31,7 +42,7 @@ export function getVoltageResultRows(inputs, result, i18n) {
       role: 'primary',
       label: getLabel('strings.voltage.vocAt', inputs.minTempC),
       ...coldVoc,
-      note: isViolated ? null : describeModuleCountRange(inputs, result, i18n),
+      note: getNote(inputs, result, i18n),
     },
     {
       label: getLabel('strings.voltage.vmpAt', inputs.maxTempC),
