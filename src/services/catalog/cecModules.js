@@ -14,7 +14,7 @@ export const CEC_MODULE_COLUMNS = [
 ];
 
 const NAMEPLATE_TOLERANCE = 0.03;
-/** In %/K. The lists contain unit and sign errors, so a coefficient outside its range is unknown. */
+/** In %/K. The lists contain unit and sign errors, so a value outside its range is unknown. */
 const PLAUSIBLE_COEFFICIENTS = {
   voc: { min: -0.5, max: -0.2 },
   isc: { min: 0, max: 0.15 },

@@ -8,9 +8,12 @@ const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
 /** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
 const VARIANT_WORD_PATTERN =
   /^\)? {1,2}\(?([a-z0-9]{1,3}|blk\w+|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid|lite|premium)\b/i;
-/** Matches the start of the label's next item: a quantity, a caption or a conformity mark. */
-const NEXT_ITEM_PATTERN =
-  /^( +\d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)|\W*(ph[o0]t[o0]v|fotov|grid|power ?opt|pm[ap]|serial)| +([uv]oc|[il]sc|[iluv]mp|max|ce|pv|s\/?n|ul|iec|stc|and|or|by|is|for)\b)/i;
+const QUANTITY_PATTERN = /^ +\d+([.,]\d|\s?(k?wp?|v|vdc|a)\b)/i;
+const TITLE_PATTERN = /^\W*(ph[o0]t[o0]v|fotov|grid|power ?opt)/i;
+const CAPTION_PATTERN = /^(\W*(pm[ap]|serial)| +([uv]oc|[il]sc|[iluv]mp|max|s\/?n)\b)/i;
+const STOP_WORD_PATTERN = /^ +(ce|pv|ul|iec|stc|and|or|by|is|for)\b/i;
+/** Match text after a model that starts the label's next item instead of continuing the model. */
+const NEXT_ITEM_PATTERNS = [QUANTITY_PATTERN, TITLE_PATTERN, CAPTION_PATTERN, STOP_WORD_PATTERN];
 /** Matches the options that follow an optimizer's model in its part number: 'P370-5RM4MRM'. */
 const PART_NUMBER_OPTIONS_PATTERN = /^[- ]*[0-9sil][a-z] ?[a-z0-9]{3} ?[a-z0-9]{2}/i;
 
@@ -22,7 +25,7 @@ function getPrefix(textBefore, manufacturerKeys) {
 }
 
 function getSuffix(textAfter, { entry, key, manufacturerKeys }) {
-  if (NEXT_ITEM_PATTERN.test(textAfter)) {
+  if (NEXT_ITEM_PATTERNS.some((pattern) => pattern.test(textAfter))) {
     return '';
   }
   const attachedSuffix = ATTACHED_SUFFIX_PATTERN.exec(textAfter)?.[0];
@@ -40,7 +43,7 @@ function getSuffix(textAfter, { entry, key, manufacturerKeys }) {
  *
  * @returns {{ extraLength: number, isPartNumber: boolean, isMarkedAsModel: boolean }} extraLength
  *   is the number of characters by which the printed model continues beyond the name: 1 for
- *   'CS6K-300M' in 'CS6K-300MS'. isMarkedAsModel is true after a model caption and in a part number.
+ *   'CS6K-300M' in 'CS6K-300MS'. isMarkedAsModel is true after a caption and in a part number.
  */
 export function getModelContext(text, range, { entry, key, manufacturerKeys }) {
   const textBefore = text.slice(Math.max(0, range.start - CONTEXT_LENGTH), range.start);

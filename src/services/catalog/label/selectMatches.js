@@ -12,7 +12,7 @@ function isOverlapping(firstRange, secondRange) {
   return firstRange.start < secondRange.end && secondRange.start < firstRange.end;
 }
 
-/** Returns whether result is a revision that scores as top does, or a further model of a datasheet. */
+/** Returns whether result is a revision that ties with top, or another model of a datasheet. */
 function isAlternative({ evidence, score }, top) {
   if (isOverlapping(evidence.range, top.evidence.range)) {
     return (

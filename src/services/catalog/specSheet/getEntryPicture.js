@@ -37,7 +37,7 @@ function getInputRangePicture(
   };
 }
 
-/** Returns a module's I-V curve or another entry's input range; null if a value for it is unknown. */
+/** Returns a module's I-V curve or another entry's input range; null if a value is unknown. */
 export function getEntryPicture({ kind, specs }, i18n) {
   if (kind === 'module') {
     return getIvCurvePicture(specs, i18n);
