@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { TipBanner } from '../../components/Banner';
+import { FormulaCard } from '../../components/calculator/FormulaCard';
+import { NextToolList } from '../../components/calculator/NextToolList';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { useI18n, useRecord } from '../../components/providers/ServicesProvider';
+import { useI18n, useRecord, useSettings } from '../../components/providers/ServicesProvider';
 import { ResultCard } from '../../components/results/ResultCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -14,16 +16,17 @@ import { getCheckTool } from '../../services/projects/getCheckTool';
 import { CHECK_TEXT_KEYS } from '../../services/projects/text/checkTextKeys';
 import { describeCheckGroup, describeCheckNote } from '../../services/projects/text/describeCheck';
 import { describeCheckResult } from '../../services/projects/text/describeCheckResult';
+import { getCheckFormulaSteps } from '../../services/projects/text/getCheckFormulaSteps';
 import { DoneButton } from '../Project/DoneButton';
 import { getCheckEditorParams } from '../Project/editorRoutes';
 import { FindingBanners } from '../Project/FindingBanners';
 import { UncheckedBanner } from '../Project/UncheckedBanner';
 import { useCheckFix } from '../Project/useCheckFix';
-import { CheckCalculation } from './CheckCalculation';
 
 export function CheckDetailScreen({ route }) {
   const i18n = useI18n();
   const { t } = i18n;
+  const settings = useSettings();
   const openRoute = useOpenRoute();
   const project = useRecord('projects', route.params.projectId);
   const saveFix = useCheckFix(project);
@@ -41,6 +44,7 @@ export function CheckDetailScreen({ route }) {
   }
 
   const note = describeCheckNote(check, i18n);
+  const formulaSteps = getCheckFormulaSteps(check, { system, settings }, i18n);
   const tool = getCheckTool(check, system);
   return (
     <Screen title={describeCheckGroup(check, system, i18n)} helpTopicId="projects">
@@ -51,7 +55,12 @@ export function CheckDetailScreen({ route }) {
       <Card>
         <Text>{t(CHECK_TEXT_KEYS[check.code].rule)}</Text>
       </Card>
-      {tool ? <CheckCalculation tool={tool} /> : null}
+      {formulaSteps.length > 0 ? <FormulaCard steps={formulaSteps} /> : null}
+      {tool ? (
+        <NextToolList
+          nextTools={[{ ...tool, description: t('projects.detail.toolDescription') }]}
+        />
+      ) : null}
       <ListCard>
         <ListRow
           icon="pencil-outline"
