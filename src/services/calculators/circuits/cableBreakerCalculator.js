@@ -1,6 +1,7 @@
 import { DEFAULT_CONDITIONS } from '../../calculations/cableRating';
 import { sizeCircuit } from '../../calculations/circuitSizing';
 import { getRegionalDefaults } from '../../calculations/countries';
+import { getCountryOptions } from '../../settings/settingsForm';
 import {
   getConductorField,
   getConductorTempField,
@@ -48,6 +49,18 @@ function getStandardFieldWithWire({ standard }, i18n) {
   return { ...field, hint: wire, valueText: `NEC · ${wire}` };
 }
 
+function getCountryField({ countryCode }, { t }) {
+  return {
+    id: 'countryCode',
+    type: 'select',
+    label: t('common.settings.country'),
+    tooltip: t('circuits.fields.country.tooltip'),
+    isAdvanced: true,
+    valueText: countryCode === null ? null : undefined,
+    options: getCountryOptions(t),
+  };
+}
+
 function getFields(inputs, i18n) {
   const { t } = i18n;
   return [
@@ -66,6 +79,7 @@ function getFields(inputs, i18n) {
     getBreakerRuleField(i18n),
     ...(inputs.standard === 'nec' ? [getTerminalField(i18n)] : []),
     getStandardFieldWithWire(inputs, i18n),
+    ...(inputs.standard === 'iec' ? [getCountryField(inputs, i18n)] : []),
     ...getInstallationFields(inputs, i18n),
     getConductorTempField(inputs, i18n),
     ...getPowerFactorFields(inputs, i18n).map((field) => ({

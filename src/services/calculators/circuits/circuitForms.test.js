@@ -192,6 +192,24 @@ describe('the grouping of Cable & breaker', () => {
   });
 });
 
+describe('the country of Cable & breaker', () => {
+  it('can be cleared, which removes its rules', () => {
+    const belgianForm = openForm('cableBreaker', {
+      countryCode: 'BE',
+      currentA: 20,
+      lengthM: 5,
+      installationMethod: 'C',
+    });
+
+    const clearedForm = openForm('cableBreaker', belgianForm.setValue('countryCode', null));
+
+    expect([belgianForm, clearedForm].map((form) => form.getView().primaryRow.value)).toEqual([
+      '4',
+      '2.5',
+    ]);
+  });
+});
+
 describe('Power / current', () => {
   it('turns the result into an input when another quantity is calculated', () => {
     expect(openForm('powerCurrent').setValue('derivedQuantity', 'powerW').currentA).toBe(16);
