@@ -11,7 +11,8 @@ import {
 import { describeCompatibility } from './describeCompatibility';
 
 const STYLES = `
-.headline .values { width: 220px; }
+.rating-table td { font-weight: 700; text-align: right; }
+.headline .rating-table { width: 220px; }
 .replacement { display: flex; gap: 24px; padding: 7px 0; border-bottom: 1px solid #C9CDD4; font-size: 10px; break-inside: avoid; }
 .replacement:last-child { padding-bottom: 0; border-bottom: 0; }
 .replacement .ratings { flex: none; width: 200px; }
@@ -32,7 +33,7 @@ function renderRatingTable(ratingRows, checkRows, { t, joinQuantityParts }) {
   const heading = checkRows
     ? html`<tr><th colspan="3" class="module-heading">${t('catalog.kinds.module')}</th></tr>`
     : null;
-  return html`<table class="values">${heading}${rows}</table>`;
+  return html`<table class="rating-table">${heading}${rows}</table>`;
 }
 
 function renderReplacement(replacement, i18n) {

@@ -1,13 +1,17 @@
+import { memoizeLast } from '../climate/memoizeLast';
 import { checkModuleAgainstOptimizer } from './moduleCheck';
 import { findOptimizer } from './optimizerSearch';
 import { findStringRule } from './stringRules';
+
+// A system check looks up the same model several times for each string.
+const findTableRow = memoizeLast(findOptimizer);
 
 /**
  * Returns whether the inverter sets the string voltage when every module has this optimizer (an
  * equipment entry). If false, the sum of the module voltages still applies.
  */
 export function hasRegulatedStringVoltage(optimizer) {
-  return findOptimizer(optimizer.model)?.hasRegulatedStringVoltage ?? false;
+  return findTableRow(optimizer.model)?.hasRegulatedStringVoltage ?? false;
 }
 
 /** A single string may use the higher connected power; several would have to be balanced. */
@@ -36,7 +40,7 @@ export function getOptimizerStringLimits({
   stringCount = null,
   modulesPerOptimizer,
 }) {
-  const tableRow = findOptimizer(optimizer.model);
+  const tableRow = findTableRow(optimizer.model);
   if (tableRow === null) {
     return null;
   }
@@ -98,7 +102,7 @@ export function checkOptimizerString({
   modulesPerOptimizer,
   minTempC,
 }) {
-  const tableRow = findOptimizer(optimizer.model);
+  const tableRow = findTableRow(optimizer.model);
   const moduleCheck = checkModuleAgainstOptimizer({
     // The entry's ratings apply, because the user may have completed them from the label.
     optimizer: {
