@@ -1,10 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, enterText } from './renderApp';
-
-async function pressFirstButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-  await advanceTime();
-}
+import { pressFirstButton } from './equipmentSteps';
+import { enterText } from './renderApp';
 
 /** Opens the location picker from the field that shows fieldTitle. */
 export function openLocationPicker(fieldTitle = 'Choose a town') {
