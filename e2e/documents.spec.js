@@ -40,6 +40,19 @@ test('an imported manual is found in Search and opens at the highlighted match',
   await expect(highlights.first()).toBeInViewport();
 });
 
+test('typing in the viewer counts each match once', async ({ page }) => {
+  await importFile(page, manual);
+  await page.getByText('PDF · 30 pages').click();
+  await getButton(page, 'Page 1 of 30').waitFor();
+  await pressButton(page, 'Find');
+
+  await page
+    .getByRole('searchbox', { name: 'Find in document' })
+    .pressSequentially('section', { delay: 280 });
+
+  await expect(page.getByText('Match 1 of 30')).toBeVisible();
+});
+
 test('text extraction resumes after a restart', async ({ page }) => {
   await suspendFileOperation(page, 'writeText', 1);
   await importFile(page, manual);

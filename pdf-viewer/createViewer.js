@@ -1,28 +1,17 @@
-// pdf_viewer.mjs reads the global that pdf.mjs defines, so the order of these imports matters.
-import { AnnotationEditorType, AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {
-  EventBus,
-  FindState,
-  PDFFindController,
-  PDFLinkService,
-  PDFViewer,
-} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import { createQueryHighlighter } from '../src/services/documents/search/createQueryHighlighter';
 import { clampZoom, MIN_ZOOM } from '../src/services/documents/zoom';
 import { addZoomGestures } from './addZoomGestures';
+import {
+  AnnotationEditorType,
+  AnnotationMode,
+  EventBus,
+  FindState,
+  PDFLinkService,
+  PDFViewer,
+} from './pdfJs';
+import { QueryFindController } from './QueryFindController';
 
 /** The limit of pdf.js's own viewer on phones; iOS draws nothing on a much larger canvas. */
 const MAX_CANVAS_PIXELS = 5242880;
-
-/** Finds text by the rules of the library search, so that every result is highlighted. */
-class QueryFindController extends PDFFindController {
-  getHighlights = () => [];
-
-  match(query, pageText) {
-    const ranges = this.getHighlights(pageText);
-    return ranges.map(({ start, end }) => ({ index: start, length: end - start }));
-  }
-}
 
 /**
  * Returns the commands of a scrolling, zoomable PDF viewer in container.
@@ -114,13 +103,10 @@ export function createViewer(container, reportView) {
       addZoomGestures(container, { getZoom: () => zoom, setZoom });
     },
 
-    highlightQuery(query) {
-      // The first find event, even an empty one, makes pdf.js read every page.
-      if (query !== currentQuery) {
-        currentQuery = query;
-        findController.getHighlights = createQueryHighlighter(query);
-        dispatchFind({ type: '' });
-      }
+    highlightQuery({ query, candidatePageNumbers }) {
+      currentQuery = query;
+      findController.prepareSearch(pdfViewer.pdfDocument, query, candidatePageNumbers);
+      dispatchFind({ type: '' });
     },
 
     showMatch(direction) {

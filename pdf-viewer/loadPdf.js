@@ -1,5 +1,5 @@
 import { toByteArray } from 'base64-js';
-import { getDocument, PDFDataRangeTransport, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFDataRangeTransport, PDFWorker } from './pdfJs';
 
 /** The app encodes a range of this size as base64 within one frame. */
 const RANGE_SIZE_BYTES = 64 * 1024;

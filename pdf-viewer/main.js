@@ -22,7 +22,7 @@ const bridge = createBridge((message) => window.ReactNativeWebView.postMessage(m
   },
   showPage: ({ pageNumber }) => viewer.showPage(pageNumber),
   setZoom: ({ zoom }) => viewer.setZoom(zoom),
-  highlightQuery: ({ query }) => viewer.highlightQuery(query),
+  highlightQuery: (search) => viewer.highlightQuery(search),
   showMatch: ({ direction }) => viewer.showMatch(direction),
 });
 

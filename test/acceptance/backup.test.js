@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { addInitialData, SAMPLE_AREAS } from '../../dev/sampleData/addInitialData';
 import { createBackupBytes, packBackup, startFilledContext } from '../backupBuilders';
+import { readStoredProjects, renderProject } from '../projectSteps';
 import { advanceTime, doubleTapButton, pressButton, renderApp } from '../renderApp';
 import { getStoredData } from '../storageContext';
+import { buildSystem } from '../systemBuilders';
 
 let smallBackup;
 
@@ -74,6 +76,21 @@ describe('backup, fresh install, restore', () => {
 
     expect(screen.getByText('Nothing to add')).toBeOnTheScreen();
     expect(await getStoredData(services)).toEqual(smallBackup.data);
+  });
+});
+
+describe('sending a project', () => {
+  it('gives a colleague the identical project', async () => {
+    const sender = await renderProject({ system: buildSystem() });
+    await pressButton('Actions for Garage roof');
+    await pressButton('Send to a colleague');
+    screen.unmount();
+
+    const colleague = await openBackup();
+    await chooseBackup(colleague, sender.sharing.sharedFiles[0].bytes);
+    await pressButton('Restore now');
+
+    expect(readStoredProjects(colleague)).toEqual(readStoredProjects(sender));
   });
 });
 

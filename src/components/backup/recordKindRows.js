@@ -1,19 +1,29 @@
 /** The ListRow icon, tone and title of each kind of record in a backup, in display order. */
 export function getRecordKindRows(t) {
   return [
-    { kind: 'projects', icon: 'home-outline', tone: 'solar', title: t('backup.kinds.projects') },
+    {
+      kind: 'projects',
+      icon: 'folder-home-outline',
+      tone: 'solar',
+      title: t('common.home.projects'),
+    },
     {
       kind: 'calculations',
       icon: 'calculator-variant-outline',
       tone: 'electrical',
-      title: t('backup.kinds.calculations'),
+      title: t('backup.calculations'),
     },
     {
       kind: 'equipment',
-      icon: 'solar-panel',
+      icon: 'toolbox-outline',
       tone: 'electrical',
-      title: t('backup.kinds.equipment'),
+      title: t('common.home.myEquipment'),
     },
-    { kind: 'documents', icon: 'file-document-outline', tone: null, title: t('documents.title') },
+    {
+      kind: 'documents',
+      icon: 'file-document-multiple-outline',
+      tone: null,
+      title: t('common.home.documents'),
+    },
   ];
 }

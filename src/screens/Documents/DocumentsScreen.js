@@ -15,7 +15,7 @@ export function DocumentsScreen() {
   const { importDocument, importPhoto, isImporting } = useDocumentImport(() => setQuery(''));
   const deferredQuery = useDeferredValue(query.trim());
   const headerProps = {
-    title: t('documents.title'),
+    title: t('common.home.documents'),
     // The document picker of iOS cannot reach the photo library.
     actions: [
       { icon: 'image-plus-outline', label: t('documents.importPhoto'), onPress: importPhoto },

@@ -5,15 +5,14 @@ import { useAction } from '../../components/hooks/useAction';
 import { useDiscardConfirmation } from '../../components/hooks/useDiscardConfirmation';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import {
-  useI18n,
-  useRecord,
-  useServices,
-  useStores,
-} from '../../components/providers/ServicesProvider';
+import { useI18n, useServices, useStores } from '../../components/providers/ServicesProvider';
 import { Screen } from '../../components/Screen';
 import { describeDocument, getDocumentIcon } from '../../services/documents/describeDocument';
-import { normalizeTitle, renameDocument } from '../../services/documents/documentRecords';
+import {
+  findDocument,
+  normalizeTitle,
+  renameDocument,
+} from '../../services/documents/documentRecords';
 import { MAX_TITLE_LENGTH } from '../../services/documents/documentSchema';
 
 export function RenameDocumentScreen({ navigation, route }) {
@@ -22,7 +21,9 @@ export function RenameDocumentScreen({ navigation, route }) {
   const { haptics } = useServices();
   const stores = useStores();
   const { documentId } = route.params;
-  const userDocument = useRecord('documents', documentId);
+  const [userDocument] = useState(() =>
+    findDocument(stores.documents.getState().records, documentId),
+  );
   const [title, setTitle] = useState(userDocument.title);
   const allowLeaving = useDiscardConfirmation(title !== userDocument.title);
   const isValid = normalizeTitle(title) !== '';

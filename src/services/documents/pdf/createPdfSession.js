@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { AppError } from '../../errors/AppError';
 import { getContentFileName } from '../documentFiles';
+import { findCandidatePageNumbers } from '../search/indexLookup';
 import { createBridge } from './createBridge';
 
 export const IDLE_TIMEOUT_SECONDS = 60;
@@ -110,7 +111,10 @@ export function createPdfSession(files, userDocument, { onViewChange, onFailure 
     showPage: (pageNumber) => bridge.sendNotification('showPage', { pageNumber }),
     /** @param {number} zoom 1 fits the page width. */
     setZoom: (zoom) => bridge.sendNotification('setZoom', { zoom }),
-    highlightQuery: (query) => bridge.sendNotification('highlightQuery', { query }),
+    async highlightQuery(query) {
+      const candidatePageNumbers = await findCandidatePageNumbers(files, userDocument, query);
+      bridge.sendNotification('highlightQuery', { query, candidatePageNumbers });
+    },
     /** @param {'next' | 'previous'} direction */
     showMatch: (direction) => bridge.sendNotification('showMatch', { direction }),
   };

@@ -1,36 +1,22 @@
 import { createTimeSlicer } from '../../scheduling/createTimeSlicer';
-import { getIndexFileName } from '../documentFiles';
 import { sortByImportTime } from '../documentRecords';
 import { isPdfDocument } from '../documentSchema';
-import { canStartInsideWord, createTermMatcher } from './createTermMatcher';
+import { createTermMatcher } from './createTermMatcher';
 import { findPageMatch } from './findPageMatch';
-import {
-  findCandidatePages,
-  getFilterBits,
-  getIndexSizeBytes,
-  MIN_INDEXED_KEY_LENGTH,
-} from './pageIndex';
+import { getTermBits, readIndex } from './indexLookup';
+import { findCandidatePages, MIN_INDEXED_KEY_LENGTH } from './pageIndex';
 import { parseDocumentQuery } from './parseDocumentQuery';
 
 export const DEFAULT_RESULT_LIMIT = 20;
-const EMPTY_INDEX = new Uint8Array(0);
 const TITLE_MATCH = { pageNumber: null, snippet: null, matchedText: null };
 
 function compileTerm(term) {
   return {
     isIndexed: term.key.length >= MIN_INDEXED_KEY_LENGTH,
-    bits: getFilterBits(term.key, canStartInsideWord(term) ? [] : [0]),
+    bits: getTermBits(term),
     findMatch: createTermMatcher(term),
     findOcrMatch: createTermMatcher(term, true),
   };
-}
-
-async function readIndex(files, userDocument) {
-  if (userDocument.ocrState !== 'done') {
-    return EMPTY_INDEX;
-  }
-  const uri = files.getStoredUri(getIndexFileName(userDocument));
-  return files.readBytes(uri, 0, getIndexSizeBytes(userDocument.pageCount));
 }
 
 /** Returns where one alternative of the query may occur in userDocument, by title and index. */
@@ -39,12 +25,13 @@ function createCandidate(userDocument, indexBytes, terms) {
   const isTitleMatch = termsOutsideTitle.length === 0;
   const pageTerms = isTitleMatch ? terms : termsOutsideTitle;
   const isPdf = isPdfDocument(userDocument);
+  const canSearchText = indexBytes !== null && terms.some((term) => term.isIndexed);
   // OCR text may spell a term differently, so the filter must not exclude an image.
   const bits = isPdf ? pageTerms.flatMap((term) => term.bits) : [];
   return {
     userDocument,
     isTitleMatch,
-    pages: terms.some((term) => term.isIndexed) ? findCandidatePages(indexBytes, bits) : [],
+    pages: canSearchText ? findCandidatePages(indexBytes, bits) : [],
     matchers: pageTerms.map((term) => (isPdf ? term.findMatch : term.findOcrMatch)),
   };
 }
@@ -66,7 +53,7 @@ async function rankCandidates(search, userDocuments, alternatives) {
     }
     const indexBytes = await readIndex(search.files, userDocument).catch(() => {
       search.unreadableIds.add(userDocument.id);
-      return EMPTY_INDEX;
+      return null;
     });
     alternatives.forEach((terms, alternativeIndex) => {
       const candidate = createCandidate(userDocument, indexBytes, terms);
