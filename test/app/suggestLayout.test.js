@@ -39,7 +39,9 @@ describe('Suggest a layout', () => {
 
     await enterText('Number of modules', '24');
 
-    expect(screen.getByText(/this inverter takes at most 17 of these modules/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/more than 17 modules the DC.AC ratio is above 1\.5/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: REPLACE_LABEL })).toBeDisabled();
   });
 

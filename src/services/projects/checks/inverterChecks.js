@@ -13,7 +13,7 @@ function getUnitArrayPowerW({ topology, inputs, modulesPerUnit }) {
 }
 
 /** Exceeding the manufacturer's PV power fails; exceeding the customary ratio is a warning. */
-export function checkDcAcRatio({ inverter }) {
+function checkDcAcRatio({ inverter }) {
   const { specs } = inverter.equipment;
   const input = inverter.inputs.find(({ module }) => module.specs.pmaxW === null);
   const missing = [
@@ -57,7 +57,7 @@ function checkInputCount(context) {
   });
 }
 
-export function checkSupplyPhases(context) {
+function checkSupplyPhases(context) {
   return createCheck('supplyPhases', context, {
     value: context.inverter.equipment.specs.phaseCount,
     max: context.system.supply.phaseCount,

@@ -147,6 +147,8 @@ function getCableLengthFields(inputs, i18n) {
 function getFields(inputs, { system: baseSystem, location }, i18n) {
   const system = applySupplyInputs(baseSystem, inputs);
   const advancedFields = [
+    createSpecField('maxPvPowerW', i18n),
+    createSpecField('maxAcCurrentA', i18n),
     ...getAcConditionFields({ ...inputs, system: getAcSystem(inputs.phaseCount) }, i18n),
     ...getRuleFields(inputs, location, i18n),
   ];

@@ -16,6 +16,7 @@ const COUNT_OFFSETS = [0, -1, 1, -2, 2];
 function findNearestModuleCount(system, inputs, { code, values }) {
   const startCount = {
     tooManyModules: values.maxModuleCount,
+    ratioTooHigh: values.maxModuleCount,
     tooFewModules: inputs.moduleCount,
     noSplit: inputs.moduleCount,
   }[code];

@@ -62,7 +62,8 @@ function findEquipmentProblem(context) {
     getMaxArrayPowerW(inverter.equipment.specs) / input.module.specs.pmaxW,
   );
   if (inverter.topology !== 'micro' && input.moduleCount > maxModuleCount) {
-    return { code: 'tooManyModules', values: { maxModuleCount } };
+    const code = inverter.equipment.specs.maxPvPowerW === null ? 'ratioTooHigh' : 'tooManyModules';
+    return { code, values: { maxModuleCount } };
   }
   return null;
 }

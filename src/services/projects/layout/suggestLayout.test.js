@@ -128,7 +128,8 @@ describe('suggestLayout', () => {
   });
 
   it.each([
-    ['tooManyModules', [18], {}, { maxModuleCount: 17 }],
+    ['ratioTooHigh', [18], {}, { maxModuleCount: 17 }],
+    ['tooManyModules', [24], { maxPvPowerW: 10000 }, { maxModuleCount: 23 }],
     ['tooFewModules', [10, 4], {}, { minModuleCount: 5 }],
     ['tooManyFaces', [5, 5, 5], {}, { inputCount: 2 }],
     ['noSplit', [14], { mpptCount: 1 }, { minModuleCount: 5, maxModuleCount: 13 }],

@@ -7,6 +7,7 @@ import { describeStrings, formatStringLengths, joinParts } from './describeParts
 
 const PROBLEM_KEYS = {
   tooManyModules: 'projects.problems.tooManyModules',
+  ratioTooHigh: 'projects.problems.ratioTooHigh',
   tooFewModules: 'projects.problems.tooFewModules',
   tooManyFaces: 'projects.problems.tooManyFaces',
   noSplit: 'projects.problems.noSplit',
