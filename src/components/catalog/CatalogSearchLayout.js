@@ -8,9 +8,9 @@ import { LabelScanButtons } from '../scan/LabelScanButtons';
 import { LabelScanStatus } from '../scan/LabelScanStatus';
 import { useLabelScan } from '../scan/useLabelScan';
 import { ScreenFrame } from '../Screen';
-import { SearchField } from '../SearchField';
 import { AddModelRow } from './AddModelRow';
 import { EntryList } from './EntryList';
+import { QueryField } from './QueryField';
 import { RecognizedTextCard } from './RecognizedTextCard';
 import { ResultSummary } from './ResultSummary';
 
@@ -54,7 +54,7 @@ export function CatalogSearchLayout({
     () => (result === null ? idleSections : getResultSections(result)),
     [idleSections, result],
   );
-  const isTyping = result !== null && !result.request.isScan;
+  const isTyping = result !== null && !request.isScan;
 
   function changeQuery(query) {
     scan.clearFailure();
@@ -66,9 +66,9 @@ export function CatalogSearchLayout({
   }
 
   const queryField = (
-    <SearchField
+    <QueryField
       {...fieldProps}
-      value={request.text}
+      textStore={search.textStore}
       onChangeText={changeQuery}
       action={
         isTyping ? (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Card } from '../Card';
 import { useLayout } from '../hooks/useLayout';
 import { IconButton } from '../IconButton';
@@ -45,7 +46,8 @@ export function RecognizedTextCard({ search }) {
   const { fontScale } = useLayout();
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
-  const { request, result } = search;
+  const { request, result, textStore } = search;
+  const { text: typedText } = useStore(textStore);
   const hasPhoto = !isEditing && fontScale <= MAX_FONT_SCALE_WITH_PHOTO;
 
   return (
@@ -81,7 +83,7 @@ export function RecognizedTextCard({ search }) {
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
-            value={request.text}
+            value={typedText}
             onChangeText={search.setScanText}
             style={styles.input}
           />
@@ -91,10 +93,7 @@ export function RecognizedTextCard({ search }) {
             onPress={() => setIsEditing(true)}
             style={styles.excerpt}
           >
-            <Excerpt
-              text={request.text}
-              modelRange={result?.request === request ? result.modelRange : null}
-            />
+            <Excerpt text={request.text} modelRange={result.modelRange} />
           </Touchable>
         )}
       </View>

@@ -1,4 +1,5 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
+import { createStore } from 'zustand';
 import { searchLabel } from '../../services/catalog/labelSearch';
 import { getFirstMatch } from '../../services/catalog/searchResult';
 import { searchCatalog } from '../../services/catalog/typedSearch';
@@ -27,25 +28,33 @@ function runRequest(indexes, request) {
  * Holds a typed query or a scanned label, and searches indexes for it.
  *
  * request is { text, imageUri, isScan, kind }. A scan or an empty query resets its kind to
- * options.kind. result is null while nothing is typed. It adds to the search result the request
- * that it answers, which may lag a keystroke behind, and otherKindMatch: a match that the kind
- * excludes, or null.
+ * options.kind. result is null while nothing is typed. It adds to the search result its request and
+ * otherKindMatch: a match that the kind excludes, or null. Text inputs read textStore, so that a
+ * keystroke renders only the input at once and the results in a transition.
  */
 export function useCatalogSearch(indexes, { kind: defaultKind = null, initialQuery = '' }) {
+  const [textStore] = useState(() => createStore(() => ({ text: initialQuery })));
   const [request, setRequest] = useState(() => createRequest(initialQuery, null, defaultKind));
-  const deferredRequest = useDeferredValue(request);
-  const result = useMemo(() => runRequest(indexes, deferredRequest), [deferredRequest, indexes]);
-  const actions = useMemo(
-    () => ({
-      setQuery: (query) =>
-        setRequest(({ kind }) => createRequest(query, null, query === '' ? defaultKind : kind)),
+  const result = useMemo(() => runRequest(indexes, request), [indexes, request]);
+
+  const actions = useMemo(() => {
+    function changeText(text, getRequest) {
+      textStore.setState({ text });
+      startTransition(() => setRequest(getRequest));
+    }
+    return {
+      setQuery: (text) =>
+        changeText(text, ({ kind }) => createRequest(text, null, text === '' ? defaultKind : kind)),
+      setScan({ text, imageUri }) {
+        textStore.setState({ text });
+        setRequest(createRequest(text, imageUri, defaultKind));
+      },
+      setScanText: (text) => changeText(text, (current) => ({ ...current, text })),
       setKind: (kind) => setRequest((current) => ({ ...current, kind })),
-      setScan: ({ text, imageUri }) => setRequest(createRequest(text, imageUri, defaultKind)),
-      setScanText: (text) => setRequest((current) => ({ ...current, text })),
       showMore: () =>
         setRequest((current) => ({ ...current, limit: current.limit * PAGE_GROWTH_FACTOR })),
-    }),
-    [defaultKind],
-  );
-  return { request, result, ...actions };
+    };
+  }, [defaultKind, textStore]);
+
+  return { textStore, request, result, ...actions };
 }

@@ -67,7 +67,7 @@ export function SearchScreen({ route }) {
       shouldScanOnMount={shouldScanOnMount}
       fieldProps={{
         label: t('catalog.search.placeholder'),
-        autoFocus: !shouldScanOnMount && !initialQuery,
+        autoFocus: !shouldScanOnMount && search.result === null,
       }}
       summaryProps={{
         getEntryAction,
