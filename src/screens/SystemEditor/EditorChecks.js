@@ -29,8 +29,10 @@ const CheckList = memo(function CheckList({ checks, system }) {
 
 /**
  * The checks of the part being edited. Their rules open in a sheet, so that the form stays. The
- * list is below the fields and renders after a keystroke's own result.
+ * list is below the fields and renders after a keystroke's own result. checks is null while the
+ * form is invalid.
  */
 export function EditorChecks(listProps) {
-  return <CheckList {...useDeferredValue(listProps)} />;
+  const { checks, system } = useDeferredValue(listProps);
+  return checks === null ? null : <CheckList checks={checks} system={system} />;
 }

@@ -86,7 +86,7 @@ export function SystemEditorScreen({ navigation, route }) {
         ) : null
       }
     >
-      {system ? <EditorChecks checks={checks} system={system} /> : null}
+      <EditorChecks checks={checks} system={system} />
       {editorId === 'inverter' ? (
         <RemoveInverterButton projectId={projectId} context={context} onRemoved={closeEditor} />
       ) : null}

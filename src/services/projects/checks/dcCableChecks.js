@@ -93,18 +93,17 @@ export function checkDcCableSize(context, crossSectionMm2, findFix) {
   ];
 }
 
-/** Returns the smallest DC cable size from minSizeMm2 upward that violates no check, or null. */
-export function findDcCableSize(context, minSizeMm2) {
-  const isSuitable = (sizeMm2) =>
-    sizeMm2 >= minSizeMm2 && !checkDcCableSize(context, sizeMm2).some(isViolated);
-  return getStringCableSizes(context.system.standard).find(isSuitable) ?? null;
+/** Returns the smallest DC cable size that passes isCandidate and violates no check, or null. */
+export function findDcCableSize(context, isCandidate) {
+  const isSuitable = (sizeMm2) => !checkDcCableSize(context, sizeMm2).some(isViolated);
+  return getStringCableSizes(context.system.standard).filter(isCandidate).find(isSuitable) ?? null;
 }
 
 /** Checks drop and ampacity of an inverter's DC cable, each on the input that loads it most. */
 export function checkDcCable(context) {
   const installedSizeMm2 = context.inverter.dcCable.crossSectionMm2;
   const findFix = memoizeLast(() => {
-    const crossSectionMm2 = findDcCableSize(context, installedSizeMm2);
+    const crossSectionMm2 = findDcCableSize(context, (sizeMm2) => sizeMm2 > installedSizeMm2);
     return crossSectionMm2 === null ? null : { code: 'setDcCable', values: { crossSectionMm2 } };
   });
   return checkDcCableSize(context, installedSizeMm2, findFix);

@@ -98,8 +98,10 @@ export function getMaxStringCount(context, rejectedStatuses) {
       maxInverterIscA: maxIscPerMpptA,
       maxInputCurrentA: maxInputCurrentPerMpptA,
     });
-    const fuse = sizeInputFuse(context, stringCount);
-    return !rejectedStatuses.includes(current.status) && !rejectedStatuses.includes(fuse?.status);
+    return (
+      !rejectedStatuses.includes(current.status) &&
+      !rejectedStatuses.includes(sizeInputFuse(context, stringCount)?.status)
+    );
   };
   const upperBound =
     iscA === null || maxIscPerMpptA === null ? input.stringCount : MAX_STRING_COUNT;

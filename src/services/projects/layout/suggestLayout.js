@@ -73,7 +73,9 @@ function sizeCables(system, inverter) {
   const context = createInverterContext(system, inverter);
   const usualSizeMm2 = getUsualDcCableSize(system.standard);
   const dcSizeMm2 =
-    inverter.topology === 'micro' ? usualSizeMm2 : findDcCableSize(context, usualSizeMm2);
+    inverter.topology === 'micro'
+      ? usualSizeMm2
+      : findDcCableSize(context, (sizeMm2) => sizeMm2 >= usualSizeMm2);
   const { crossSectionMm2, breakerA } = sizeCircuit(getAcCircuit(context));
   return {
     ...inverter,

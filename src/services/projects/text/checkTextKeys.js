@@ -154,7 +154,7 @@ export const CHECK_TEXT_KEYS = {
     title: 'projects.checks.selectivity.title',
     problem: 'projects.checks.selectivity.problem',
     rule: 'projects.checks.selectivity.rule',
-    advice: 'projects.advice.gridOperator',
+    advice: 'projects.advice.smallerBreaker',
   },
   mainFuse: {
     title: 'projects.checks.mainFuse.title',
