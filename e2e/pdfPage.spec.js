@@ -2,11 +2,15 @@
 import { pathToFileURL } from 'node:url';
 import { resolveProjectPath } from '../scripts/projectFiles';
 import { createPdfSession } from '../src/services/documents/pdf/createPdfSession';
-import { printManual } from './support/documentSteps';
+import { createPdfPayload, printManual } from './support/documentSteps';
 import { expect, test } from './support/test';
 
 const PAGE_PATH = resolveProjectPath('src/services/documents/generated/pdfViewer.html');
 const EVENT_TARGETS_BY_PLATFORM = { Android: 'document', iOS: 'window' };
+const CHINESE_FONT = `<</Type/Font /Subtype/Type0 /BaseFont/SimSun /Encoding/GBK-EUC-H
+  /DescendantFonts [<</Type/Font /Subtype/CIDFontType2 /BaseFont/SimSun /DW 500
+  /CIDSystemInfo <</Registry (Adobe) /Ordering (GB1) /Supplement 2>>
+  /FontDescriptor <</FontName/SimSun /Flags 6>> >>] >>`;
 
 let manual;
 
@@ -16,8 +20,8 @@ test.beforeAll(async ({ browser }) => {
   manual = await printManual(browser);
 });
 
-async function openManual(page, eventTarget = 'document') {
-  const { buffer, mimeType } = manual;
+async function openManual(page, { eventTarget = 'document', file = manual } = {}) {
+  const { buffer, mimeType } = file;
   const files = {
     getStoredUri: (name) => name,
     readBytes: async (uri, offset, length) => buffer.subarray(offset, offset + length),
@@ -65,11 +69,19 @@ async function pinchOut(page, { x, y }, scale) {
 
 for (const [platform, eventTarget] of Object.entries(EVENT_TARGETS_BY_PLATFORM)) {
   test(`extracts text with the message events of ${platform}`, async ({ page }) => {
-    const { session } = await openManual(page, eventTarget);
+    const { session } = await openManual(page, { eventTarget });
 
     expect(await session.getPageText(27)).toContain('Zulässige Klemmbereiche für CS6K-300MS');
   });
 }
+
+test('extracts Latin text that is set in a Chinese font', async ({ page }) => {
+  const file = createPdfPayload('Datasheet.pdf', ['Max. 550 V'], { font: CHINESE_FONT });
+
+  const { session } = await openManual(page, { file });
+
+  expect(await session.getPageText(1)).toBe('Max. 550 V');
+});
 
 test('a pinch zooms around the point between the fingers', async ({ page }) => {
   const { session, view } = await openManual(page);

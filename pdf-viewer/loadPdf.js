@@ -15,6 +15,13 @@ class EmbeddedFontFactory {
   }
 }
 
+/** Without its character map, pdf.js omits all text in a CJK font, even digits and units. */
+class EmbeddedCMapFactory {
+  async fetch({ name }) {
+    return { cMapData: toByteArray(getEmbeddedText(`${name}.bcmap`)), isCompressed: true };
+  }
+}
+
 class BridgeTransport extends PDFDataRangeTransport {
   constructor(sizeBytes, readRange) {
     super(sizeBytes, null);
@@ -47,6 +54,7 @@ export function loadPdf(sizeBytes, readRange) {
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,
+    CMapReaderFactory: EmbeddedCMapFactory,
     StandardFontDataFactory: EmbeddedFontFactory,
     worker: new PDFWorker({ port: worker }),
   });

@@ -4,11 +4,13 @@ const IS_LATIN1 = true;
 const CATALOG_ID = 1;
 const PAGE_TREE_ID = 2;
 const FIRST_PAGE_ID = 3;
-const FONT_RESOURCES = ['Helvetica', 'Helvetica-Bold']
-  .map((name) => `/${name} <</Type/Font/Subtype/Type1/BaseFont/${name}/Encoding/WinAnsiEncoding>>`)
-  .join(' ');
+const FONT_NAMES = ['Helvetica', 'Helvetica-Bold'];
 /** A standard security handler whose user password is not the empty one. */
 const ENCRYPTION_ENTRIES = `/ID [<01> <01>] /Encrypt <</Filter/Standard /V 1 /R 2 /P -4 /O <${'ab'.repeat(32)}> /U <${'cd'.repeat(32)}>>>`;
+
+function createStandardFont(name) {
+  return `<</Type/Font/Subtype/Type1/BaseFont/${name}/Encoding/WinAnsiEncoding>>`;
+}
 
 function createPageContent(pageText) {
   const operators = pageText
@@ -22,7 +24,8 @@ function createPageContent(pageText) {
   return ['0.07 0.11 0.17 rg 56 734 483 1.5 re f', ...operators].join('\n');
 }
 
-function createObjects(pageTexts) {
+function createObjects(pageTexts, font) {
+  const fonts = FONT_NAMES.map((name) => `/${name} ${font ?? createStandardFont(name)}`).join(' ');
   const pageIds = pageTexts.map((_, pageIndex) => FIRST_PAGE_ID + 2 * pageIndex);
   const pageObjects = pageTexts.flatMap((pageText, pageIndex) => {
     const content = createPageContent(pageText);
@@ -34,14 +37,18 @@ function createObjects(pageTexts) {
   const kids = pageIds.map((id) => `${id} 0 R`).join(' ');
   return [
     `<</Type/Catalog /Pages ${PAGE_TREE_ID} 0 R>>`,
-    `<</Type/Pages /Count ${pageIds.length} /Kids [${kids}] /MediaBox [0 0 595 842] /Resources <</Font <<${FONT_RESOURCES}>>>>>>`,
+    `<</Type/Pages /Count ${pageIds.length} /Kids [${kids}] /MediaBox [0 0 595 842] /Resources <</Font <<${fonts}>>>>>>`,
     ...pageObjects,
   ];
 }
 
-/** Returns an A4 PDF with one page per Latin-1 text. The first line of a text is its heading. */
-export function createSamplePdf(pageTexts, { isEncrypted = false } = {}) {
-  const objects = createObjects(pageTexts);
+/**
+ * Returns an A4 PDF with one page per Latin-1 text. The first line of a text is its heading.
+ *
+ * @param {string} [options.font] A PDF font dictionary that replaces Helvetica.
+ */
+export function createSamplePdf(pageTexts, { isEncrypted = false, font = null } = {}) {
+  const objects = createObjects(pageTexts, font);
   let body = '%PDF-1.4\n';
   let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
   objects.forEach((object, index) => {

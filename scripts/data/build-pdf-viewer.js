@@ -1,12 +1,17 @@
 /** Bundles pdf-viewer/ and pdf.js into one HTML asset that needs no other file and no network. */
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { build } from 'esbuild';
 import { resolveProjectPath, writeProjectFile } from '../projectFiles';
 
 const OUTPUT_PATH = 'src/services/documents/generated/pdfViewer.html';
 const BROWSER_TARGETS = ['chrome103', 'safari16.4'];
-const FONT_FILE_NAMES = ['FoxitSymbol.pfb', 'FoxitDingbats.pfb'];
+const PDFJS_DIRECTORY = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const FONT_FILE_PATTERN = /^Foxit(Symbol|Dingbats)\.pfb$/;
+/** PDF predefines no UTF-8 or UTF-32 character map. */
+const CMAP_FILE_PATTERN = /^(?!.*UTF(8|32)).*\.bcmap$/;
+const LICENSE_PATHS = ['LICENSE', 'cmaps/LICENSE', 'standard_fonts/LICENSE_FOXIT'];
 
 async function bundleFile(entryPath) {
   const { outputFiles } = await build({
@@ -39,9 +44,16 @@ function createContentSecurityPolicy(script) {
   ].join('; ');
 }
 
-function createFontElement(fileName) {
-  const fontPath = require.resolve(`pdfjs-dist/standard_fonts/${fileName}`);
-  return `<script type="text/plain" id="${fileName}">${readFileSync(fontPath, 'base64')}</script>`;
+/** Returns one base64 element per matching file of pdf.js, with the file name as its id. */
+function createDataElements(directoryName, filePattern) {
+  const directory = path.join(PDFJS_DIRECTORY, directoryName);
+  return readdirSync(directory)
+    .filter((fileName) => filePattern.test(fileName))
+    .map((fileName) => {
+      const base64 = readFileSync(path.join(directory, fileName), 'base64');
+      return `<script type="text/plain" id="${fileName}">${base64}</script>`;
+    })
+    .join('\n');
 }
 
 export async function buildData() {
@@ -50,6 +62,9 @@ export async function buildData() {
     bundleFile(require.resolve('pdfjs-dist/legacy/build/pdf.worker.mjs')),
     bundleFile(resolveProjectPath('pdf-viewer/styles.css')),
   ]);
+  const licenses = LICENSE_PATHS.map((name) =>
+    readFileSync(path.join(PDFJS_DIRECTORY, name), 'utf8'),
+  );
   const html = `<!doctype html>
 <html>
 <head>
@@ -60,7 +75,9 @@ export async function buildData() {
 </head>
 <body>
 <div id="viewer-container"><div class="pdfViewer"></div></div>
-${FONT_FILE_NAMES.map(createFontElement).join('\n')}
+${createDataElements('standard_fonts', FONT_FILE_PATTERN)}
+${createDataElements('cmaps', CMAP_FILE_PATTERN)}
+<script type="text/plain" id="licenses">${licenses.join('\n')}</script>
 <script type="text/plain" id="worker-source">${workerScript}</script>
 <script>${script}</script>
 </body>
