@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCardItem } from '../../components/ListCard';
+import { NoMatchState } from '../../components/NoMatchState';
 import { useI18n, useRecords } from '../../components/providers/ServicesProvider';
 import { Screen, ScreenFrame, ScreenList } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -55,15 +56,9 @@ const SavedList = memo(function SavedList({ calculations, query, onQueryChange }
       renderItem={renderItem}
       windowSize={5}
       ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('common.saved.noMatchTitle')}
+        <NoMatchState
           message={t('common.saved.noMatchMessage')}
-          action={{
-            variant: 'secondary',
-            label: t('common.saved.showAll'),
-            onPress: () => onQueryChange(''),
-          }}
+          action={{ label: t('common.saved.showAll'), onPress: () => onQueryChange('') }}
         />
       }
     />
