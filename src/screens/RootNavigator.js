@@ -2,14 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../components/theme/useTheme';
-import { CATALOG_ROUTES } from './routes/catalogRoutes';
-import { CIRCUITS_ROUTES } from './routes/circuitsRoutes';
-import { CLIMATE_ROUTES } from './routes/climateRoutes';
-import { DOCUMENTS_ROUTES } from './routes/documentsRoutes';
-import { EQUIPMENT_ROUTES } from './routes/equipmentRoutes';
-import { PLATFORM_ROUTES } from './routes/platformRoutes';
-import { PROJECTS_ROUTES } from './routes/projectsRoutes';
-import { STRINGS_ROUTES } from './routes/stringsRoutes';
 
 // Each screen's modules are evaluated when it first opens, which keeps them out of startup.
 const SCREEN_LOADERS = {
@@ -22,14 +14,31 @@ const SCREEN_LOADERS = {
   Saved: () => require('./Saved/SavedScreen').SavedScreen,
   Settings: () => require('./Settings/SettingsScreen').SettingsScreen,
   About: () => require('./About/AboutScreen').AboutScreen,
-  ...CATALOG_ROUTES,
-  ...CIRCUITS_ROUTES,
-  ...CLIMATE_ROUTES,
-  ...DOCUMENTS_ROUTES,
-  ...EQUIPMENT_ROUTES,
-  ...PLATFORM_ROUTES,
-  ...PROJECTS_ROUTES,
-  ...STRINGS_ROUTES,
+  LocationPicker: () => require('../LocationPicker/LocationPickerScreen').LocationPickerScreen,
+  Optimizer: () => require('../Optimizer/OptimizerScreen').OptimizerScreen,
+  OptimizerModule: () => require('../OptimizerModule/OptimizerModuleScreen').OptimizerModuleScreen,
+  Search: () => require('../Search/SearchScreen').SearchScreen,
+  SpecSheet: () => require('../SpecSheet/SpecSheetScreen').SpecSheetScreen,
+  EquipmentPicker: () => require('../EquipmentPicker/EquipmentPickerScreen').EquipmentPickerScreen,
+  Scan: () => require('../Scan/ScanScreen').ScanScreen,
+  MyEquipment: () => require('../MyEquipment/MyEquipmentScreen').MyEquipmentScreen,
+  EquipmentEditor: () => require('../EquipmentEditor/EquipmentEditorScreen').EquipmentEditorScreen,
+  Documents: () => require('../Documents/DocumentsScreen').DocumentsScreen,
+  DocumentViewer: () => require('../DocumentViewer/DocumentViewerScreen').DocumentViewerScreen,
+  RenameDocument: () => require('../RenameDocument/RenameDocumentScreen').RenameDocumentScreen,
+  Backup: () => require('../Backup/BackupScreen').BackupScreen,
+  Restore: () => require('../Restore/RestoreScreen').RestoreScreen,
+  Projects: () => require('../Projects/ProjectsScreen').ProjectsScreen,
+  NewProject: () => require('../ProjectDetails/NewProjectScreen').NewProjectScreen,
+  ProjectDetails: () => require('../ProjectDetails/ProjectDetailsScreen').ProjectDetailsScreen,
+  Project: () => require('../Project/ProjectScreen').ProjectScreen,
+  SystemChecks: () => require('../SystemChecks/SystemChecksScreen').SystemChecksScreen,
+  CheckDetail: () => require('../CheckDetail/CheckDetailScreen').CheckDetailScreen,
+  InverterInputs: () => require('../InverterInputs/InverterInputsScreen').InverterInputsScreen,
+  SystemEditor: () => require('../SystemEditor/SystemEditorScreen').SystemEditorScreen,
+  SuggestLayout: () => require('../SuggestLayout/SuggestLayoutScreen').SuggestLayoutScreen,
+  StringTest: () => require('../StringTest/StringTestScreen').StringTestScreen,
+  TestDetails: () => require('../TestDetails/TestDetailsScreen').TestDetailsScreen,
 };
 
 const Stack = createStackNavigator();

@@ -1,3 +1,0 @@
-export const CLIMATE_ROUTES = {
-  LocationPicker: () => require('../LocationPicker/LocationPickerScreen').LocationPickerScreen,
-};

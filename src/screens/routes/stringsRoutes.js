@@ -1,4 +1,0 @@
-export const STRINGS_ROUTES = {
-  Optimizer: () => require('../Optimizer/OptimizerScreen').OptimizerScreen,
-  OptimizerModule: () => require('../OptimizerModule/OptimizerModuleScreen').OptimizerModuleScreen,
-};
