@@ -30,6 +30,7 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/default': 'error',
+      'import/no-unresolved': ['error', { commonjs: true }],
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'react/jsx-no-leaked-render': ['error', { validStrategies: ['ternary'] }],
