@@ -30,7 +30,7 @@ export async function addInitialData(services, options) {
     await stores.settings.getState().updateSettings(settings);
   }
   for (const [storeName, storeRecords] of Object.entries(records ?? {})) {
-    await Promise.all(storeRecords.map(stores[storeName].getState().putRecord));
+    await stores[storeName].getState().putRecords(storeRecords);
   }
   for (const area of SAMPLE_AREAS.filter((name) => samples.includes(name))) {
     await SAMPLE_WRITERS[area]({ stores, services });

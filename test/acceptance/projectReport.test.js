@@ -9,7 +9,7 @@ async function renderProject() {
     now: '2026-06-20T12:00:00',
     settings: { companyName: 'Noorderlicht Solar', companyLogo: COMPANY_LOGO },
     async seedStores(stores) {
-      await stores.projects.getState().putRecord(buildTestedProject());
+      await stores.projects.getState().putRecords([buildTestedProject()]);
       await addCalculation(stores, {
         tool: 'inverterAdvice',
         name: 'Own',

@@ -25,7 +25,8 @@ async function openTestRecord() {
 async function renderTestRecord(projectFields) {
   const services = await renderApp({
     now: '2026-06-20T12:00:00',
-    seedStores: (stores) => stores.projects.getState().putRecord(buildTestedProject(projectFields)),
+    seedStores: (stores) =>
+      stores.projects.getState().putRecords([buildTestedProject(projectFields)]),
   });
   await openTestRecord();
   return services;

@@ -1,9 +1,8 @@
-import { BACKUP_MIME_TYPE } from '../../services/backup/backupFormat';
 import { useAction } from '../hooks/useAction';
 import { useServices } from '../providers/ServicesProvider';
 
-/** Mail and messaging apps store a ZIP attachment under any of these types. */
-const MIME_TYPES = [BACKUP_MIME_TYPE, 'application/x-zip-compressed', 'application/octet-stream'];
+/** People rename a ZIP to pass a mail filter, and messaging apps change its type. */
+const MIME_TYPES = ['*/*'];
 
 /** Returns [pickBackup, isPicking]. onPicked(pickedFile) is not called if the user cancels. */
 export function useBackupPicker(onPicked) {

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { getRecordKindRows } from '../../components/backup/recordKindRows';
+import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
@@ -36,16 +37,26 @@ export const RestorePlanList = memo(function RestorePlanList({ plan }) {
   }
 
   return (
-    <ListCard>
-      {getRecordKindRows(t).map(renderKindRow)}
-      {plan.hasAddedSettings ? (
-        <ListRow
-          accessible
-          icon="cog-outline"
-          title={t('common.settings.title')}
-          subtitle={t('backup.restore.settings')}
+    <>
+      <ListCard>
+        {getRecordKindRows(t).map(renderKindRow)}
+        {plan.hasAddedSettings ? (
+          <ListRow
+            accessible
+            icon="cog-outline"
+            title={t('common.settings.title')}
+            subtitle={t('backup.restore.settings')}
+          />
+        ) : null}
+      </ListCard>
+      {plan.conflictCount > 0 ? (
+        <Banner
+          tone="warning"
+          icon="content-copy"
+          title={t('backup.restore.conflictTitle', { count: plan.conflictCount })}
+          message={t('backup.restore.conflictMessage')}
         />
       ) : null}
-    </ListCard>
+    </>
   );
 });

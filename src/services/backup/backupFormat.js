@@ -3,6 +3,7 @@ import { calculationSchema } from '../calculators/calculationSchema';
 import { getDocumentFileNames } from '../documents/documentFiles';
 import { documentSchema } from '../documents/documentSchema';
 import { equipmentSchema, getEquipmentFileNames } from '../equipment/equipmentSchema';
+import { getCopyName } from '../projects/projectActions';
 import { projectSchema } from '../projects/projectSchema';
 import { storedSettingsSchema } from '../settings/settingsSchema';
 
@@ -10,10 +11,18 @@ export const FORMAT_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/zip';
 export const MANIFEST_ENTRY_NAME = 'kilopeak-backup.json';
 
-/** In restore order: a calculation refers to its project. */
+/**
+ * In restore order: a calculation refers to its project. A kind with getCopyName(name, records)
+ * keeps both versions of a record that was edited on two phones.
+ */
 export const RECORD_KINDS = [
-  { kind: 'projects', schema: projectSchema, getFileNames: () => [] },
-  { kind: 'calculations', schema: calculationSchema, getFileNames: () => [] },
+  { kind: 'projects', schema: projectSchema, getFileNames: () => [], getCopyName },
+  {
+    kind: 'calculations',
+    schema: calculationSchema,
+    getFileNames: () => [],
+    getCopyName: (name) => name,
+  },
   { kind: 'equipment', schema: equipmentSchema, getFileNames: getEquipmentFileNames },
   { kind: 'documents', schema: documentSchema, getFileNames: getDocumentFileNames },
 ];

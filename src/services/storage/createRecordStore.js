@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../errors/AppError';
 import { createTaskQueue } from './createTaskQueue';
 import { readStoredValues } from './readStoredValues';
+import { createWriterId, incrementVersionVector } from './versionVector';
 
 /**
  * Creates the store of one record kind, persisted as one key per record (`<kind>/<id>`).
@@ -12,6 +13,7 @@ import { readStoredValues } from './readStoredValues';
 export function createRecordStore({ keyValueStorage, clock }, kind, schema) {
   const keyPrefix = `${kind}/`;
   const enqueueTask = createTaskQueue();
+  const writerId = createWriterId();
 
   return createStore((setState, getState) => {
     function getOtherRecords(id) {
@@ -60,13 +62,13 @@ export function createRecordStore({ keyValueStorage, clock }, kind, schema) {
             throw new AppError('common.errors.recordMissing', `No record at ${keyPrefix}${id}`);
           }
           const fields = typeof changes === 'function' ? changes(record) : changes;
-          return writeRecord({ ...record, ...fields, updatedAt: clock.getNow().toISOString() });
+          return writeRecord({
+            ...record,
+            ...fields,
+            updatedAt: clock.getNow().toISOString(),
+            versionVector: incrementVersionVector(record, writerId),
+          });
         });
-      },
-
-      /** Stores a complete record with its own id and timestamps. */
-      putRecord(record) {
-        return enqueueTask(() => writeRecord(record));
       },
 
       /** Stores complete records with their own ids and timestamps, in one state change. */

@@ -5,4 +5,6 @@ export const RECORD_ENTRIES = {
   id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
   updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  /** Absent until the first update. See versionVector.js. */
+  versionVector: v.optional(v.record(v.string(), v.number())),
 };
