@@ -1,17 +1,27 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { describeResult } from '../../services/calculators/describeResult';
 import { buildCalculationReport } from '../../services/reports/buildCalculationReport';
+import { ChartCard } from '../charts/ChartCard';
+import { Deferred } from '../Deferred';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { useI18n } from '../providers/ServicesProvider';
 import { CalculationFooter } from './CalculationFooter';
 import { LiveResultScreen } from './LiveResultScreen';
-import { ChartList, FindingList, ResultDetails } from './ResultDetails';
+import { FindingList, ResultDetails } from './ResultDetails';
 
 /**
  * A calculator's whole screen: live result, findings, fields, details, formula, PDF and Save.
  *
+ * @param {{ icon: string, label: string, onPress: Function }} props.headerAction
  * @param {boolean} [props.hasChartsFirst] Shows the charts above the fields.
  */
-export function CalculatorLayout({ calculator, form, title, actions, hasChartsFirst = false }) {
+export function CalculatorLayout({
+  calculator,
+  form,
+  title,
+  headerAction,
+  hasChartsFirst = false,
+}) {
   const i18n = useI18n();
   const { inputs, isValid } = form;
   const { applyChanges } = form.actions;
@@ -23,9 +33,10 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
     () => (result ? describeResult(calculator, inputs, result, i18n) : null),
     [calculator, inputs, result, i18n],
   );
-  // Charts and details render after the frame that answers a keystroke.
-  const deferredView = useDeferredValue(view);
-  const chartList = deferredView ? <ChartList charts={deferredView.charts} /> : null;
+  const { icon, label } = headerAction;
+  const onPress = useStableCallback(headerAction.onPress);
+  const actions = useMemo(() => [{ icon, label, onPress }], [icon, label, onPress]);
+  const chartCards = view?.charts.map((chart) => <ChartCard key={chart.title} chart={chart} />);
 
   return (
     <LiveResultScreen
@@ -43,7 +54,7 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
               onApplyFix={applyChanges}
             />
           ) : null}
-          {hasChartsFirst ? chartList : null}
+          {hasChartsFirst ? <Deferred>{chartCards}</Deferred> : null}
         </>
       }
       footer={
@@ -55,8 +66,10 @@ export function CalculatorLayout({ calculator, form, title, actions, hasChartsFi
         />
       }
     >
-      {hasChartsFirst ? null : chartList}
-      {deferredView ? <ResultDetails view={deferredView} onApplyFix={applyChanges} /> : null}
+      <Deferred>
+        {hasChartsFirst ? null : chartCards}
+        {view ? <ResultDetails view={view} onApplyFix={applyChanges} /> : null}
+      </Deferred>
     </LiveResultScreen>
   );
 }

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-import { ChartCard } from '../charts/ChartCard';
 import { useI18n } from '../providers/ServicesProvider';
 import { FindingBanner } from '../results/FindingBanner';
 import { ValueList } from '../results/ValueList';
@@ -15,12 +13,8 @@ export function FindingList({ findings, severities, onApplyFix }) {
     ));
 }
 
-export const ChartList = memo(function ChartList({ charts }) {
-  return charts.map((chart) => <ChartCard key={chart.title} chart={chart} />);
-});
-
 /** The parts of a described result that follow the fields. */
-export const ResultDetails = memo(function ResultDetails({ view, onApplyFix }) {
+export function ResultDetails({ view, onApplyFix }) {
   const { t } = useI18n();
   return (
     <>
@@ -35,4 +29,4 @@ export const ResultDetails = memo(function ResultDetails({ view, onApplyFix }) {
       <FindingList findings={view.findings} severities={['info']} onApplyFix={onApplyFix} />
     </>
   );
-});
+}

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { ChipRow } from '../Chip';
+import { Deferred } from '../Deferred';
 import { useLayout } from '../hooks/useLayout';
 import { Icon } from '../Icon';
 import { STATUS_ICONS } from '../StatusBadge';
@@ -80,15 +81,17 @@ export function CardsField({ field, actions }) {
           scrollRef.current?.scrollTo({ x: centeredOffset, animated: false })
         }
       >
-        {field.options.map((option, index) => (
-          <OptionCard
-            key={option.value}
-            option={option}
-            width={cardWidth}
-            isSelected={index === selectedIndex}
-            onPress={() => selectValue(option.value)}
-          />
-        ))}
+        <Deferred>
+          {field.options.map((option, index) => (
+            <OptionCard
+              key={option.value}
+              option={option}
+              width={cardWidth}
+              isSelected={index === selectedIndex}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </Deferred>
       </ChipRow>
     </View>
   );

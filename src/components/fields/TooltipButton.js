@@ -1,14 +1,11 @@
+import { memo } from 'react';
 import { IconButton } from '../IconButton';
 import { useDialogs } from '../providers/DialogProvider';
 import { useI18n } from '../providers/ServicesProvider';
 
-/** The "i" of a field. Renders nothing for a field without a tooltip. */
-export function TooltipButton({ field: { label, tooltip }, style }) {
+const InfoButton = memo(function InfoButton({ label, tooltip, style }) {
   const { t } = useI18n();
   const { showInfo } = useDialogs();
-  if (!tooltip) {
-    return null;
-  }
   return (
     <IconButton
       icon="information-outline"
@@ -19,4 +16,9 @@ export function TooltipButton({ field: { label, tooltip }, style }) {
       style={style}
     />
   );
+});
+
+/** The "i" of a field. Renders nothing for a field without a tooltip. */
+export function TooltipButton({ field: { label, tooltip }, style }) {
+  return tooltip ? <InfoButton label={label} tooltip={tooltip} style={style} /> : null;
 }

@@ -11,13 +11,11 @@ export function AdviceResultScreen({ navigation, route }) {
       calculator={pvAdviceCalculator}
       form={form}
       title={t('advice.result.title')}
-      actions={[
-        {
-          icon: 'home-outline',
-          label: t('common.actions.home'),
-          onPress: () => navigation.popTo('Home'),
-        },
-      ]}
+      headerAction={{
+        icon: 'home-outline',
+        label: t('common.actions.home'),
+        onPress: () => navigation.popTo('Home'),
+      }}
       hasChartsFirst
     />
   );

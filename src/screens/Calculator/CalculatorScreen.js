@@ -25,7 +25,7 @@ export function CalculatorScreen({ route }) {
       calculator={calculator}
       form={form}
       title={t(getTool(calculator.id).nameKey)}
-      actions={[{ icon: 'restore', label: t('common.actions.reset'), onPress: resetForm }]}
+      headerAction={{ icon: 'restore', label: t('common.actions.reset'), onPress: resetForm }}
     />
   );
 }
