@@ -2,6 +2,7 @@ import { scoreYieldCases } from '../../../bench/scoreYieldCases';
 import { findSiteByName } from '../../../test/findSiteByName';
 import referenceCases from '../../../test/fixtures/yield-reference.json';
 import { calculateRoofYield, simulateGeneration } from './roofYield';
+import { getSites } from './sites';
 
 const BERLIN = findSiteByName('Berlin');
 const SOUTH_FACE = { kwp: 1, tiltDeg: 35, azimuthDeg: 180 };
@@ -25,6 +26,21 @@ describe('calculateRoofYield against hourly pvlib 0.16.1 results on the same wea
 
   it('has no annual error above 5%', () => {
     expect(score.maxErrorPercent).toBeLessThanOrEqual(5);
+  });
+});
+
+describe('scoreYieldCases', () => {
+  it.each(['Maine', 'Oregon'])('identifies Portland, %s by its monthly shares', (region) => {
+    const site = getSites().find((row) => row.name === 'Portland' && row.region === region);
+    const referenceCase = {
+      siteName: 'Portland',
+      countryCode: 'US',
+      ...SOUTH_FACE,
+      annualKwhPerKwp: 1200,
+      monthlyKwhPerKwp: calculateYield({ site }).monthlyKwh,
+    };
+
+    expect(scoreYieldCases([referenceCase]).scoredCases[0].site).toBe(site);
   });
 });
 

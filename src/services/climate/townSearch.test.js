@@ -27,8 +27,24 @@ describe('searchTowns', () => {
     ['Portland, ME', 'Portland, Maine, US'],
     ['Valencia Spanien', 'Valencia, Comunidad Valenciana, ES'],
     ['amst', 'Amsterdam, Noord-Holland, NL'],
+    ['Sta. Maria RS', 'Santa Maria, Rio Grande do Sul, BR'],
+    ['Tangara da Serra', 'Tangará da Serra, Mato Grosso, BR'],
   ])('ranks first for "%s": %s', (query, expectedName) => {
     expect(formatLocationName(searchTowns(query)[0])).toBe(expectedName);
+  });
+
+  it.each([
+    ['Hauptstraße 5, D-80331 München', 'München, Bayern, DE'],
+    ['Köln-Porz', 'Köln, Nordrhein-Westfalen, DE'],
+    ['Frankfurt an der Oder', 'Frankfurt (Oder), Brandenburg, DE'],
+    ['Marbella, Málaga', 'Marbella, Andalucía, ES'],
+    ['123 Main St, Springfield, IL', 'Springfield, Illinois, US'],
+  ])('finds the town in the address "%s": %s', (query, expectedName) => {
+    expect(formatLocationName(searchTowns(query)[0])).toBe(expectedName);
+  });
+
+  it('lists a town that is in both source packages once', () => {
+    expect(searchTowns('Amersfoort')).toHaveLength(1);
   });
 
   it('ranks a town in homeCountryCode above a larger one of the same name', () => {

@@ -37,3 +37,8 @@ export function createSearchKey(names) {
   const phrases = new Set(names.map((name) => splitTownWords(name).join(' ')));
   return `, ${[...phrases].join(', ')},`;
 }
+
+/** Returns the words of each name in searchKey. */
+export function splitSearchKey(searchKey) {
+  return searchKey.match(/[a-z][a-z ]*/g).map((name) => name.split(' '));
+}
