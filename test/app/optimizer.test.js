@@ -148,6 +148,17 @@ describe('Optimizer module check', () => {
     expect(screen.getAllByText('Enter a value')).toHaveLength(4);
   });
 
+  it('refuses a coefficient in V/°C', async () => {
+    await openOptimizer('P370');
+    await pressButton('Check against the module');
+    await chooseEquipment('Choose a module', 'CS6K-300MS');
+    await enterText('Voc coefficient', '-0.12');
+
+    await pressButton('Check replacements');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This looks like V\/°C/);
+  });
+
   it('asks before discarding typed values', async () => {
     await openOptimizer('P505');
     await pressButton('Check against the module');

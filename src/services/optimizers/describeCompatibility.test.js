@@ -25,11 +25,11 @@ describe('describeCompatibility', () => {
     expect(JSON.stringify(descriptions)).not.toMatch(/undefined|NaN|%\{|"optimizer\.\w/);
   });
 
-  it('merges the firmware versions into one condition', () => {
+  it('merges the firmware versions into one dated condition', () => {
     const [{ conditions }] = describeModel('P370').replacements;
 
     expect(conditions.filter(({ code }) => code === 'minFirmware')).toMatchObject([
-      { detail: 'LCD ≥ 3.2537 · SetApp ≥ 4.8' },
+      { detail: 'LCD ≥ 3.2537 · SetApp ≥ 4.8 (Dec 2021)' },
     ]);
   });
 

@@ -1,6 +1,13 @@
-/** isGeneral marks good practice for any exchange, as opposed to a requirement of one pair. */
+/**
+ * isGeneral marks good practice for any exchange, as opposed to a requirement of one pair.
+ * isCritical marks a requirement under which the new unit is not a like-for-like replacement.
+ */
 const CONDITIONS_BY_CODE = {
-  wholeStringOnly: { icon: 'select-group', textKey: 'optimizer.conditions.wholeStringOnly' },
+  wholeStringOnly: {
+    icon: 'select-group',
+    textKey: 'optimizer.conditions.wholeStringOnly',
+    isCritical: true,
+  },
   minFirmware: { icon: 'update', textKey: 'optimizer.conditions.minFirmware' },
   extensionCable: { icon: 'connection', textKey: 'optimizer.conditions.extensionCable' },
   stringDesignRules: { icon: 'ruler', textKey: 'optimizer.conditions.stringDesignRules' },
@@ -12,8 +19,16 @@ const CONDITIONS_BY_CODE = {
     icon: 'numeric-1-box-outline',
     textKey: 'optimizer.conditions.singleInputVersionOnly',
   },
-  tighterInputLimit: { icon: 'alert-outline', textKey: 'optimizer.conditions.tighterInputLimit' },
-  modulesInSeries: { icon: 'link-variant', textKey: 'optimizer.conditions.modulesInSeries' },
+  tighterInputLimit: {
+    icon: 'alert-outline',
+    textKey: 'optimizer.conditions.tighterInputLimit',
+    isCritical: true,
+  },
+  modulesInSeries: {
+    icon: 'link-variant',
+    textKey: 'optimizer.conditions.modulesInSeries',
+    isCritical: true,
+  },
   requiresEquipment: { icon: 'access-point', textKey: 'optimizer.conditions.requiresEquipment' },
   unitCount: { icon: 'content-copy', textKey: 'optimizer.conditions.unitCount' },
   shortUnusedInput: { icon: 'link-variant', textKey: 'optimizer.conditions.shortUnusedInput' },
@@ -55,20 +70,31 @@ const LIMITS_BY_FIELD = {
 };
 
 const INTERFACE_NAMES = { lcd: 'LCD', setApp: 'SetApp' };
+/** The date of all minFirmware versions; the source that a pair shows can be newer. */
+const FIRMWARE_DATE = '2021-12';
 
-/** Returns the line that gives the values of condition, or null if it has none. */
-function formatDetail(condition, { t, formatQuantity }) {
+function formatLimitChange({ field, newValue, oldValue }, { t, formatQuantity }) {
+  const { labelKey, unit } = LIMITS_BY_FIELD[field];
+  return t('optimizer.conditions.limitChange', {
+    limit: t(labelKey),
+    newValue: formatQuantity(newValue, unit),
+    oldValue: formatQuantity(oldValue, unit),
+  });
+}
+
+/** Returns the line that gives the values of conditions with one code; null if they have none. */
+function formatDetail(conditions, i18n) {
+  const { t, formatQuantity, formatCalendarDate } = i18n;
+  const [condition] = conditions;
   switch (condition.code) {
-    case 'minFirmware':
-      return `${INTERFACE_NAMES[condition.inverterInterface]} ≥ ${condition.version}`;
-    case 'tighterInputLimit': {
-      const { labelKey, unit } = LIMITS_BY_FIELD[condition.field];
-      return t('optimizer.conditions.limitChange', {
-        limit: t(labelKey),
-        newValue: formatQuantity(condition.newValue, unit),
-        oldValue: formatQuantity(condition.oldValue, unit),
-      });
+    case 'minFirmware': {
+      const versions = conditions.map(
+        ({ inverterInterface, version }) => `${INTERFACE_NAMES[inverterInterface]} ≥ ${version}`,
+      );
+      return `${versions.join(' · ')} (${formatCalendarDate(FIRMWARE_DATE)})`;
     }
+    case 'tighterInputLimit':
+      return conditions.map((limitChange) => formatLimitChange(limitChange, i18n)).join(' · ');
     case 'modulesInSeries':
       return t('optimizer.conditions.maxCombinedVoc', {
         voltage: formatQuantity(condition.maxCombinedVocV, 'V'),
@@ -81,23 +107,23 @@ function formatDetail(condition, { t, formatQuantity }) {
 }
 
 /**
- * Returns { code, icon, text, detail, isGeneral } for each distinct code of conditions.
+ * Returns { code, icon, text, detail, isGeneral, isCritical } for each distinct code of conditions.
  * confirmWithManufacturer is omitted, because the evidence text of a replacement includes it.
  */
 export function describeConditions(conditions, i18n) {
   const codes = new Set(conditions.map((condition) => condition.code));
   codes.delete('confirmWithManufacturer');
   return [...codes].map((code) => {
-    const { icon, textKey, isGeneral = false } = CONDITIONS_BY_CODE[code];
+    const { icon, textKey, isGeneral = false, isCritical = false } = CONDITIONS_BY_CODE[code];
     const conditionsWithCode = conditions.filter((condition) => condition.code === code);
-    const details = conditionsWithCode.map((condition) => formatDetail(condition, i18n));
     const [{ count: unitCount, inputNumber }] = conditionsWithCode;
     return {
       code,
       icon,
       isGeneral,
+      isCritical,
       text: i18n.t(textKey, { unitCount, inputNumber }),
-      detail: details.filter(Boolean).join(' · ') || null,
+      detail: formatDetail(conditionsWithCode, i18n),
     };
   });
 }

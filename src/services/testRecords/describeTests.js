@@ -1,4 +1,5 @@
 import { getStatusName } from '../calculators/getStatusName';
+import { describeTestFinding } from './describeTestFinding';
 import { getInsulationRequirement } from './insulationTest';
 import { ISC_TOLERANCE_PERCENT } from './iscTest';
 import { OBSERVATION_KEYS } from './measurementForm';
@@ -14,37 +15,6 @@ const TITLE_KEYS = {
   voc: 'testRecord.tests.voc',
   isc: 'testRecord.tests.isc',
   insulation: 'testRecord.tests.insulation',
-};
-
-const FINDING_KEYS = {
-  polarityReversed: 'testRecord.findings.polarityReversed',
-  earthOpen: 'testRecord.findings.earthOpen',
-  openCircuit: 'testRecord.findings.openCircuit',
-  missingModules: 'testRecord.findings.missingModules',
-  extraModules: 'testRecord.findings.extraModules',
-  reversedModule: 'testRecord.findings.reversedModule',
-  bypassDiodes: 'testRecord.findings.bypassDiodes',
-  vocLow: 'testRecord.findings.vocLow',
-  vocHigh: 'testRecord.findings.vocHigh',
-  vocSlightlyOff: 'testRecord.findings.vocSlightlyOff',
-  belowIdenticalString: 'testRecord.findings.belowIdenticalString',
-  fullSunAssumed: 'testRecord.findings.fullSunAssumed',
-  aboveInverterMax: 'testRecord.findings.aboveInverterMax',
-  missingOptimizers: 'testRecord.findings.missingOptimizers',
-  extraOptimizers: 'testRecord.findings.extraOptimizers',
-  unsafeVoltage: 'testRecord.findings.unsafeVoltage',
-  unknownIdleVoltage: 'testRecord.findings.unknownIdleVoltage',
-  noCurrent: 'testRecord.findings.noCurrent',
-  iscLow: 'testRecord.findings.iscLow',
-  iscHigh: 'testRecord.findings.iscHigh',
-  parallelStrings: 'testRecord.findings.parallelStrings',
-  insulationLow: 'testRecord.findings.insulationLow',
-  testVoltageLow: 'testRecord.findings.testVoltageLow',
-  needsModuleVoc: 'testRecord.findings.needsModuleVoc',
-  needsModuleIsc: 'testRecord.findings.needsModuleIsc',
-  needsModuleTemp: 'testRecord.findings.needsModuleTemp',
-  needsIrradiance: 'testRecord.findings.needsIrradiance',
-  needsTestVoltage: 'testRecord.findings.needsTestVoltage',
 };
 
 /** Formats a reading with every digit that a meter shows, or NO_VALUE for null. */
@@ -120,11 +90,6 @@ function describeValues(name, entry, i18n) {
   };
 }
 
-function describeFinding({ code, severity, values }, i18n) {
-  const voltage = formatReading(values.voltageV ?? null, 'V', i18n);
-  return { code, severity, message: i18n.t(FINDING_KEYS[code], { ...values, voltage }) };
-}
-
 /** Returns the texts of each test of an entry of evaluateTestRecord, for screen and report. */
 export function describeTests(entry, i18n) {
   return Object.entries(entry.tests).map(([name, { status, findings }]) => {
@@ -136,7 +101,9 @@ export function describeTests(entry, i18n) {
       statusLabel: values.isMeasured
         ? getStatusName(status, i18n)
         : i18n.t('testRecord.status.notTested'),
-      findings: values.isMeasured ? findings.map((finding) => describeFinding(finding, i18n)) : [],
+      findings: values.isMeasured
+        ? findings.map((finding) => describeTestFinding(finding, i18n))
+        : [],
       ...values,
     };
   });

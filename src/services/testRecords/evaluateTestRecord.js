@@ -1,12 +1,13 @@
 import { getWorstStatus } from '../calculations/status';
 import { isAtMost } from '../calculations/tolerance';
 import { listStrings } from '../projects/systemModel';
+import { compareIdenticalStrings } from './compareIdenticalStrings';
 import { evaluateInsulation } from './insulationTest';
 import { evaluateIsc } from './iscTest';
 import { evaluateSafetyVoltage } from './safetyVoltageTest';
 import { getMeasurement } from './testRecordEdits';
 import { createCheckedResult, createFinding, createUncheckedResult } from './testResult';
-import { compareWithIdenticalString, evaluateVoc } from './vocTest';
+import { evaluateVoc } from './vocTest';
 
 const FINDING_CODES_BY_OBSERVATION = { reversed: 'polarityReversed', open: 'earthOpen' };
 
@@ -18,62 +19,35 @@ function evaluateObservation(observation) {
   return createCheckedResult(code ? [createFinding(code, 'fail')] : []);
 }
 
-function evaluateVoltage(string, measurement) {
-  const result =
-    string.optimizerCount === null
-      ? evaluateVoc(string.input, measurement)
-      : evaluateSafetyVoltage(string, measurement);
-  const { maxDcVoltageV } = string.inverter.equipment.specs;
-  if (measurement.vocV === null || isAtMost(measurement.vocV, maxDcVoltageV ?? Infinity)) {
-    return result;
-  }
-  const finding = createFinding('aboveInverterMax', 'fail', { voltageV: maxDcVoltageV });
-  return { ...result, status: 'fail', findings: [finding, ...result.findings] };
+/** IEC 62446-1 tests the earthing where it is fitted; NEC 690.43 requires it. */
+function evaluateEarthContinuity(observation, standard) {
+  return standard === 'nec' && observation === 'notFitted'
+    ? createCheckedResult([createFinding('earthRequired', 'fail')])
+    : evaluateObservation(observation);
 }
 
 /** Returns the results by test name. A string with optimizers has no Isc to measure. */
-function evaluateTests(string, measurement) {
+function evaluateTests(string, measurement, standard) {
+  const readingTests =
+    string.optimizerCount === null
+      ? { voc: evaluateVoc(string.input, measurement), isc: evaluateIsc(string.input, measurement) }
+      : { voc: evaluateSafetyVoltage(string, measurement) };
   return {
-    earthContinuity: evaluateObservation(measurement.earthContinuity),
+    earthContinuity: evaluateEarthContinuity(measurement.earthContinuity, standard),
     polarity: evaluateObservation(measurement.polarity),
-    voc: evaluateVoltage(string, measurement),
-    ...(string.optimizerCount === null && { isc: evaluateIsc(string.input, measurement) }),
+    ...readingTests,
     insulation: evaluateInsulation(string, measurement),
   };
 }
 
-function getIdenticalStringKey({ input }) {
-  return `${input.moduleCount}/${input.module.specs.vocV}/${input.module.model}`;
-}
-
-function isComparable({ string, tests }) {
-  return string.optimizerCount === null && tests.voc.status === 'ok';
-}
-
-/** Returns the highest passing Voc reading among each set of identical strings. */
-function findVocReferences(entries) {
-  const referencesByKey = new Map();
-  for (const { string, tests } of entries.filter(isComparable)) {
-    const key = getIdenticalStringKey(string);
-    const { deviationPercent } = tests.voc;
-    if (deviationPercent > (referencesByKey.get(key)?.deviationPercent ?? -Infinity)) {
-      referencesByKey.set(key, { label: string.label, deviationPercent });
-    }
+/** Returns the entry's Voc result, failed if the reading is above the inverter's maximum. */
+function applyInverterLimit({ string, measurement: { vocV }, tests: { voc } }) {
+  const { maxDcVoltageV } = string.inverter.equipment.specs;
+  if (vocV === null || isAtMost(vocV, maxDcVoltageV ?? Infinity)) {
+    return voc;
   }
-  return referencesByKey;
-}
-
-function compareIdenticalStrings(entries) {
-  const referencesByKey = findVocReferences(entries);
-  return entries.map((entry) => {
-    if (!isComparable(entry)) {
-      return entry;
-    }
-    const { string, tests } = entry;
-    const reference = referencesByKey.get(getIdenticalStringKey(string));
-    const voc = compareWithIdenticalString(tests.voc, string.input.moduleCount, reference);
-    return { ...entry, tests: { ...tests, voc } };
-  });
+  const finding = createFinding('aboveInverterMax', 'fail', { voltageV: maxDcVoltageV });
+  return { ...voc, status: 'fail', findings: [finding, ...voc.findings] };
 }
 
 /** Returns the worst of statuses, but null instead of 'ok' while one of them is unchecked. */
@@ -93,11 +67,12 @@ function combineStatuses(statuses) {
 export function evaluateTestRecord(system, testRecord) {
   const separateEntries = (system ? listStrings(system) : []).map((string) => {
     const measurement = getMeasurement(testRecord, string.id);
-    return { string, measurement, tests: evaluateTests(string, measurement) };
+    return { string, measurement, tests: evaluateTests(string, measurement, system.standard) };
   });
-  const entries = compareIdenticalStrings(separateEntries).map((entry) => ({
-    ...entry,
-    status: combineStatuses(Object.values(entry.tests).map((test) => test.status)),
-  }));
+  const entries = compareIdenticalStrings(separateEntries).map((entry) => {
+    const tests = { ...entry.tests, voc: applyInverterLimit(entry) };
+    const status = combineStatuses(Object.values(tests).map((test) => test.status));
+    return { ...entry, tests, status };
+  });
   return { status: combineStatuses(entries.map((entry) => entry.status)), entries };
 }

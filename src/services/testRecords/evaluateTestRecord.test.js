@@ -7,6 +7,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildSystemWithInverter,
+  buildUsSystem,
 } from '../../../test/systemBuilders';
 import { buildTestRecord } from '../../../test/testRecordBuilders';
 import { createEquipment } from '../projects/createSystem';
@@ -114,17 +115,6 @@ describe('Voc', () => {
     expect(summarizeTest(voc)).toEqual(['ok', 'vocSlightlyOff']);
   });
 
-  it('finds one diode in a long string by comparison with an identical string', () => {
-    const system = buildStringSystem({ moduleCount: 20, stringCount: 2 });
-
-    const { entries } = evaluateSystem(system, [{}, { vocV: 19.67 * MODULE_VOC_V }]);
-
-    expect(entries.map((entry) => summarizeTest(entry.tests.voc))).toEqual([
-      ['ok'],
-      ['warning', 'bypassDiodes', 'belowIdenticalString'],
-    ]);
-  });
-
   it('warns instead of failing when unrecorded low light can explain the reading', () => {
     const { voc } = evaluateString({ vocV: 362, irradianceWPerM2: null });
 
@@ -154,6 +144,57 @@ describe('Voc', () => {
     const { voc } = evaluateSystem(system).entries[0].tests;
 
     expect(summarizeTest(voc)).toEqual(['fail', 'aboveInverterMax']);
+  });
+});
+
+describe('Voc of identical strings', () => {
+  /** Evaluates two strings of 20 modules. Each reading is in units of one module's Voc. */
+  function evaluateReadings(readings) {
+    const system = buildStringSystem({ moduleCount: 20, stringCount: 2 });
+    const changes = readings.map((reading) => ({ vocV: reading * MODULE_VOC_V }));
+    return evaluateSystem(system, changes).entries.map((entry) => summarizeTest(entry.tests.voc));
+  }
+
+  it('finds one diode in a long string', () => {
+    expect(evaluateReadings([20, 19.67])).toEqual([
+      ['ok'],
+      ['warning', 'bypassDiodes', 'belowIdenticalString'],
+    ]);
+  });
+
+  it('suspects no diode in strings that are equally low within the tolerance', () => {
+    expect(evaluateReadings([19.45, 19.4])).toEqual([['ok'], ['ok']]);
+  });
+
+  it('reports a module that is missing from both strings', () => {
+    expect(evaluateReadings([19, 19])).toEqual([
+      ['warning', 'missingModules'],
+      ['warning', 'missingModules'],
+    ]);
+  });
+
+  it('identifies a reversed module when the expected value is 3% too low', () => {
+    const [, summary] = evaluateReadings([20 * 1.03, 18 * 1.03]);
+
+    expect(summary).toEqual(['fail', 'reversedModule', 'belowIdenticalString']);
+  });
+
+  it('identifies a missing module when the expected value is 3% too high', () => {
+    const [, summary] = evaluateReadings([20 * 0.97, 19 * 0.97]);
+
+    expect(summary).toEqual(['fail', 'missingModules', 'belowIdenticalString']);
+  });
+});
+
+describe('earthing that is not fitted', () => {
+  const changesByIndex = [{ earthContinuity: 'notFitted' }];
+
+  it('passes under iec', () => {
+    expect(evaluateSystem(buildSystem(), changesByIndex).status).toBe('ok');
+  });
+
+  it('fails under nec', () => {
+    expect(evaluateSystem(buildUsSystem(), changesByIndex).status).toBe('fail');
   });
 });
 
@@ -221,8 +262,11 @@ describe('a string with optimizers', () => {
     expect(evaluateOptimizerString({ iscA: null }).status).toBe('ok');
   });
 
-  it("does not check the voltage of another manufacturer's optimizers", () => {
-    const optimizer = createEquipment('optimizer', { manufacturer: 'Tigo', model: 'TS4-A-O' });
+  it.each([
+    { manufacturer: 'Tigo', model: 'TS4-A-O' },
+    { manufacturer: 'SolarEdge', model: 'P401I' },
+  ])('expects no safety voltage of the $manufacturer $model', (name) => {
+    const optimizer = createEquipment('optimizer', name);
 
     const { voc } = evaluateOptimizerString({}, { optimizer }).tests;
 

@@ -21,8 +21,8 @@ export function getInsulationRequirement({ input, optimizerCount }) {
   if (optimizerCount !== null || vocV === null) {
     return { testVoltageV: null, minMegohm: 1 };
   }
-  // The factor must not lead to a test above the voltage that the modules are rated for.
   const systemVoltageV = SYSTEM_VOLTAGE_FACTOR * input.moduleCount * vocV;
+  // Without the cap, the factor would put a string of 1000 V modules in the 1500 V row.
   return getTableRow(Math.min(systemVoltageV, maxSystemVoltageV ?? Infinity));
 }
 

@@ -1,4 +1,5 @@
 import { isAtMost } from '../calculations/tolerance';
+import { isSolarEdge } from '../optimizers/isSolarEdge';
 import { findOptimizer } from '../optimizers/optimizerSearch';
 import {
   createCheckedResult,
@@ -14,8 +15,12 @@ const MIN_OPTIMIZER_DEVIATION_V = 0.75;
 /** An excess of this size is a module's own voltage rather than miscounted optimizers. */
 const MIN_MODULE_VOLTAGE_V = 20;
 
-function isSolarEdgeOptimizer({ manufacturer, model }) {
-  return /solar\s*edge/i.test(manufacturer || (findOptimizer(model)?.manufacturer ?? ''));
+/** The P401I runs without a SolarEdge inverter, and no source gives it a safety voltage. */
+function hasSafetyVoltage(optimizer) {
+  const tableRow = findOptimizer(optimizer.model);
+  return tableRow === null
+    ? isSolarEdge(optimizer)
+    : isSolarEdge(tableRow) && tableRow.hasRegulatedStringVoltage;
 }
 
 function diagnoseReading(measuredV, expectedV) {
@@ -38,7 +43,7 @@ function diagnoseReading(measuredV, expectedV) {
 
 /** Checks the idle voltage of a string with optimizers. Only SolarEdge's value is known. */
 export function evaluateSafetyVoltage({ inverter, optimizerCount }, { vocV }) {
-  if (!isSolarEdgeOptimizer(inverter.optimizer)) {
+  if (!hasSafetyVoltage(inverter.optimizer)) {
     return createUncheckedResult({ reasonCode: 'unknownIdleVoltage' });
   }
   const expected = optimizerCount * SAFETY_VOLTAGE_V;

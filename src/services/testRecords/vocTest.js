@@ -83,23 +83,3 @@ export function evaluateVoc(input, measurement) {
     deviationPercent: getDeviationPercent(vocV, expected),
   });
 }
-
-/**
- * Returns result with a warning if the string reads a fault's voltage less than an identical
- * string. The datasheet tolerance cancels out, so this resolves one diode in a long string.
- */
-export function compareWithIdenticalString(result, moduleCount, reference) {
-  const cause = findVocCause(
-    100 + result.deviationPercent,
-    100 + reference.deviationPercent,
-    moduleCount,
-  );
-  if (cause === null) {
-    return result;
-  }
-  const findings = [
-    createFinding(cause.code, 'warning', cause.values),
-    createFinding('belowIdenticalString', 'info', { label: reference.label }),
-  ];
-  return { ...result, status: 'warning', findings };
-}

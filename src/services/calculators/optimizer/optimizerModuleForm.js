@@ -1,7 +1,12 @@
 import { getRegionalDefaults } from '../../calculations/countries';
 import { getDefaultMinTempC } from '../../calculations/stringVoltage';
 import { createEquipmentField } from '../../catalog/equipmentField';
-import { getCoefficientField, getRatingField, validateCoefficient } from '../strings/ratingFields';
+import {
+  describeUnitMismatch,
+  getCoefficientField,
+  validateCoefficient,
+} from '../strings/coefficientField';
+import { getRatingField } from '../strings/ratingFields';
 import {
   formatTemperature,
   getMinTempField,
@@ -36,14 +41,23 @@ function getFields(inputs, i18n) {
     getRatingField('pmaxW', i18n),
     getRatingField('iscA', i18n),
     getRatingField('vocV', i18n),
-    getCoefficientField('vocCoefficientPercentPerC', inputs.vocCoefficientPercentPerC, i18n),
+    getCoefficientField(
+      'vocCoefficientPercentPerC',
+      inputs.vocCoefficientPercentPerC,
+      inputs.vocV,
+      i18n,
+    ),
     getMinTempField(inputs, i18n),
     ...getSiteTemperatureFields(inputs, i18n),
   ];
 }
 
-function validateInputs({ vocCoefficientPercentPerC }, i18n) {
-  return { vocCoefficientPercentPerC: validateCoefficient(vocCoefficientPercentPerC, i18n) };
+/** The module check has no warning for a unit mismatch, so the form refuses it. */
+function validateInputs({ vocCoefficientPercentPerC: coefficient, vocV }, i18n) {
+  return {
+    vocCoefficientPercentPerC:
+      describeUnitMismatch(coefficient, vocV, i18n) ?? validateCoefficient(coefficient, vocV, i18n),
+  };
 }
 
 /** The form for the module that replacements are checked against. */

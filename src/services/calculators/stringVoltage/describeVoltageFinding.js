@@ -1,3 +1,4 @@
+import { describeUnitMismatch } from '../strings/coefficientField';
 import { formatTemperature } from '../strings/temperatureFields';
 
 const TITLE_KEYS_BY_CODE = {
@@ -24,22 +25,8 @@ export function describeModuleCountRange(inputs, result, { t }) {
     : t('strings.voltage.range.between', { min: minModuleCount, max: maxModuleCount });
 }
 
-export function describeVoltageFinding({ code, values, fix }, inputs, result, i18n) {
+function describeLimitFinding({ code, values, fix }, inputs, result, i18n) {
   const { t, formatQuantity } = i18n;
-  if (code === 'necDwellingLimitExceeded') {
-    return {
-      title: t('strings.voltage.findings.necDwelling.title'),
-      message: t('strings.voltage.findings.necDwelling.message'),
-    };
-  }
-  if (code === 'minTempAboveSiteMinimum') {
-    const temperature = formatTemperature(values.siteMinTempC, inputs.standard, i18n);
-    return {
-      title: t('strings.voltage.findings.siteColder'),
-      message: t('strings.site.designMinimum', { temperature }),
-      fixLabel: t('strings.useValue', { value: temperature }),
-    };
-  }
   // upperLimit keeps a difference below 0.05 V from being shown as 0 V.
   const differenceV = Math.abs(values.voltageV - values.limitV);
   const difference = formatQuantity(differenceV, 'V', { decimals: 1, upperLimit: 0 });
@@ -53,4 +40,38 @@ export function describeVoltageFinding({ code, values, fix }, inputs, result, i1
     message: describeModuleCountRange(inputs, result, i18n),
     fixLabel: fix ? t('strings.useValue', { value: fix.moduleCount }) : null,
   };
+}
+
+export function describeVoltageFinding(finding, inputs, result, i18n) {
+  const { t, formatNumber } = i18n;
+  switch (finding.code) {
+    case 'necDwellingLimitExceeded':
+      return {
+        title: t('strings.voltage.findings.necDwelling.title'),
+        message: t('strings.voltage.findings.necDwelling.message'),
+      };
+    case 'inverterNeedsOptimizers':
+      return {
+        title: t('strings.voltage.findings.needsOptimizers.title'),
+        message: t('strings.voltage.findings.needsOptimizers.message'),
+      };
+    case 'coefficientUnit': {
+      const value = formatNumber(finding.fix.vocCoefficientPercentPerC, { decimals: 3 });
+      return {
+        title: t('strings.voltage.findings.checkCoefficient'),
+        message: describeUnitMismatch(inputs.vocCoefficientPercentPerC, inputs.vocV, i18n),
+        fixLabel: t('strings.useValue', { value }),
+      };
+    }
+    case 'minTempAboveSiteMinimum': {
+      const temperature = formatTemperature(finding.values.siteMinTempC, inputs.standard, i18n);
+      return {
+        title: t('strings.voltage.findings.siteColder'),
+        message: t('strings.site.designMinimum', { temperature }),
+        fixLabel: t('strings.useValue', { value: temperature }),
+      };
+    }
+    default:
+      return describeLimitFinding(finding, inputs, result, i18n);
+  }
 }

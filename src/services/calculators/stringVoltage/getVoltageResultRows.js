@@ -14,10 +14,9 @@ function getMpptStatus(voltageV, limitV, isWithinLimit) {
 /** Returns the text below the main figure, or null if a finding already gives the module count. */
 function getNote(inputs, result, i18n) {
   const dwellingFinding = result.findings.find(({ code }) => code === 'necDwellingLimitExceeded');
-  if (dwellingFinding) {
-    return i18n.t('strings.voltage.range.dwelling', {
-      count: dwellingFinding.values.maxModuleCount,
-    });
+  const dwellingCount = dwellingFinding?.values.maxModuleCount ?? Infinity;
+  if (dwellingCount < (result.maxModuleCount ?? Infinity)) {
+    return i18n.t('strings.voltage.range.dwelling', { count: dwellingCount });
   }
   const isViolated = result.status === 'fail' || result.status === 'warning';
   return isViolated ? null : describeModuleCountRange(inputs, result, i18n);
@@ -26,6 +25,8 @@ function getNote(inputs, result, i18n) {
 export function getVoltageResultRows(inputs, result, i18n) {
   const { t, formatQuantityParts } = i18n;
   const { coldVoc, hotVmp, coldVmp } = formatStringVoltages(inputs, result, i18n);
+  // Without maxDcVoltageV, the count that the other limits allow could destroy the inverter.
+  const maxModuleCount = inputs.maxDcVoltageV === null ? null : result.maxModuleCount;
 
   function getLabel(key, tempC) {
     return t(key, { temperature: formatTemperature(tempC, inputs.standard, i18n) });
@@ -67,6 +68,6 @@ export function getVoltageResultRows(inputs, result, i18n) {
       ...formatQuantityParts(result.moduleColdVocV, 'V'),
     },
     { label: t('strings.voltage.minModuleCount'), ...formatCount(result.minModuleCount) },
-    { label: t('strings.voltage.maxModuleCount'), ...formatCount(result.maxModuleCount) },
+    { label: t('strings.voltage.maxModuleCount'), ...formatCount(maxModuleCount) },
   ];
 }

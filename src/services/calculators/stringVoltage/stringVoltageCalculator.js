@@ -1,9 +1,9 @@
 import { getWorstStatus } from '../../calculations/status';
 import { calculateStringVoltage } from '../../calculations/stringVoltage';
-import { isAtMost, roundUp } from '../../calculations/tolerance';
+import { roundUp } from '../../calculations/tolerance';
 import { getFuseInputsOfInverter, getFuseInputsOfModule } from '../strings/equipmentInputs';
-import { findSiteMinTempC } from '../strings/temperatureFields';
 import { describeVoltageFinding } from './describeVoltageFinding';
+import { getInputFindings } from './getInputFindings';
 import { getVoltageFormulaSteps } from './getVoltageFormulaSteps';
 import { getVoltagePicture } from './getVoltagePicture';
 import { getVoltageResultRows } from './getVoltageResultRows';
@@ -14,48 +14,34 @@ const STATUS_LABEL_KEYS_BY_FINDING_CODE = {
   coldVocAboveModuleMax: 'strings.status.tooHigh',
   hotVmpBelowMpptMin: 'strings.status.belowMppt',
   coldVmpAboveMpptMax: 'strings.status.aboveMppt',
-  minTempAboveSiteMinimum: 'common.status.warning',
 };
-
-/** Returns a warning if minTempC was raised above the design minimum of the chosen location. */
-function getSiteFindings({ location, minTempC }) {
-  const siteMinTempC = findSiteMinTempC(location);
-  if (siteMinTempC === null || isAtMost(minTempC, siteMinTempC)) {
-    return [];
-  }
-  return [
-    {
-      code: 'minTempAboveSiteMinimum',
-      severity: 'warning',
-      values: { siteMinTempC },
-      fix: { minTempC: siteMinTempC },
-    },
-  ];
-}
 
 function calculateResult(inputs) {
   const result = calculateStringVoltage(inputs);
-  const siteFindings = getSiteFindings(inputs);
+  const inputFindings = getInputFindings(inputs);
   // Beside an overvoltage, the MPPT maximum would only repeat that the string is too long.
   const isRedundant = ({ code }) => result.status === 'fail' && code === 'coldVmpAboveMpptMax';
+  // A string within the other limits can still exceed an unknown maxDcVoltageV.
+  const limitStatus =
+    result.status === 'ok' && inputs.maxDcVoltageV === null ? null : result.status;
   return {
     ...result,
-    status: getWorstStatus([result.status, ...siteFindings.map((finding) => finding.severity)]),
-    findings: [...result.findings.filter((finding) => !isRedundant(finding)), ...siteFindings],
+    status: getWorstStatus([limitStatus, ...inputFindings.map((finding) => finding.severity)]),
+    findings: [...result.findings.filter((finding) => !isRedundant(finding)), ...inputFindings],
   };
 }
 
 function getStatusLabel(inputs, { status, findings }, { t }) {
   if (status === null) {
-    return t('common.status.notChecked');
+    const limitsV = [inputs.maxSystemVoltageV, inputs.mpptMinV, inputs.mpptMaxV];
+    const hasLimit = limitsV.some((limitV) => limitV !== null);
+    return hasLimit ? t('strings.status.partlyChecked') : t('common.status.notChecked');
   }
   if (status === 'ok') {
-    return inputs.maxDcVoltageV === null
-      ? t('strings.status.partlyChecked')
-      : t('strings.status.withinLimit');
+    return t('strings.status.withinLimit');
   }
   const { code } = findings.find((finding) => finding.severity === status);
-  return t(STATUS_LABEL_KEYS_BY_FINDING_CODE[code]);
+  return t(STATUS_LABEL_KEYS_BY_FINDING_CODE[code] ?? 'common.status.warning');
 }
 
 /** A current that is not known here is handed over as null, so that the next tool asks for it. */

@@ -33,17 +33,51 @@ describe('stringVoltageCalculator', () => {
     expect(invalidFields.map((field) => field.id)).toEqual([fieldId]);
   });
 
-  it('adds a hint to a valid coefficient that is probably in V/°C', () => {
-    const { fields } = evaluateInputs({ vocCoefficientPercentPerC: -0.139 });
+  it.each([
+    [-139, 'This looks like mV/°C. In %/°C it is −0.281.'],
+    [-0.0999, 'This looks like V/°C. In %/°C it is −0.202.'],
+    [-0.0028, 'Enter it in percent: −0.28, not −0.0028'],
+  ])('refuses the Voc coefficient %d with its cause', (coefficient, expectedError) => {
+    const { fields } = evaluateInputs({ vocCoefficientPercentPerC: coefficient });
 
-    expect(fields.find((field) => field.id === 'vocCoefficientPercentPerC')).toMatchObject({
-      error: null,
-      hint: expect.stringContaining('not V/°C'),
+    expect(fields.find((field) => field.error).error).toBe(expectedError);
+  });
+
+  it('does not pass a string whose valid coefficient is probably in V/°C', () => {
+    const changes = { vocCoefficientPercentPerC: -0.139, maxDcVoltageV: 550 };
+
+    expect(describeInputs(changes)).toMatchObject({
+      status: 'warning',
+      findings: [{ fix: { vocCoefficientPercentPerC: -0.281 } }],
     });
   });
 
-  it('does not label a result as within limit without maxDcVoltageV', () => {
-    expect(describeInputs({ maxSystemVoltageV: 1500 }).statusLabel).toBe('Partly checked');
+  it('does not pass a string without maxDcVoltageV', () => {
+    expect(describeInputs({ maxSystemVoltageV: 1500 })).toMatchObject({
+      status: null,
+      statusLabel: 'Partly checked',
+    });
+  });
+
+  it('shows no maximum module count without maxDcVoltageV', () => {
+    expect(describeInputs({ maxSystemVoltageV: 1500 }).rows).toContainEqual(
+      expect.objectContaining({ label: 'Max. modules in series', value: 'Not checked' }),
+    );
+  });
+
+  it('does not pass a plain string on a SolarEdge inverter', () => {
+    const inverter = { manufacturer: 'SolarEdge', model: 'SE5000H-US', specs: {} };
+
+    expect(describeInputs({ inverter, moduleCount: 8, maxDcVoltageV: 480 })).toMatchObject({
+      status: 'warning',
+      findings: [{ code: 'inverterNeedsOptimizers' }],
+    });
+  });
+
+  it('omits the module count of the dwelling limit if the inverter allows fewer', () => {
+    const { primaryRow } = describeInputs({ standard: 'nec', moduleCount: 12, maxDcVoltageV: 500 });
+
+    expect(primaryRow.note).toBeNull();
   });
 
   it('never shows a coldVocV above its limit as equal to it', () => {

@@ -6,14 +6,10 @@ import {
 } from '../../calculations/stringVoltage';
 import { createEquipmentField } from '../../catalog/equipmentField';
 import { getStandardField } from '../circuits/cableFields';
+import { getCoefficientField, validateCoefficient } from '../strings/coefficientField';
 import { getModuleCountField } from '../strings/countFields';
 import { getVoltageInputsOfInverter, getVoltageInputsOfModule } from '../strings/equipmentInputs';
-import {
-  getCoefficientField,
-  getOptionalLimitField,
-  getRatingField,
-  validateCoefficient,
-} from '../strings/ratingFields';
+import { getOptionalLimitField, getRatingField } from '../strings/ratingFields';
 import {
   getMaxTempField,
   getMinTempField,
@@ -42,9 +38,10 @@ export function getDefaultValues(settings) {
 }
 
 export function getFields(inputs, i18n) {
+  const { vocV, vmpV, vocCoefficientPercentPerC, vmpCoefficientPercentPerC } = inputs;
   const advancedFields = [
     {
-      ...getCoefficientField('pmaxCoefficientPercentPerC', inputs.vmpCoefficientPercentPerC, i18n),
+      ...getCoefficientField('pmaxCoefficientPercentPerC', vmpCoefficientPercentPerC, vmpV, i18n),
       id: 'vmpCoefficientPercentPerC',
     },
     getOptionalLimitField('maxSystemVoltageV', i18n),
@@ -58,7 +55,7 @@ export function getFields(inputs, i18n) {
     ),
     getRatingField('vocV', i18n),
     getRatingField('vmpV', i18n),
-    getCoefficientField('vocCoefficientPercentPerC', inputs.vocCoefficientPercentPerC, i18n),
+    getCoefficientField('vocCoefficientPercentPerC', vocCoefficientPercentPerC, vocV, i18n),
     getMinTempField(inputs, i18n),
     getMaxTempField(inputs, i18n),
     getOptionalLimitField('maxDcVoltageV', i18n),
@@ -79,8 +76,8 @@ export function validateInputs(inputs, i18n) {
   const isMpptRangeValid = mpptMinV === null || mpptMaxV === null || mpptMinV < mpptMaxV;
   return {
     vmpV: vmpV < vocV ? null : t('strings.validation.vmpNotBelowVoc'),
-    vocCoefficientPercentPerC: validateCoefficient(inputs.vocCoefficientPercentPerC, i18n),
-    vmpCoefficientPercentPerC: validateCoefficient(inputs.vmpCoefficientPercentPerC, i18n),
+    vocCoefficientPercentPerC: validateCoefficient(inputs.vocCoefficientPercentPerC, vocV, i18n),
+    vmpCoefficientPercentPerC: validateCoefficient(inputs.vmpCoefficientPercentPerC, vmpV, i18n),
     minTempC: minTempC < maxTempC ? null : t('strings.validation.minNotBelowMax'),
     mpptMinV: isMpptRangeValid ? null : t('strings.validation.minNotBelowMax'),
   };

@@ -1,10 +1,6 @@
 /** Fields for the module and inverter ratings that the string tools share. */
-import { isAtMost } from '../../calculations/tolerance';
 import { SPEC_FIELDS } from '../../catalog/specFields';
 import { SPEC_LIMITS } from '../../equipment/specRules';
-
-/** Commercial modules are below this value, so a higher one is probably in V/°C. */
-const MAX_TYPICAL_COEFFICIENT_PERCENT_PER_C = -0.2;
 
 const TEXT_KEYS_BY_SPEC_KEY = {
   pmaxW: ['strings.fields.pmax.label', 'strings.fields.pmax.tooltip'],
@@ -47,23 +43,4 @@ export function getOptionalLimitField(specKey, i18n) {
     isOptional: true,
     placeholder: i18n.t('common.status.notChecked'),
   };
-}
-
-/** The field accepts values up to 0, so that validateCoefficient can explain the refusal. */
-export function getCoefficientField(specKey, coefficientPercentPerC, i18n) {
-  const isUnusual =
-    coefficientPercentPerC !== null &&
-    !isAtMost(coefficientPercentPerC, MAX_TYPICAL_COEFFICIENT_PERCENT_PER_C);
-  return {
-    ...getRatingField(specKey, i18n),
-    max: 0,
-    hint: isUnusual ? i18n.t('strings.validation.unusualCoefficient') : null,
-  };
-}
-
-/** Refuses a fraction typed as a percentage (-0.0028 for -0.28), which understates cold Voc. */
-export function validateCoefficient(coefficientPercentPerC, { t }) {
-  return isAtMost(coefficientPercentPerC, SPEC_LIMITS.vocCoefficientPercentPerC.max)
-    ? null
-    : t('strings.validation.coefficientAsFraction');
 }
