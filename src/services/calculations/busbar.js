@@ -20,8 +20,9 @@ function getOverloadFix({ maxMainBreakerA, maxInverterCurrentA }) {
 
 function getFindings({ busbarA, mainBreakerA }, outputs) {
   const { sourceSumA, limitA } = outputs;
+  const isBusbarProtected = isAtMost(mainBreakerA, busbarA);
   const findings = [];
-  if (!isAtMost(mainBreakerA, busbarA)) {
+  if (!isBusbarProtected) {
     const ratingA = findLargestAtMost(getBreakerRatings('nec'), busbarA);
     findings.push({
       code: 'mainExceedsBusbar',
@@ -37,7 +38,7 @@ function getFindings({ busbarA, mainBreakerA }, outputs) {
       values: { sourceSumA, limitA },
       fix: getOverloadFix(outputs),
     });
-  } else if (!isAtMost(sourceSumA, busbarA)) {
+  } else if (isBusbarProtected && !isAtMost(sourceSumA, busbarA)) {
     // Up to 100% of the busbar rating, the PV breaker may be in any position.
     findings.push({ code: 'oppositeEndRequired', severity: 'info', values: {}, fix: null });
   }
@@ -51,6 +52,7 @@ function getFindings({ busbarA, mainBreakerA }, outputs) {
  * @param {object} inputs busbarA, mainBreakerA and inverterCurrentA, the sum of the inverters'
  *   rated output currents. system and voltageV affect only maxInverterPowerW.
  * @returns {object} maxMainBreakerA is the largest standard main breaker that passes, or null.
+ *   The allowance for an inverter is 0 if mainBreakerA exceeds busbarA.
  */
 export function checkBusbar({
   busbarA,
@@ -61,7 +63,7 @@ export function checkBusbar({
 }) {
   const limitA = busbarA * BUSBAR_LIMIT_RATIO;
   const backfeedA = inverterCurrentA * CONTINUOUS_LOAD_FACTOR;
-  const allowanceA = Math.max(limitA - mainBreakerA, 0);
+  const allowanceA = isAtMost(mainBreakerA, busbarA) ? limitA - mainBreakerA : 0;
   const maxInverterCurrentA = allowanceA / CONTINUOUS_LOAD_FACTOR;
   const outputs = {
     limitA,

@@ -43,8 +43,8 @@ describe('checkBusbar', () => {
     });
   });
 
-  it('never returns a negative allowance', () => {
-    expect(checkPanel({ mainBreakerA: 400 }).maxInverterCurrentA).toBe(0);
+  it.each([225, 400])('allows no inverter on a 200 A busbar with a %d A main', (mainBreakerA) => {
+    expect(checkPanel({ mainBreakerA }).maxInverterCurrentA).toBe(0);
   });
 
   it('does not require the opposite end within 100% of the busbar rating', () => {

@@ -36,9 +36,10 @@ function createCheck(code, value, isWithinLimit, limit) {
   return { code, status: isWithinLimit(value, limit) ? 'ok' : 'fail', value, limit };
 }
 
-function getRequiredAmpacity({ standard, system, currentA, countryCode }) {
+/** Returns the multiple of currentA that the derated cable must carry. */
+export function getRequiredAmpacityFactor({ standard, system, countryCode }) {
   const country = standard === 'iec' && system !== 'dc' ? getCountry(countryCode) : null;
-  return currentA * (country?.acAmpacityFactor ?? 1);
+  return country?.acAmpacityFactor ?? 1;
 }
 
 /** NEC 690.8(B): 125% of the current against the terminal column, without derating. */
@@ -57,10 +58,11 @@ export function evaluateCircuit(circuit) {
   const { currentA, breakerRule, crossSectionMm2, breakerA = null, limitPercent = null } = circuit;
   const rating = rateCable(circuit);
   const drop = circuit.lengthM ? calculateCableDrop(circuit) : null;
+  const requiredAmpacityA = currentA * getRequiredAmpacityFactor(circuit);
   const checks = [
     createCheck('breakerRating', breakerA, isAtLeast, getMinBreakerRating(currentA, breakerRule)),
     createCheck('minimumSize', crossSectionMm2, isSizeAtLeast, listPermittedSizes(circuit)[0]),
-    createCheck('ampacity', getRequiredAmpacity(circuit), isAtMost, rating.deratedAmpacityA),
+    createCheck('ampacity', requiredAmpacityA, isAtMost, rating.deratedAmpacityA),
     ...getTerminalChecks(circuit, rating),
     createCheck('protection', breakerA, isAtMost, rating.protectionLimitA),
     {

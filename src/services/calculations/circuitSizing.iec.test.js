@@ -131,6 +131,12 @@ describe('sizeCircuit under IEC rules', () => {
       },
     );
 
+    it("notes that Belgium's breaker caps are unconfirmed", () => {
+      expect(sizeIecCircuit({ countryCode: 'BE' }).findings).toMatchObject([
+        { code: 'countryCapsUnconfirmed', severity: 'info' },
+      ]);
+    });
+
     it.each([
       ['NL', 1.5],
       ['ES', 2.5],
@@ -219,6 +225,13 @@ describe('sizeCircuit under IEC rules', () => {
         status: 'fail',
         findings: [{ code: 'splitCircuit' }],
       });
+    });
+
+    it('requires DC-rated devices for DC', () => {
+      expect(sizeIecCircuit({ system: 'dc', voltageV: 48, currentA: 104 }).findings).toMatchObject([
+        { code: 'splitCircuit' },
+        { code: 'dcRatedDevice' },
+      ]);
     });
 
     it('offers equal circuits that are derated as a group', () => {

@@ -3,7 +3,7 @@ import { calculateHotDrop, calculateMinCrossSection, getConductorTemp } from './
 import { applyDefaultConditions } from './cableRating';
 import { selectCable } from './cableSelection';
 import { sizeGroundingConductor } from './groundingConductor';
-import { explainMissingCable, getSelectionFindings } from './sizingFindings';
+import { getSizingFindings } from './sizingFindings';
 import { getStatusFromFindings } from './status';
 
 const NO_CABLE_OUTPUTS = {
@@ -35,6 +35,10 @@ function getGroundingSize({ conductor }, { breakerA, selected, rejected }) {
 /** Returns the breaker and cable by the other standard's ratings, or null if they add nothing. */
 function getOtherSeries(circuit, breakerA) {
   const standard = circuit.standard === 'nec' ? 'iec' : 'nec';
+  // The IEC tables have no rooftop adder, so they would undersize this circuit.
+  if (standard === 'iec' && circuit.isOnRoof) {
+    return null;
+  }
   const other = selectCable({ ...circuit, standard });
   if (other.selected === null || other.breakerA === breakerA) {
     return null;
@@ -73,9 +77,7 @@ function getCableOutputs(circuit, selection) {
 export function sizeCircuit(inputs) {
   const circuit = applyDefaultConditions(inputs);
   const selection = selectCable(circuit);
-  const findings = selection.selected
-    ? getSelectionFindings(circuit, selection)
-    : [explainMissingCable(circuit)];
+  const findings = getSizingFindings(circuit, selection);
   return {
     minBreakerA: getMinBreakerRating(circuit.currentA, circuit.breakerRule),
     breakerA: selection.breakerA,

@@ -40,6 +40,10 @@ describe('sizeCircuit under NEC rules', () => {
     });
   });
 
+  it('gives no IEC conductor for a raceway on a roof', () => {
+    expect(sizeNecCircuit({ currentA: 21, isOnRoof: true }).otherSeries).toBeNull();
+  });
+
   it('warns about a breaker below 125% of the current', () => {
     expect(sizeNecCircuit({ breakerRule: 'none' })).toMatchObject({
       status: 'warning',

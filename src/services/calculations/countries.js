@@ -23,7 +23,7 @@ const IEC_DEFAULTS = {
 const NEC_DEFAULTS = {
   ...IEC_DEFAULTS,
   wiringRules: 'nec',
-  singlePhaseV: [240, 120],
+  singlePhaseV: [240, 120, 208],
   threePhaseV: [208, 480],
   currencyCode: 'USD',
   tripVoltageV: 264,
@@ -90,7 +90,7 @@ const COUNTRIES = {
   },
   MX: {
     ...NEC_DEFAULTS,
-    singlePhaseV: [220, 127],
+    singlePhaseV: [220, 127, 240],
     threePhaseV: [220, 480],
     currencyCode: 'MXN',
     limits: { risePercent: 2, acDropPercent: 3, dcDropPercent: 2 },
@@ -106,15 +106,21 @@ export function getCountry(countryCode) {
   return COUNTRY_CODES.includes(countryCode) ? COUNTRIES[countryCode] : null;
 }
 
+/** Returns the values that apply under a standard while no country is set. */
+export function getDefaultCountry(standard) {
+  return standard === 'nec' ? NEC_DEFAULTS : IEC_DEFAULTS;
+}
+
 /**
  * Returns the calculator defaults for a settings object. The region selects standard and
  * breakerRule; the country, if one is set, selects voltages, limits and currency.
  */
 export function getRegionalDefaults({ region, countryCode = null, defaultConductor = 'Cu' }) {
   const isUsRegion = region === 'US';
-  const country = getCountry(countryCode) ?? (isUsRegion ? NEC_DEFAULTS : IEC_DEFAULTS);
+  const standard = isUsRegion ? 'nec' : 'iec';
+  const country = getCountry(countryCode) ?? getDefaultCountry(standard);
   return {
-    standard: isUsRegion ? 'nec' : 'iec',
+    standard,
     breakerRule: isUsRegion ? 'us125' : 'eu80',
     countryCode,
     conductor: defaultConductor,

@@ -2,24 +2,27 @@ import { calculateCableDrop } from './cableDrop';
 import { convertPower } from './power';
 import {
   convertToCircuitBasis,
+  findNominalSupply,
   findThreePhaseSupply,
   getDefaultTripVoltage,
-  getPhaseVoltage,
 } from './supplies';
-import { isAtMost } from './tolerance';
+import { isAtLeast, isAtMost } from './tolerance';
 import { listAdequateLargerSizes } from './voltageDrop';
 
 /** Separates the cable's share from the grid's when the circuit has no limitPercent. */
 const REFERENCE_RISE_PERCENT = 1;
 
-/** Returns the line-to-line voltage of the three-phase supply that a single-phase one belongs to. */
+/**
+ * Returns the line-to-line voltage of the three-phase supply that a single-phase one belongs to.
+ * 220 V belongs to 127/220 V or to 220/380 V; the former gives the higher rise and is assumed.
+ */
 function getThreePhaseVoltage(cable) {
-  const { standard, voltageV } = cable;
-  // A North American two-pole circuit is already connected line-to-line.
-  if (standard === 'nec' && getPhaseVoltage(cable) < voltageV) {
-    return voltageV;
+  const supply = findNominalSupply(cable);
+  if (supply === null) {
+    return cable.voltageV * Math.sqrt(3);
   }
-  return findThreePhaseSupply(voltageV)?.voltageV ?? voltageV * Math.sqrt(3);
+  const isLineToLine = supply.phaseVoltageV < supply.voltageV;
+  return isLineToLine ? supply.voltageV : findThreePhaseSupply(supply.voltageV).voltageV;
 }
 
 /** Returns the cable with the same power, length and size on a three-phase supply. */
@@ -35,13 +38,13 @@ function convertToThreePhase(cable) {
 }
 
 /**
- * Returns why a tripping inverter trips: 'grid' if the grid alone exceeds the trip voltage or the
+ * Returns why a tripping inverter trips: 'grid' if the grid alone reaches the trip voltage or the
  * cable is within its limit, 'cable' if a cable at the limit would not trip, and otherwise 'both'.
  */
 function getTripCause(cable, { gridVoltageV, tripVoltageV }) {
   const limitPercent = cable.limitPercent ?? REFERENCE_RISE_PERCENT;
   const isCableWithinLimit = isAtMost(calculateCableDrop(cable).dropPercent, limitPercent);
-  if (isCableWithinLimit || !isAtMost(gridVoltageV, tripVoltageV)) {
+  if (isCableWithinLimit || isAtLeast(gridVoltageV, tripVoltageV)) {
     return 'grid';
   }
   const riseAtLimitV = (cable.voltageV * limitPercent) / 100;

@@ -2,6 +2,7 @@ import { getMinBreakerRating } from './breakers';
 import { rateCable } from './cableRating';
 import { hasSuitableCable, selectCable } from './cableSelection';
 import { listPermittedSizes } from './circuitCriteria';
+import { getCountry } from './countries';
 import { isSolarCableTabulated, SOLAR_INSULATION } from './iecRating';
 import { getLoadedConductorCount } from './supplies';
 import { isAtLeast, isAtMost, roundUp } from './tolerance';
@@ -43,7 +44,7 @@ function isTemperaturePermitted(circuit) {
 }
 
 /** Returns the finding that explains why no cable is suitable. */
-export function explainMissingCable(circuit) {
+function explainMissingCable(circuit) {
   const isIec = circuit.standard === 'iec';
   if (isIec && circuit.insulation === SOLAR_INSULATION && !isSolarCableTabulated(circuit)) {
     return createFinding('solarCableNotTabulated', 'fail', {}, { insulation: 'XLPE' });
@@ -83,14 +84,27 @@ function getNecFindings(circuit, { breakerA, selected }) {
   return findings;
 }
 
-function getIecFindings({ insulation }) {
-  // These tables let the conductor exceed the 70 °C that most terminals are rated for.
-  return insulation === 'PVC' ? [] : [createFinding('terminalsMayOverheat', 'info')];
+function getIecFindings({ insulation, countryCode }) {
+  const findings = [];
+  // The other tables let the conductor exceed the 70 °C that most terminals are rated for.
+  if (insulation !== 'PVC') {
+    findings.push(createFinding('terminalsMayOverheat', 'info'));
+  }
+  if (getCountry(countryCode)?.maxBreakerAByMm2) {
+    findings.push(createFinding('countryCapsUnconfirmed', 'info'));
+  }
+  return findings;
 }
 
-/** Returns the conditions and options that go with a selectCable result that has a cable. */
-export function getSelectionFindings(circuit, selection) {
-  const findings =
-    circuit.standard === 'nec' ? getNecFindings(circuit, selection) : getIecFindings(circuit);
+function getCableFindings(circuit, selection) {
+  if (selection.selected === null) {
+    return [explainMissingCable(circuit)];
+  }
+  return circuit.standard === 'nec' ? getNecFindings(circuit, selection) : getIecFindings(circuit);
+}
+
+/** Returns the findings of a selectCable result. Without a cable, the first one gives the reason. */
+export function getSizingFindings(circuit, selection) {
+  const findings = getCableFindings(circuit, selection);
   return circuit.system === 'dc' ? [...findings, createFinding('dcRatedDevice', 'info')] : findings;
 }

@@ -1,6 +1,10 @@
-import { getCountry } from './countries';
+import { getCountry, getDefaultCountry } from './countries';
+import { isAtLeast, isAtMost } from './tolerance';
 
 const DEFAULT_TRIP_VOLTAGE_RATIO = 1.1;
+
+// The range of voltages that stand for a nominal voltage, relative to it.
+const MIN_READING_RATIO = 0.95;
 const MAX_READING_RATIO = 1.15;
 
 function createSupply(id, system, voltageV, phaseVoltageV, standards) {
@@ -47,11 +51,35 @@ export function getLoadedConductorCount(system) {
   return system === 'ac3' ? 3 : 2;
 }
 
-/** Returns the nominal line-to-neutral voltage of an AC circuit. */
-export function getPhaseVoltage({ system, voltageV }) {
-  const supply = findSupply({ system, voltageV });
+/** Returns the country's supply with voltageV, or else the first of which it can be a reading. */
+function findCountrySupply(country, { system, voltageV }) {
+  const nominalVoltagesV = system === 'ac3' ? country.threePhaseV : country.singlePhaseV;
+  const isPlausibleReading = (nominalV) =>
+    isAtLeast(voltageV, nominalV * MIN_READING_RATIO) &&
+    isAtMost(voltageV, nominalV * MAX_READING_RATIO);
+  const nominalVoltageV = nominalVoltagesV.includes(voltageV)
+    ? voltageV
+    : nominalVoltagesV.find(isPlausibleReading);
+  return findSupply({ system, voltageV: nominalVoltageV });
+}
+
+/**
+ * Returns the SUPPLIES entry that circuit.voltageV stands for, or null. In a 230 V country, a
+ * reading such as 228 V or 247 V and the customary 220 V or 240 V all stand for 230 V.
+ */
+export function findNominalSupply(circuit) {
+  const country = getCountry(circuit.countryCode);
+  return country
+    ? (findCountrySupply(country, circuit) ?? findSupply(circuit))
+    : (findSupply(circuit) ?? findCountrySupply(getDefaultCountry(circuit.standard), circuit));
+}
+
+/** Returns the line-to-neutral voltage that goes with the voltageV of an AC circuit. */
+export function getPhaseVoltage(circuit) {
+  const { system, voltageV } = circuit;
+  const supply = findNominalSupply(circuit);
   if (supply) {
-    return supply.phaseVoltageV;
+    return (voltageV * supply.phaseVoltageV) / supply.voltageV;
   }
   return system === 'ac3' ? voltageV / Math.sqrt(3) : voltageV;
 }
@@ -66,29 +94,12 @@ export function convertToCircuitBasis(readingV, circuit) {
   return isPhaseReading ? (readingV * circuit.voltageV) / phaseVoltageV : readingV;
 }
 
-/**
- * Returns the nominal voltage that voltageV stands for. A reading such as 247 V, or the UK's
- * customary 240 V, belongs to a 230 V supply and must not raise the trip voltage.
- */
-function getNominalVoltage({ standard, countryCode, system, voltageV }) {
-  const country = getCountry(countryCode);
-  if (country === null && findSupply({ system, voltageV })) {
-    return voltageV;
-  }
-  const localStandard = country?.wiringRules ?? standard;
-  const candidatesV = SUPPLIES.filter(
-    (supply) => supply.system === system && supply.standards.includes(localStandard),
-  )
-    .map((supply) => supply.voltageV)
-    .filter((nominalV) => nominalV <= voltageV && voltageV <= nominalV * MAX_READING_RATIO);
-  return candidatesV.length > 0 ? Math.max(...candidatesV) : voltageV;
-}
-
 /** Returns the inverter's first overvoltage stage, on the basis of circuit.voltageV. */
 export function getDefaultTripVoltage(circuit) {
   const country = getCountry(circuit.countryCode);
   const ratio = country
     ? country.tripVoltageV / country.singlePhaseV[0]
     : DEFAULT_TRIP_VOLTAGE_RATIO;
-  return getNominalVoltage(circuit) * ratio;
+  const nominalVoltageV = findNominalSupply(circuit)?.voltageV ?? circuit.voltageV;
+  return nominalVoltageV * ratio;
 }

@@ -16,19 +16,19 @@ const dcCable = {
   limitPercent: 1,
 };
 
-function calculate(overrides) {
+function calculateDrop(overrides) {
   return calculateVoltageDrop({ ...dcCable, ...overrides });
 }
 
 /** Returns the resistance in Ω of one conductor, which is half the DC drop at 1 A. */
 function getResistance(overrides) {
-  return calculate({ currentA: 1, ...overrides }).dropV / 2;
+  return calculateDrop({ currentA: 1, ...overrides }).dropV / 2;
 }
 
 describe('calculateVoltageDrop', () => {
   describe('formula', () => {
     it('gives 2.67 V, 0.67% and 26.7 W for 400 V, 10 A, 30 m and 4 mm² copper', () => {
-      expect(calculate()).toMatchObject({
+      expect(calculateDrop()).toMatchObject({
         dropV: expect.closeTo(2.67),
         dropPercent: expect.closeTo(0.67),
         lossW: expect.closeTo(26.7),
@@ -38,29 +38,29 @@ describe('calculateVoltageDrop', () => {
     });
 
     it('uses the resistivity of aluminium', () => {
-      expect(calculate({ conductor: 'Al' }).dropV).toBeCloseTo(4.305, 3);
+      expect(calculateDrop({ conductor: 'Al' }).dropV).toBeCloseTo(4.305, 3);
     });
 
     it('ignores powerFactor for DC', () => {
       const cable = { crossSectionMm2: 95 };
 
-      expect(calculate({ ...cable, powerFactor: 0.5 })).toEqual(calculate(cable));
+      expect(calculateDrop({ ...cable, powerFactor: 0.5 })).toEqual(calculateDrop(cable));
     });
 
     it('does not reduce a single-phase drop by powerFactor', () => {
-      expect(calculate({ system: 'ac1', powerFactor: 0.8 }).dropV).toBeCloseTo(2.67);
+      expect(calculateDrop({ system: 'ac1', powerFactor: 0.8 }).dropV).toBeCloseTo(2.67);
     });
 
     it('uses √3 and powerFactor for a three-phase drop', () => {
-      expect(calculate({ system: 'ac3', powerFactor: 0.9 }).dropV).toBeCloseTo(2.081, 3);
+      expect(calculateDrop({ system: 'ac3', powerFactor: 0.9 }).dropV).toBeCloseTo(2.081, 3);
     });
 
     it('counts three conductors in a three-phase loss', () => {
-      expect(calculate({ system: 'ac3' }).lossW).toBeCloseTo(40.05);
+      expect(calculateDrop({ system: 'ac3' }).lossW).toBeCloseTo(40.05);
     });
 
     it('adds reactance above 16 mm²: 150 A, 100 m, 95 mm² and cos φ 0.8 give 5.14 V', () => {
-      const result = calculate({
+      const result = calculateDrop({
         system: 'ac3',
         currentA: 150,
         lengthM: 100,
@@ -72,13 +72,13 @@ describe('calculateVoltageDrop', () => {
     });
 
     it('adds no reactance at 16 mm²', () => {
-      const result = calculate({ system: 'ac1', crossSectionMm2: 16, powerFactor: 0.8 });
+      const result = calculateDrop({ system: 'ac1', crossSectionMm2: 16, powerFactor: 0.8 });
 
       expect(result.dropV).toBeCloseTo(0.6675, 4);
     });
 
     it('returns the length at which the drop reaches the limit', () => {
-      expect(calculate().maxLengthM).toBeCloseTo(44.94);
+      expect(calculateDrop().maxLengthM).toBeCloseTo(44.94);
     });
   });
 
@@ -87,19 +87,19 @@ describe('calculateVoltageDrop', () => {
       ['iec', 20],
       ['nec', 75],
     ])('defaults under %s to %d °C', (standard, expectedC) => {
-      expect(calculate({ standard }).conductorTempC).toBe(expectedC);
+      expect(calculateDrop({ standard }).conductorTempC).toBe(expectedC);
     });
 
     it('also returns the drop at 70 °C for a cooler conductor', () => {
-      expect(calculate().hotDropV).toBeCloseTo(3.195, 3);
+      expect(calculateDrop().hotDropV).toBeCloseTo(3.195, 3);
     });
 
     it('uses the temperature coefficient of aluminium', () => {
-      expect(calculate({ conductor: 'Al', conductorTempC: 70 }).dropV).toBeCloseTo(5.172, 3);
+      expect(calculateDrop({ conductor: 'Al', conductorTempC: 70 }).dropV).toBeCloseTo(5.172, 3);
     });
 
     it('returns no second drop from 70 °C up', () => {
-      expect(calculate({ conductorTempC: 70 }).hotDropPercent).toBeNull();
+      expect(calculateDrop({ conductorTempC: 70 }).hotDropPercent).toBeNull();
     });
 
     it.each([
@@ -133,17 +133,17 @@ describe('calculateVoltageDrop', () => {
       [0.556, 'fail'],
       [null, null],
     ])('rates a drop of 0.6675%% against limit %s as %s', (limitPercent, expectedStatus) => {
-      expect(calculate({ limitPercent }).status).toBe(expectedStatus);
+      expect(calculateDrop({ limitPercent }).status).toBe(expectedStatus);
     });
 
     it('offers the smallest size within the limit', () => {
-      expect(calculate({ crossSectionMm2: 1.5 }).findings).toMatchObject([
+      expect(calculateDrop({ crossSectionMm2: 1.5 }).findings).toMatchObject([
         { code: 'overLimit', severity: 'fail', fix: { crossSectionMm2: 4 } },
       ]);
     });
 
     it('offers no fix if the largest size is over the limit', () => {
-      expect(calculate({ voltageV: 12, lengthM: 500 }).findings).toMatchObject([
+      expect(calculateDrop({ voltageV: 12, lengthM: 500 }).findings).toMatchObject([
         { code: 'overLimit', fix: null },
       ]);
     });
@@ -153,7 +153,7 @@ describe('calculateVoltageDrop', () => {
     const shortCable = { voltageV: 48, lengthM: 1, crossSectionMm2: 2.5, limitPercent: 5 };
 
     it('fails 100 A on 2.5 mm² although the drop is within the limit', () => {
-      expect(calculate({ ...shortCable, currentA: 100 })).toMatchObject({
+      expect(calculateDrop({ ...shortCable, currentA: 100 })).toMatchObject({
         limitStatus: 'ok',
         status: 'fail',
         findings: [{ code: 'overloaded', values: { ampacityA: 36 }, fix: { crossSectionMm2: 35 } }],
@@ -166,7 +166,7 @@ describe('calculateVoltageDrop', () => {
       [36, 'warning'],
       [36.1, 'fail'],
     ])('rates %d A on 2.5 mm² as %s', (currentA, expectedStatus) => {
-      expect(calculate({ ...shortCable, currentA }).status).toBe(expectedStatus);
+      expect(calculateDrop({ ...shortCable, currentA }).status).toBe(expectedStatus);
     });
 
     it.each([
@@ -176,23 +176,25 @@ describe('calculateVoltageDrop', () => {
     ])('rates %d A on 10 AWG as %s', (currentA, expectedStatus) => {
       const cable = { ...shortCable, standard: 'nec', crossSectionMm2: getNecArea('10') };
 
-      expect(calculate({ ...cable, currentA }).status).toBe(expectedStatus);
+      expect(calculateDrop({ ...cable, currentA }).status).toBe(expectedStatus);
     });
 
     it('fails an overloaded cable that has no limit', () => {
-      expect(calculate({ ...shortCable, currentA: 100, limitPercent: null }).status).toBe('fail');
+      expect(calculateDrop({ ...shortCable, currentA: 100, limitPercent: null }).status).toBe(
+        'fail',
+      );
     });
 
     it('rates a size between two rows as the smaller one', () => {
       expect(
-        calculate({ ...shortCable, crossSectionMm2: 3.9, currentA: 25 }).findings,
+        calculateDrop({ ...shortCable, crossSectionMm2: 3.9, currentA: 25 }).findings,
       ).toMatchObject([{ code: 'aboveDefaultAmpacity', values: { ampacityA: 23 } }]);
     });
 
     it('recognizes a rounded AWG area', () => {
       const cable = { ...shortCable, standard: 'nec', crossSectionMm2: 2.08, currentA: 15 };
 
-      expect(calculate(cable).findings).toEqual([]);
+      expect(calculateDrop(cable).findings).toEqual([]);
     });
 
     it.each([
@@ -203,18 +205,20 @@ describe('calculateVoltageDrop', () => {
     ])(
       'reports %d mm², outside the table, at %d A as %s',
       (crossSectionMm2, currentA, expectedCode) => {
-        expect(calculate({ ...shortCable, crossSectionMm2, currentA }).findings[0].code).toBe(
+        expect(calculateDrop({ ...shortCable, crossSectionMm2, currentA }).findings[0].code).toBe(
           expectedCode,
         );
       },
     );
 
     it('passes a size above the table at a current that the last row carries', () => {
-      expect(calculate({ ...shortCable, crossSectionMm2: 150, currentA: 200 }).status).toBe('ok');
+      expect(calculateDrop({ ...shortCable, crossSectionMm2: 150, currentA: 200 }).status).toBe(
+        'ok',
+      );
     });
 
     it('notes that aluminium starts at 16 mm²', () => {
-      expect(calculate({ conductor: 'Al', crossSectionMm2: 10 }).findings).toMatchObject([
+      expect(calculateDrop({ conductor: 'Al', crossSectionMm2: 10 }).findings).toMatchObject([
         { code: 'belowMinimumSize', fix: { crossSectionMm2: 16 } },
       ]);
     });
@@ -229,7 +233,11 @@ describe('calculateVoltageDrop', () => {
 
     // The two UK sources use tabulated mV/A/m values, which are rounded up to two digits.
     it(`is within 5% of a single-phase drop at 70 °C (${shower.sourceUrl})`, () => {
-      const { hotDropPercent } = calculate({ ...shower.inputs, system: 'ac1', crossSectionMm2: 4 });
+      const { hotDropPercent } = calculateDrop({
+        ...shower.inputs,
+        system: 'ac1',
+        crossSectionMm2: 4,
+      });
 
       expect(getDeviationPercent(hotDropPercent, shower.publishedResult.dropPercent)).toBeLessThan(
         5,
@@ -237,13 +245,17 @@ describe('calculateVoltageDrop', () => {
     });
 
     it(`is within 5% of a three-phase drop at 70 °C (${threePhase.sourceUrl})`, () => {
-      const { hotDropV } = calculate({ ...threePhase.inputs, system: 'ac3', crossSectionMm2: 35 });
+      const { hotDropV } = calculateDrop({
+        ...threePhase.inputs,
+        system: 'ac3',
+        crossSectionMm2: 35,
+      });
 
       expect(getDeviationPercent(hotDropV, threePhase.publishedResult.dropV)).toBeLessThan(5);
     });
 
     it(`is within 3% of 12 AWG at 20 °C (${coldAwg.sourceUrl})`, () => {
-      const { dropV } = calculate({
+      const { dropV } = calculateDrop({
         ...coldAwg.inputs,
         standard: 'nec',
         system: 'ac1',
@@ -255,7 +267,7 @@ describe('calculateVoltageDrop', () => {
     });
 
     it(`is within 2% of 16 AWG entered as 1.31 mm² (${smallAwg.sourceUrl})`, () => {
-      const { dropPercent } = calculate({
+      const { dropPercent } = calculateDrop({
         ...smallAwg.inputs,
         standard: 'nec',
         system: 'ac1',
@@ -281,7 +293,7 @@ describe('calculateVoltageDrop', () => {
     });
 
     it(`reaches the published loop resistance at maxLengthM (${pvString.sourceUrl})`, () => {
-      const { maxLengthM } = calculate(pvString.inputs);
+      const { maxLengthM } = calculateDrop(pvString.inputs);
 
       expect(2 * getResistance({ lengthM: maxLengthM })).toBeCloseTo(
         pvString.publishedResult.maximumOhm,

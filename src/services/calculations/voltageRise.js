@@ -1,6 +1,6 @@
 import { diagnoseTrip, getTripVoltage, hasGridMeasurement } from './inverterTrip';
 import { getWorstStatus } from './status';
-import { findSupply } from './supplies';
+import { findNominalSupply } from './supplies';
 import { calculateVoltageDrop } from './voltageDrop';
 
 const NO_DIAGNOSIS = {
@@ -12,14 +12,40 @@ const NO_DIAGNOSIS = {
 };
 
 /** The fix is a larger cable, and only if the cable is a cause. It is never the trip setting. */
-function createTripFinding({ tripCause, inverterVoltageV, largerCable }, tripVoltageV) {
+function getTripFindings({ tripCause, inverterVoltageV, largerCable }, tripVoltageV) {
+  if (tripCause === null) {
+    return [];
+  }
   const isResolvedByCable = tripCause !== 'grid' && largerCable !== null && !largerCable.isTripping;
-  return {
-    code: 'inverterTrips',
-    severity: 'fail',
-    values: { tripCause, inverterVoltageV, tripVoltageV },
-    fix: isResolvedByCable ? { crossSectionMm2: largerCable.crossSectionMm2 } : null,
-  };
+  return [
+    {
+      code: 'inverterTrips',
+      severity: 'fail',
+      values: { tripCause, inverterVoltageV, tripVoltageV },
+      fix: isResolvedByCable ? { crossSectionMm2: largerCable.crossSectionMm2 } : null,
+    },
+  ];
+}
+
+function hasNominalVoltage(cable) {
+  const supply = findNominalSupply(cable);
+  return supply?.voltageV === cable.voltageV && supply.standards.includes(cable.standard);
+}
+
+/** Flags a default trip voltage that rests on a voltageV other than a nominal one. */
+function getNominalVoltageFindings(cable, tripVoltageV) {
+  if (cable.system === 'dc' || cable.tripVoltageV || hasNominalVoltage(cable)) {
+    return [];
+  }
+  const supply = findNominalSupply(cable);
+  return [
+    {
+      code: 'voltageNotNominal',
+      severity: 'info',
+      values: { voltageV: cable.voltageV, tripVoltageV },
+      fix: supply?.standards.includes(cable.standard) ? { voltageV: supply.voltageV } : null,
+    },
+  ];
 }
 
 /**
@@ -37,14 +63,13 @@ export function calculateVoltageRise(inputs) {
   const tripVoltageV = isAc ? getTripVoltage(cable) : null;
   const diagnosis = hasGridMeasurement(cable) ? diagnoseTrip(cable) : NO_DIAGNOSIS;
 
-  const findings = [...drop.findings];
-  if (diagnosis.tripCause) {
-    findings.unshift(createTripFinding(diagnosis, tripVoltageV));
-  }
-  if (isAc && !cable.tripVoltageV && !findSupply(cable)) {
-    const values = { voltageV: cable.voltageV, tripVoltageV };
-    findings.push({ code: 'voltageNotNominal', severity: 'info', values, fix: null });
-  }
+  // An overload is a fire risk, so it precedes a trip.
+  const findings = [
+    ...drop.findings.filter(({ code }) => code === 'overloaded'),
+    ...getTripFindings(diagnosis, tripVoltageV),
+    ...drop.findings.filter(({ code }) => code !== 'overloaded'),
+    ...getNominalVoltageFindings(cable, tripVoltageV),
+  ];
 
   return {
     riseV: drop.dropV,

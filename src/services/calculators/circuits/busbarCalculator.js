@@ -3,10 +3,11 @@ import { BUSBAR_LIMIT_RATIO, checkBusbar } from '../../calculations/busbar';
 import { getCountry } from '../../calculations/countries';
 import { isAtMost } from '../../calculations/tolerance';
 import { drawBusbarLoad } from '../../drawings/drawBusbarLoad';
+import { getDerivedCurrentRows } from './cableRows';
 import { describeBusbarFinding } from './describeBusbarFinding';
 import { DEFAULT_INVERTER_INPUTS, getInverterFields, validateInverterLoad } from './inverterFields';
-import { getDerivedCurrentRows } from './cableRows';
-import { getLoadCurrent, getLoadField } from './loadFields';
+import { getLoadCount, getLoadCurrent, getLoadField } from './loadFields';
+import { omitRepeatedFixes } from './omitRepeatedFixes';
 import { getLoadFormulaSteps } from './powerFormulaStep';
 import { getDefaultVoltage, getSystemFields, getVoltageField } from './supplyFields';
 
@@ -31,8 +32,12 @@ function getDefaultValues(settings) {
 
 function getInverterLoadField(inputs, i18n) {
   const { t } = i18n;
+  const field = getLoadField(inputs, i18n);
+  if (getLoadCount(inputs) > 1) {
+    return field;
+  }
   return {
-    ...getLoadField(inputs, i18n),
+    ...field,
     label:
       inputs.loadInput === 'power'
         ? t('circuits.fields.inverterLoad.powerLabel')
@@ -66,7 +71,7 @@ function getFields(inputs, i18n) {
 }
 
 function calculateResult(inputs) {
-  return checkBusbar({ ...inputs, inverterCurrentA: getLoadCurrent(inputs) });
+  return omitRepeatedFixes(checkBusbar({ ...inputs, inverterCurrentA: getLoadCurrent(inputs) }));
 }
 
 function getRatingRow(label, ratingA, { t, formatQuantity }) {
@@ -145,17 +150,18 @@ function getFormulaSteps(inputs, result, i18n) {
   ].map((operand) => formatNumber(operand));
   const sum = formatQuantity(sourceSumA, 'A', { upperLimit: limitA });
   const comparison = isAtMost(sourceSumA, limitA) ? '≤' : '>';
+  const maxCurrentStep = {
+    label: t('circuits.busbar.maxCurrent'),
+    formula: t('circuits.formulas.busbarMaxRule', { factor, ratio }),
+    substitution: `Imax = (${ratio} × ${busbar} − ${main}) / ${factor} → ${formatQuantity(maxInverterCurrentA, 'A', { decimals: 1, rounding: 'down' })}`,
+  };
   return [
     {
       label: 'NEC 705.12(B)',
       formula: t('circuits.formulas.busbarRule', { factor, ratio }),
       substitution: `${factor} × ${current} + ${main} = ${sum} ${comparison} ${formatQuantity(limitA, 'A')}`,
     },
-    {
-      label: t('circuits.busbar.maxCurrent'),
-      formula: t('circuits.formulas.busbarMaxRule', { factor, ratio }),
-      substitution: `Imax = (${ratio} × ${busbar} − ${main}) / ${factor} → ${formatQuantity(maxInverterCurrentA, 'A', { decimals: 1, rounding: 'down' })}`,
-    },
+    ...(maxInverterCurrentA > 0 ? [maxCurrentStep] : []),
     ...getLoadFormulaSteps(inputs, i18n),
   ];
 }
@@ -163,6 +169,7 @@ function getFormulaSteps(inputs, result, i18n) {
 export const busbarCalculator = {
   id: 'busbar',
   getDefaultValues,
+  getKeptInputs: ({ busbarA, mainBreakerA }) => ({ busbarA, mainBreakerA }),
   getFields,
   validateInputs: validateInverterLoad,
   calculateResult,

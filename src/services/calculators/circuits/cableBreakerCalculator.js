@@ -106,6 +106,7 @@ function getNextTools({ standard, system, voltageV, currentA }, { crossSectionMm
 export const cableBreakerCalculator = {
   id: 'cableBreaker',
   getDefaultValues,
+  getKeptInputs: ({ breakerRule }) => ({ breakerRule }),
   getFields,
   calculateResult: sizeCircuit,
   getResultRows: getSizingRows,

@@ -6,11 +6,11 @@ import { applyInputChanges, applyTypedText, createFormState } from '../../forms/
 import { getI18n } from '../../i18n/getI18n';
 import { LANGUAGES } from '../../i18n/languages';
 import { buildCalculationReport } from '../../reports/buildCalculationReport';
-import { CIRCUIT_CALCULATORS } from '../circuitCalculators';
 import { describeResult } from '../describeResult';
 import { getCalculator } from '../getCalculator';
 
 const RUN_OPTIONS = { seed: 50549, numRuns: 200 };
+const TOOL_IDS = ['voltageDrop', 'voltageRise', 'cableBreaker', 'powerCurrent', 'busbar'];
 const TYPED_TEXTS = [
   '',
   '0',
@@ -82,7 +82,7 @@ beforeEach(() => {
   });
 });
 
-describe.each(Object.keys(CIRCUIT_CALCULATORS))('the %s calculator', (toolId) => {
+describe.each(TOOL_IDS)('the %s calculator', (toolId) => {
   const calculator = getCalculator(toolId);
   const forms = fc.sample(generateValidForms(calculator), RUN_OPTIONS);
 

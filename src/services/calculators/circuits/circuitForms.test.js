@@ -4,6 +4,7 @@ import { getFieldChanges } from '../../forms/fieldValues';
 import { getI18n } from '../../i18n/getI18n';
 import { describeResult } from '../describeResult';
 import { getCalculator } from '../getCalculator';
+import { getDefaultsKey, getInitialInputs } from '../getInitialInputs';
 
 const i18n = getI18n('en');
 
@@ -99,6 +100,41 @@ describe('the voltage drop result', () => {
   });
 });
 
+describe('the findings', () => {
+  it.each([
+    ['voltageDrop', { currentA: 100 }, ['overloaded']],
+    ['voltageRise', { lengthM: 40, gridVoltageV: 249 }, ['inverterTrips']],
+    ['voltageRise', { lengthM: 40, gridVoltageV: 254 }, ['inverterTrips', 'overLimit']],
+    ['busbar', { mainBreakerA: 225 }, ['mainExceedsBusbar']],
+  ])('of %s with %j offer one fix per input', (toolId, changes, expectedCodes) => {
+    const { findings } = openForm(toolId, changes).getView();
+
+    expect(findings.map((finding) => finding.code)).toEqual(expectedCodes);
+  });
+
+  it('link to Cable & breaker if no size carries the current', () => {
+    const { findings } = openForm('voltageDrop', { currentA: 400 }).getView();
+
+    expect(findings[0].link).toMatchObject({ toolId: 'cableBreaker', inputs: { currentA: 400 } });
+  });
+});
+
+describe('a hand-over', () => {
+  it.each([
+    ['cableBreaker', { breakerRule: 'none' }],
+    ['busbar', { busbarA: 125, mainBreakerA: 100 }],
+  ])('to %s keeps the last %j', (toolId, keptInputs) => {
+    const calculator = getCalculator(toolId);
+    const settings = { region: 'EU' };
+    const inputs = { ...calculator.getDefaultValues(settings), ...keptInputs };
+    const drafts = { [toolId]: { defaultsKey: getDefaultsKey(settings), inputs } };
+
+    expect(
+      getInitialInputs(calculator, { settings, drafts, handedInputs: { currentA: 20 } }),
+    ).toMatchObject(keptInputs);
+  });
+});
+
 describe('the inverter field', () => {
   it('sets the phases, voltage and maximum current', () => {
     const inverter = createInverter({ phaseCount: 3, acPowerW: 10000, maxAcCurrentA: 16.9 });
@@ -136,6 +172,10 @@ describe('the inverter field', () => {
 
     it('multiplies the current by their number', () => {
       expect(openForm('voltageRise', branch).getView().nextTools[0].inputs.currentA).toBe(18);
+    });
+
+    it.each(['voltageRise', 'busbar'])('labels the current in %s as that of one', (toolId) => {
+      expect(openForm(toolId, branch).getField('currentA').label).toBe('Current, each');
     });
 
     it('offers the number that fits a busbar', () => {
@@ -193,6 +233,12 @@ describe('the grouping of Cable & breaker', () => {
 });
 
 describe('the country of Cable & breaker', () => {
+  it("shows Spain's 125% in the ampacity step", () => {
+    const { formulaSteps } = openForm('cableBreaker', { countryCode: 'ES' }).getView();
+
+    expect(formulaSteps[1].substitution).toMatch(/23.A ≥ 1\.25 × 16.A$/);
+  });
+
   it('can be cleared, which removes its rules', () => {
     const belgianForm = openForm('cableBreaker', {
       countryCode: 'BE',

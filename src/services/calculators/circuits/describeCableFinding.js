@@ -28,6 +28,14 @@ export function getSizeFixLabel(fix, i18n) {
     : null;
 }
 
+function getSizingLink(inputs, { t }) {
+  return {
+    label: t('circuits.findings.aboveDefaultAmpacity.link'),
+    toolId: 'cableBreaker',
+    inputs: getSizingInputs(inputs),
+  };
+}
+
 function describeOverLimit({ values, fix }, inputs, i18n) {
   const { t, formatQuantity } = i18n;
   const title = t('circuits.findings.overLimit.title', {
@@ -56,20 +64,18 @@ function describeOverload({ values: { ampacityA }, fix }, inputs, i18n) {
         ? t('circuits.findings.overloaded.notTabulated')
         : t('circuits.findings.overloaded.message', { ampacity: formatQuantity(ampacityA, 'A') }),
     fixLabel: getSizeFixLabel(fix, i18n),
+    link: fix ? null : getSizingLink(inputs, i18n),
   };
 }
 
-function describeDefaultAmpacity({ values }, inputs, { t, formatQuantity }) {
+function describeDefaultAmpacity({ values }, inputs, i18n) {
+  const { t, formatQuantity } = i18n;
   return {
     title: t('circuits.findings.aboveDefaultAmpacity.title'),
     message: t('circuits.findings.aboveDefaultAmpacity.message', {
       ampacity: formatQuantity(values.ampacityA, 'A'),
     }),
-    link: {
-      label: t('circuits.findings.aboveDefaultAmpacity.link'),
-      toolId: 'cableBreaker',
-      inputs: getSizingInputs(inputs),
-    },
+    link: getSizingLink(inputs, i18n),
   };
 }
 
@@ -98,10 +104,5 @@ const DESCRIBERS_BY_CODE = {
 
 /** Returns the texts of a finding of calculateVoltageDrop. */
 export function describeCableFinding(finding, inputs, result, i18n) {
-  const texts = DESCRIBERS_BY_CODE[finding.code](finding, inputs, i18n);
-  // The fix of an overload or a trip also meets the limit, so one button is enough.
-  const isFixOfferedAbove =
-    finding.code === 'overLimit' &&
-    result.findings.some(({ code, fix }) => fix && ['overloaded', 'inverterTrips'].includes(code));
-  return isFixOfferedAbove ? { ...texts, fixLabel: null } : texts;
+  return DESCRIBERS_BY_CODE[finding.code](finding, inputs, i18n);
 }

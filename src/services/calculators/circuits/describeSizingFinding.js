@@ -67,6 +67,10 @@ function describeHotTerminals(finding, inputs, { t }) {
   return { message: t('circuits.findings.hotTerminals') };
 }
 
+function describeCountryCaps(finding, inputs, { t }) {
+  return { message: t('circuits.findings.countryCaps') };
+}
+
 function describeDcDevice(finding, { standard }, { t }) {
   const tool = t('common.tools.stringFuse');
   return {
@@ -84,6 +88,7 @@ const DESCRIBERS_BY_CODE = {
   smallerWith75CTerminals: describeTerminalOption,
   nextRatingUp: describeNextRating,
   terminalsMayOverheat: describeHotTerminals,
+  countryCapsUnconfirmed: describeCountryCaps,
   dcRatedDevice: describeDcDevice,
 };
 

@@ -89,6 +89,19 @@ export function describeTripFinding({ values, fix }, inputs, result, i18n) {
   };
 }
 
+export function describeVoltageFinding({ values, fix }, { t, formatQuantity }) {
+  return {
+    title: t('circuits.findings.voltageNotNominal.title', {
+      voltage: formatQuantity(values.voltageV, 'V'),
+    }),
+    message: t('circuits.findings.voltageNotNominal.message', {
+      tripVoltage: formatQuantity(values.tripVoltageV, 'V'),
+      field: t('circuits.fields.gridVoltage.label'),
+    }),
+    fixLabel: fix ? t('circuits.findings.use', { value: formatQuantity(fix.voltageV, 'V') }) : null,
+  };
+}
+
 function getLimitProfile(inputs, { riseV, risePercent, limitStatus }, i18n) {
   const { t, formatQuantity } = i18n;
   return {

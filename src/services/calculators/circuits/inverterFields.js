@@ -8,13 +8,15 @@ const MIN_INVERTER_POWER_W = 150;
 export const DEFAULT_INVERTER_INPUTS = { inverter: null, inverterCount: 1 };
 
 /** Prefers the maximum output current, which exceeds rated power over nominal voltage. */
-function getInverterInputs({ phaseCount, maxAcCurrentA, acPowerW }, inputs) {
-  const isThreePhase = phaseCount === null ? inputs.system === 'ac3' : phaseCount === 3;
-  const load =
-    maxAcCurrentA === null
-      ? { loadInput: 'power', powerW: acPowerW }
-      : { loadInput: 'current', currentA: maxAcCurrentA };
-  return { ...getSystemChanges(isThreePhase ? 'ac3' : 'ac1', inputs), ...load };
+export function getInverterLoad({ maxAcCurrentA, acPowerW }) {
+  return maxAcCurrentA === null
+    ? { loadInput: 'power', powerW: acPowerW }
+    : { loadInput: 'current', currentA: maxAcCurrentA };
+}
+
+function getInverterInputs(specs, inputs) {
+  const isThreePhase = specs.phaseCount === null ? inputs.system === 'ac3' : specs.phaseCount === 3;
+  return { ...getSystemChanges(isThreePhase ? 'ac3' : 'ac1', inputs), ...getInverterLoad(specs) };
 }
 
 /** Returns the inverter picker and, once one is chosen, the number of them on the circuit. */

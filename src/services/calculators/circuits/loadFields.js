@@ -47,26 +47,27 @@ function convertLoad({ system, voltageV, powerFactor, loadInput, currentA, power
   return { currentA: converted.currentA, powerW: converted.powerW };
 }
 
-/** Returns the current or the power field, whose label switches to the other. */
-export function getLoadField(inputs, i18n) {
-  const load = convertLoad(inputs);
-  if (inputs.loadInput === 'power') {
-    const label = i18n.t('circuits.fields.current.switchTo');
-    return {
-      ...getPowerField(i18n),
-      alternative: { label, changes: { loadInput: 'current', ...load } },
-    };
-  }
-  const label = i18n.t('circuits.fields.power.switchTo');
-  return {
-    ...getCurrentField(i18n),
-    alternative: { label, changes: { loadInput: 'power', ...load } },
-  };
-}
-
 /** Returns how many times the entered load is on the circuit. */
 export function getLoadCount({ inverter, inverterCount }) {
   return inverter ? inverterCount : 1;
+}
+
+/** Returns the current or the power field, whose label switches to the other. */
+export function getLoadField(inputs, i18n) {
+  const { t } = i18n;
+  const isPower = inputs.loadInput === 'power';
+  const field = isPower ? getPowerField(i18n) : getCurrentField(i18n);
+  return {
+    ...field,
+    label:
+      getLoadCount(inputs) > 1
+        ? t('circuits.fields.perInverter', { quantity: field.label })
+        : field.label,
+    alternative: {
+      label: isPower ? t('circuits.fields.current.switchTo') : t('circuits.fields.power.switchTo'),
+      changes: { loadInput: isPower ? 'current' : 'power', ...convertLoad(inputs) },
+    },
+  };
 }
 
 /** Returns the circuit's current in A. */

@@ -1,4 +1,5 @@
 import { CONTINUOUS_LOAD_FACTOR } from '../../calculations/breakers';
+import { getRequiredAmpacityFactor } from '../../calculations/circuitCriteria';
 import { SOLAR_INSULATION } from '../../calculations/iecRating';
 import { getDropStep } from './dropFormulaSteps';
 
@@ -13,14 +14,18 @@ function getBreakerStep(
     ({
       eu80: `In ≥ ${current} / ${formatNumber(1 / CONTINUOUS_LOAD_FACTOR)}`,
       us125: `In ≥ ${formatNumber(CONTINUOUS_LOAD_FACTOR)} × ${current}`,
-      none: `In ≥ 1 × ${current}`,
+      none: `In ≥ ${current}`,
     })[breakerRule];
   const minimum = formatQuantity(minBreakerA, 'A', { rounding: 'up' });
+  const inequality =
+    breakerRule === 'none'
+      ? writeRule(minimum)
+      : `${writeRule(formatNumber(currentA, { decimals: 3 }))} = ${minimum}`;
   const selection = breakerA === null ? '' : ` → ${formatQuantity(breakerA, 'A')}`;
   return {
     label: t('circuits.sizing.breaker'),
     formula: writeRule('I'),
-    substitution: `${writeRule(formatNumber(currentA, { decimals: 3 }))} = ${minimum}${selection}`,
+    substitution: `${inequality}${selection}`,
   };
 }
 
@@ -39,6 +44,18 @@ export function getAmpacityStep(cable, rating, { t, formatNumber, formatQuantity
     label: t('circuits.formulas.ampacity', { source: getAmpacitySource(cable) }),
     formula: t('circuits.formulas.ampacityRule'),
     substitution: `Iz = ${product} = ${formatQuantity(rating.deratedAmpacityA, 'A', AMPACITY_FORMAT)}`,
+  };
+}
+
+/** Adds the comparison with the current that the derated cable must carry. */
+function getAmpacityCheckStep(inputs, { rating }, i18n) {
+  const step = getAmpacityStep(inputs, rating, i18n);
+  const factor = getRequiredAmpacityFactor(inputs);
+  const comparison = factor === 1 ? '≥' : `≥ ${i18n.formatNumber(factor)} ×`;
+  return {
+    ...step,
+    formula: `${step.formula} ${comparison} I`,
+    substitution: `${step.substitution} ${comparison} ${i18n.formatQuantity(inputs.currentA, 'A')}`,
   };
 }
 
@@ -89,7 +106,7 @@ export function getSizingFormulaSteps(inputs, result, i18n) {
   const getStandardSteps = inputs.standard === 'nec' ? getNecSteps : getIecSteps;
   return [
     breakerStep,
-    getAmpacityStep(inputs, result.rating, i18n),
+    getAmpacityCheckStep(inputs, result, i18n),
     ...getStandardSteps(inputs, result, i18n),
     getDropStep({ ...inputs, crossSectionMm2 }, i18n.t('common.tools.voltageDrop'), i18n),
   ];

@@ -15,31 +15,27 @@ function listNeighboringSizes(circuit, selectedMm2) {
   return sizesMm2.slice(startIndex, startIndex + VISIBLE_CABLE_COUNT);
 }
 
-/** Formats the ampacity as installed, or the cap on the size's breaker where that is lower. */
-function formatUsableAmpacity({ ampacityA, protectionLimitA }, { formatQuantity }) {
-  return formatQuantity(Math.min(ampacityA, protectionLimitA), 'A', {
-    decimals: 0,
-    rounding: 'down',
-  });
+/** Formats the quantity that governs: a size's drop, its largest breaker or its ampacity. */
+function formatCaption({ drop, rating }, governingCheck, { limitPercent }, i18n) {
+  if (governingCheck === 'voltageDrop') {
+    return formatDropPercent(drop.dropPercent, limitPercent, i18n);
+  }
+  if (governingCheck === 'protection') {
+    return `≤ ${i18n.formatQuantity(rating.maxBreakerA, 'A')}`;
+  }
+  return i18n.formatQuantity(rating.ampacityA, 'A', { decimals: 0, rounding: 'down' });
 }
 
-/** Captions each size with the quantity that governs: its drop or its ampacity. */
 function getComparisonPicture(inputs, { crossSectionMm2, breakerA, governingCheck }, i18n) {
   const circuit = applyDefaultConditions({ ...inputs, breakerA });
   const cables = listNeighboringSizes(circuit, crossSectionMm2).map((sizeMm2) => {
-    const { drop, rating, isAcceptable } = evaluateCircuit({
-      ...circuit,
-      crossSectionMm2: sizeMm2,
-    });
+    const evaluation = evaluateCircuit({ ...circuit, crossSectionMm2: sizeMm2 });
     return {
       sizeMm2,
       label: getShortSizeLabel(sizeMm2, inputs.standard, i18n),
-      caption:
-        governingCheck === 'voltageDrop'
-          ? formatDropPercent(drop.dropPercent, inputs.limitPercent, i18n)
-          : formatUsableAmpacity(rating, i18n),
+      caption: formatCaption(evaluation, governingCheck, inputs, i18n),
       isSelected: sizeMm2 === crossSectionMm2,
-      isAcceptable,
+      isAcceptable: evaluation.isAcceptable,
     };
   });
   return {

@@ -18,7 +18,6 @@ const VOLTAGE_TOOLTIP_KEYS = {
 const SUPPLY_LABEL_KEYS = {
   splitPhase240: 'circuits.supplies.splitPhase240',
   twoPhase220: 'circuits.supplies.twoPhase220',
-  twoPhase208: 'circuits.supplies.twoPhase208',
   threePhase230: 'circuits.supplies.threePhase230',
 };
 

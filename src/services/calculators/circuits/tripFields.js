@@ -1,7 +1,7 @@
-/** The fields of Voltage rise for the measured grid voltage and the trip voltage. */
+/** The fields of Voltage rise for the nominal, the measured and the trip voltage. */
 import { convertToCircuitBasis, getDefaultTripVoltage } from '../../calculations/supplies';
 import { isAtLeast, isAtMost } from '../../calculations/tolerance';
-import { MAX_VOLTAGE_V } from './supplyFields';
+import { getVoltageField, MAX_VOLTAGE_V } from './supplyFields';
 
 // Plausible readings and settings, relative to the nominal voltage.
 const MIN_GRID_VOLTAGE_RATIO = 0.8;
@@ -15,6 +15,14 @@ const VOLTAGE_FIELD = {
   allowsGrouping: true,
   isOptional: true,
 };
+
+/** The label tells a single-phase voltageV apart from the reading that the form also takes. */
+export function getNominalVoltageField(inputs, i18n) {
+  const field = getVoltageField(inputs, i18n);
+  return inputs.system === 'ac1'
+    ? { ...field, label: i18n.t('circuits.fields.voltage.nominalLabel') }
+    : field;
+}
 
 export function getGridVoltageField({ t }) {
   return {

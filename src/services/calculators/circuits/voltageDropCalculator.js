@@ -15,6 +15,7 @@ import { describeCableFinding, getCableStatusLabel } from './describeCableFindin
 import { getDropFormulaSteps } from './dropFormulaSteps';
 import { formatDropPercent } from './formatDropPercent';
 import { getLoadField, validateLoad } from './loadFields';
+import { omitRepeatedFixes } from './omitRepeatedFixes';
 import { getLoadFormulaSteps } from './powerFormulaStep';
 import {
   getDefaultsForInputs,
@@ -118,7 +119,7 @@ export const voltageDropCalculator = {
   getDefaultValues,
   getFields,
   validateInputs: validateLoad,
-  calculateResult: (inputs) => calculateVoltageDrop(getCable(inputs)),
+  calculateResult: (inputs) => omitRepeatedFixes(calculateVoltageDrop(getCable(inputs))),
   getResultRows,
   getStatusLabel: getCableStatusLabel,
   getPicture,

@@ -12,6 +12,7 @@ import {
 import { describeCableFinding, getCableStatusLabel } from './describeCableFinding';
 import {
   describeTripFinding,
+  describeVoltageFinding,
   getMaxGridVoltageRow,
   getRisePicture,
   getTripRows,
@@ -19,14 +20,15 @@ import {
 import { getDropFormulaSteps } from './dropFormulaSteps';
 import { DEFAULT_INVERTER_INPUTS, getInverterFields, validateInverterLoad } from './inverterFields';
 import { getLoadField, getTypicalInverterPower } from './loadFields';
+import { omitRepeatedFixes } from './omitRepeatedFixes';
 import { getLoadFormulaSteps } from './powerFormulaStep';
+import { getDefaultVoltage, getPowerFactorFields, getSystemFields } from './supplyFields';
 import {
-  getDefaultVoltage,
-  getPowerFactorFields,
-  getSystemFields,
-  getVoltageField,
-} from './supplyFields';
-import { getGridVoltageField, getTripVoltageField, validateTripInputs } from './tripFields';
+  getGridVoltageField,
+  getNominalVoltageField,
+  getTripVoltageField,
+  validateTripInputs,
+} from './tripFields';
 
 function getDefaultValues(settings) {
   const cable = getDefaultCableInputs(settings);
@@ -50,7 +52,7 @@ function getFields(inputs, i18n) {
   return [
     ...getInverterFields(inputs, i18n),
     ...getSystemFields(inputs, i18n),
-    getVoltageField(inputs, i18n),
+    getNominalVoltageField(inputs, i18n),
     getLoadField(inputs, i18n),
     getLengthField(inputs, i18n),
     getLimitField(i18n),
@@ -103,16 +105,7 @@ function describeFinding(finding, inputs, result, i18n) {
     return describeTripFinding(finding, inputs, result, i18n);
   }
   if (finding.code === 'voltageNotNominal') {
-    const { t, formatQuantity } = i18n;
-    return {
-      title: t('circuits.findings.voltageNotNominal.title', {
-        voltage: formatQuantity(finding.values.voltageV, 'V'),
-      }),
-      message: t('circuits.findings.voltageNotNominal.message', {
-        tripVoltage: formatQuantity(finding.values.tripVoltageV, 'V'),
-        field: t('circuits.fields.gridVoltage.label'),
-      }),
-    };
+    return describeVoltageFinding(finding, i18n);
   }
   return describeCableFinding(finding, inputs, result, i18n);
 }
@@ -158,7 +151,7 @@ export const voltageRiseCalculator = {
   getDefaultValues,
   getFields,
   validateInputs,
-  calculateResult: (inputs) => calculateVoltageRise(getCable(inputs)),
+  calculateResult: (inputs) => omitRepeatedFixes(calculateVoltageRise(getCable(inputs))),
   getResultRows,
   getStatusLabel: getCableStatusLabel,
   getPicture: getRisePicture,
