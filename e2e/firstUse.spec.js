@@ -3,6 +3,17 @@ import { openApp } from './support/previewPage';
 import { receiveSharedReport } from './support/sharedFiles';
 import { expect, test } from './support/test';
 
+async function swipeLeft(page, startX, y) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [{ x: startX, y }]);
+  for (let x = startX; x > startX - 200; x -= 20) {
+    await sendTouch('touchMove', [{ x, y }]);
+  }
+  await sendTouch('touchEnd', []);
+}
+
 test('a new user gets advice, saves it, restarts, reopens it and shares the PDF', async ({
   page,
 }) => {
@@ -39,10 +50,7 @@ test('swiping a saved calculation reveals Delete', async ({ page }) => {
     .boundingBox();
   const rowY = rowBox.y + rowBox.height / 2;
 
-  await page.mouse.move(rowBox.x - 10, rowY);
-  await page.mouse.down();
-  await page.mouse.move(0, rowY, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page, rowBox.x, rowY);
   await page.getByText('Delete', { exact: true }).first().click();
 
   await expect(page.getByText('Delete this calculation?')).toBeVisible();

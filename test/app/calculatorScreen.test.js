@@ -129,6 +129,15 @@ describe('calculator screen', () => {
     expect(haptics.impactCount).toBe(1);
   });
 
+  it('selects only the digits of a negative value on focus', async () => {
+    await renderApp();
+    await pressButton('String voltage');
+
+    fireEvent(screen.getByLabelText('Min. temperature'), 'focus');
+
+    expect(screen.getByLabelText('Min. temperature')).toHaveProp('selection', { start: 1, end: 3 });
+  });
+
   it('opens once on a double tap of its tile', async () => {
     await renderApp();
     await doubleTapButton('Inverter Advice');

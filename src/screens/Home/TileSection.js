@@ -66,5 +66,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  label: { flexBasis: LABEL_BASIS, flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore flexBasis and never wrap the label.
+  label: { flexBasis: LABEL_BASIS, flexGrow: 1, maxWidth: '100%' },
 }));

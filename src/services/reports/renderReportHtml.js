@@ -14,7 +14,7 @@ export function getPageFormat(region) {
 function getFontStyles(fontDataByWeight) {
   const rules = Object.entries(fontDataByWeight).map(
     ([weight, data]) =>
-      `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${data}); }`,
+      `@font-face { font-family: Inter; font-display: swap; font-weight: ${weight}; src: url(data:font/ttf;base64,${data}); }`,
   );
   return rules.join('\n');
 }
