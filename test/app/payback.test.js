@@ -51,7 +51,7 @@ describe('Payback', () => {
 
     await enterText('Export price', '8');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('At most 1.5 €/kWh');
+    expect(screen.getByRole('alert')).toHaveTextContent('In cents? Enter 0.08');
   });
 
   it('says that an expensive battery does not pay within its life', async () => {
@@ -79,6 +79,46 @@ describe('Payback', () => {
     await pressButton('No battery');
 
     expect(screen.getByLabelText('Total price: €7,000')).toBeOnTheScreen();
+  });
+
+  it('charts the self-sufficiency when no battery size saves money', async () => {
+    await openPayback();
+
+    await selectOption('Net metering');
+
+    expect(screen.getByText('What a battery adds')).toBeOnTheScreen();
+  });
+
+  it('labels the price of the size chart as an example after the battery is removed', async () => {
+    const services = await openPayback();
+    await enterText('Battery price', '6500');
+    await pressButton('No battery');
+
+    await pressButton('PDF');
+
+    expect(services.sharing.sharedFiles[0].getText()).toContain('€600/kWh (example)');
+  });
+
+  it('warns when the array outgrows the entered inverter', async () => {
+    await openPayback();
+    await selectOption('By roof');
+    await selectTown('Berlin');
+    await pressButton('More options');
+    await enterText('Inverter', '4');
+
+    await enterText('Array power', '12');
+
+    expect(screen.getByText(/^This inverter costs \d+% of the yield/)).toBeOnTheScreen();
+  });
+
+  it('accepts the consumption of a monthly bill', async () => {
+    await openPayback();
+    await pressButton('Per month');
+    await enterText('Monthly use', '350');
+
+    await pressButton('Per year');
+
+    expect(screen.getByLabelText('Yearly use')).toHaveDisplayValue('4200');
   });
 
   it('keeps the tariffs but not the totals when another tool hands over a size', async () => {

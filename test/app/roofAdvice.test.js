@@ -72,9 +72,51 @@ describe('Quick PV Advice by roof', () => {
     expect(screen.getByLabelText('Yearly yield: 4,696 kWh')).toBeOnTheScreen();
     expect(screen.getByLabelText('Self-sufficiency: 70%')).toBeOnTheScreen();
   });
+
+  it('gives the same self-sufficiency in Payback by way of Battery', async () => {
+    await openRoofStep('Utrecht');
+    await showAdvice();
+
+    await pressButton('Open in Battery');
+    await pressButton('When does it pay back?');
+
+    expect(screen.getByLabelText('Yearly yield: 4,696 kWh')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Self-sufficiency: 70%')).toBeOnTheScreen();
+  });
+});
+
+describe('Quick PV Advice after Brazil is chosen in Settings', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Settings');
+    await pressButton('Country');
+    await selectOption('Brazil');
+    await pressButton('Back');
+    await pressButton('Start');
+  });
+
+  it('asks for the monthly consumption', () => {
+    expect(screen.getByLabelText('Monthly use')).toHaveDisplayValue('150');
+  });
+
+  it('starts from the specific yield of Brazil', async () => {
+    await pressButton('Next');
+    await pressButton('Next');
+
+    expect(screen.getByLabelText('Specific yield')).toHaveDisplayValue('1250');
+  });
 });
 
 describe('Quick PV Advice with a manual specific yield', () => {
+  it('continues in Battery with the advised capacity', async () => {
+    await renderApp();
+    await completeAdvice();
+
+    await pressButton('Open in Battery');
+
+    expect(screen.getByLabelText('Nominal capacity: 7.3 kWh')).toBeOnTheScreen();
+  });
+
   it('continues in Payback with the advised sizes', async () => {
     await renderApp();
     await completeAdvice();

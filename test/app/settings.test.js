@@ -20,7 +20,11 @@ describe('Settings', () => {
 
     await selectOption('Mexico');
 
-    expect(getStoredSettings(services)).toEqual({ countryCode: 'MX', region: 'US' });
+    expect(getStoredSettings(services)).toEqual({
+      countryCode: 'MX',
+      region: 'US',
+      specificYieldDefault: 1550,
+    });
   });
 
   it('clears a country of the other region', async () => {
@@ -28,7 +32,11 @@ describe('Settings', () => {
 
     await selectOption('US · NEC, AWG');
 
-    expect(getStoredSettings(services)).toEqual({ countryCode: null, region: 'US' });
+    expect(getStoredSettings(services)).toEqual({
+      countryCode: null,
+      region: 'US',
+      specificYieldDefault: 1250,
+    });
   });
 
   it('does not store an invalid specific yield', async () => {

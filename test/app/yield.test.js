@@ -33,6 +33,7 @@ describe('Yield with manual inputs', () => {
 
   it('takes over the total power of the roof faces', async () => {
     await openRoofYield();
+    await enterText('Array power', '10');
     await pressButton('Add a roof face');
 
     await selectOption('Manual');
@@ -71,6 +72,15 @@ describe('Yield by roof', () => {
     await openRoofYield('São Paulo');
 
     expect(screen.getByRole('radio', { name: 'North' })).toBeChecked();
+  });
+
+  it('divides the array over both sides when a face is added', async () => {
+    await openRoofYield();
+
+    await pressButton('Add a roof face');
+
+    const powerInputs = screen.getAllByLabelText('Array power');
+    expect(powerInputs.map((input) => input.props.value)).toEqual(['2.5', '2.5']);
   });
 
   it('allows at most four roof faces', async () => {

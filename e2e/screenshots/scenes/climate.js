@@ -49,7 +49,7 @@ export const scenes = [
       await capture('2-roof');
       await pressButton(page, t('climate.fields.roofFace.add'));
       await pressButton(page, t('common.form.moreOptions'));
-      await enterText(page, t('advice.result.inverter'), '4');
+      await enterText(page, t('advice.result.inverter'), '1.5');
       await capture('3-two-faces');
       await pressButton(page, t('common.actions.pdf'));
       await captureReport();

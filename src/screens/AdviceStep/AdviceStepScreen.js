@@ -95,7 +95,7 @@ export function AdviceStepScreen({ route }) {
           return <Field key={field.id} field={field} actions={form.actions} />;
         })}
       </View>
-      <TipBanner message={t(step.tipKey)} />
+      <TipBanner message={t(step.getTipKey(form.inputs))} />
     </Screen>
   );
 }

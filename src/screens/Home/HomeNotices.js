@@ -10,12 +10,14 @@ import {
   useStores,
 } from '../../components/providers/ServicesProvider';
 import { Text } from '../../components/Text';
+import { completeRegionChanges } from '../../services/settings/completeRegionChanges';
 
 /** Offers region US once, on a phone that is set to the United States. */
 export function RegionOffer() {
   const { t } = useI18n();
   const { locale } = useServices();
-  const { region, countryCode, isRegionOfferAnswered } = useSettings();
+  const settings = useSettings();
+  const { region, countryCode, isRegionOfferAnswered } = settings;
   const updateSettings = useUpdateSettings();
   const isRegionChosen = isRegionOfferAnswered || region === 'US' || countryCode !== null;
   if (isRegionChosen || locale.getDeviceLocale().regionCode !== 'US') {
@@ -37,7 +39,11 @@ export function RegionOffer() {
         <Button
           isCompact
           label={t('common.home.switchRegion')}
-          onPress={() => updateSettings({ isRegionOfferAnswered: true, region: 'US' })}
+          onPress={() =>
+            updateSettings(
+              completeRegionChanges(settings, { isRegionOfferAnswered: true, region: 'US' }),
+            )
+          }
         />
       </ButtonRow>
     </Card>

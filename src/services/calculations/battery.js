@@ -27,3 +27,8 @@ export function sizeBattery({
     findings: [],
   };
 }
+
+/** Rounds a calculated capacity as it is displayed, so that every tool simulates the same battery. */
+export function roundBatteryKwh(batteryKwh) {
+  return Math.round(batteryKwh * 10) / 10;
+}

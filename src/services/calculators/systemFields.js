@@ -1,6 +1,11 @@
 /** Fields that several of the system-size tools share. */
+import { getHomeCountryCode } from '../calculations/getHomeCountryCode';
+import { createScaledUnit } from '../i18n/units';
 
 export const DEFAULT_PANEL_WP = 430;
+
+const KWH_PER_MONTH = createScaledUnit('kWh', 12, 1);
+const MONTHLY_BILL_COUNTRY_CODES = ['BR', 'ES', 'PT', 'US'];
 
 export function getArrayKwpField({ t }) {
   return {
@@ -41,15 +46,24 @@ export function getSpecificYieldField({ t }) {
   };
 }
 
-export function getAnnualKwhField({ t }) {
+export function getDefaultBillingPeriod(settings) {
+  return MONTHLY_BILL_COUNTRY_CODES.includes(getHomeCountryCode(settings)) ? 'month' : 'year';
+}
+
+/** Returns the field for annualKwh, shown and typed per billingPeriod: 'year' or 'month'. */
+export function getConsumptionField({ billingPeriod }, { t }) {
+  const isMonthly = billingPeriod === 'month';
   return {
     id: 'annualKwh',
     type: 'number',
-    label: t('advice.fields.annualKwh.label'),
-    tooltip: t('advice.fields.annualKwh.tooltip'),
-    unit: 'kWh',
+    label: isMonthly ? t('advice.fields.consumption.month') : t('advice.fields.consumption.year'),
+    tooltip: t('advice.fields.consumption.tooltip'),
+    unit: isMonthly ? KWH_PER_MONTH : 'kWh',
     min: 60,
     max: 120000,
     allowsGrouping: true,
+    alternative: isMonthly
+      ? { label: t('advice.fields.billingPeriod.year'), changes: { billingPeriod: 'year' } }
+      : { label: t('advice.fields.billingPeriod.month'), changes: { billingPeriod: 'month' } },
   };
 }

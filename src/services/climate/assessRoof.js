@@ -5,8 +5,12 @@ import { sumValues } from './sumValues';
 const MAX_INVERTER_LOSS_PERCENT = 3;
 const POOR_ORIENTATION_PERCENT = 70;
 
-/** Compares the yield with that of the default inverter, which clips little and idles little. */
-function checkInverter(system, { annualKwh, inverterKw }) {
+/** Compares annualKwh with the yield of the default inverter, which clips little and idles little. */
+export function checkInverterLoss(system, annualKwh) {
+  const { inverterKw = null } = system;
+  if (inverterKw === null) {
+    return [];
+  }
   const defaultYield = calculateRoofYield({ ...system, inverterKw: null });
   const lossPercent = 100 * (1 - annualKwh / defaultYield.annualKwh);
   if (lossPercent <= MAX_INVERTER_LOSS_PERCENT) {
@@ -49,6 +53,9 @@ export function assessRoof(system) {
     orientationPercents,
     roofOrientationPercent: sumValues(weightedPercents) / roofYield.totalKwp,
     status: null,
-    findings: [...checkInverter(system, roofYield), ...checkOrientations(orientationPercents)],
+    findings: [
+      ...checkInverterLoss(system, roofYield.annualKwh),
+      ...checkOrientations(orientationPercents),
+    ],
   };
 }

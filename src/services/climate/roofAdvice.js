@@ -1,3 +1,4 @@
+import { roundBatteryKwh } from '../calculations/battery';
 import { calculatePvAdvice } from '../calculations/pvAdvice';
 import { calculateEnergyBalance, simulateHousehold } from './energyBalance';
 import { simulateGeneration } from './roofYield';
@@ -13,7 +14,8 @@ export function calculateRoofAdvice({ site, tiltDeg, azimuthDeg, ...adviceInputs
   const advice = calculatePvAdvice({ ...adviceInputs, specificYieldKwhPerKwp });
   const generation = simulateArray(advice.installedKwp);
   const household = simulateHousehold({ site, generation, consumptionKwh: adviceInputs.annualKwh });
-  const { selfSufficiencyPercent } = calculateEnergyBalance(household, advice.usableBatteryKwh);
+  const batteryKwh = roundBatteryKwh(advice.usableBatteryKwh);
+  const { selfSufficiencyPercent } = calculateEnergyBalance(household, batteryKwh);
   return {
     ...advice,
     monthlyKwh: generation.monthlyKwh,

@@ -1,7 +1,8 @@
 import { isAtLeast, isAtMost } from '../calculations/tolerance';
 import { findSelectedOption, isNumericField, isOptionField } from './fieldValues';
 
-function validateNumber({ value, min, max, unit, isInteger, type }, { t, formatQuantity }) {
+function validateNumber(field, { t, formatQuantity }) {
+  const { value, min, max, unit, isInteger, type } = field;
   if (min === undefined && isAtMost(value, 0)) {
     return t('common.validation.positive');
   }
@@ -9,7 +10,8 @@ function validateNumber({ value, min, max, unit, isInteger, type }, { t, formatQ
     return t('common.validation.min', { limit: formatQuantity(min, unit, { rounding: 'up' }) });
   }
   if (!isAtMost(value, max)) {
-    return t('common.validation.max', { limit: formatQuantity(max, unit, { rounding: 'down' }) });
+    const limit = formatQuantity(max, unit, { rounding: 'down' });
+    return field.maxMessage ?? t('common.validation.max', { limit });
   }
   if ((isInteger || type === 'stepper') && !Number.isInteger(value)) {
     return t('common.validation.integer');

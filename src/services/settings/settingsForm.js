@@ -2,6 +2,7 @@ import { COUNTRY_CODES, getCountry } from '../calculations/countries';
 import { getSpecificYieldField } from '../calculators/systemFields';
 import { LANGUAGE_DETAILS, LANGUAGES } from '../i18n/languages';
 import { normalizeSearchText } from '../i18n/normalizeSearchText';
+import { completeRegionChanges } from './completeRegionChanges';
 import { MAX_COMPANY_NAME_LENGTH } from './settingsSchema';
 
 export const COUNTRY_NAME_KEYS = {
@@ -29,8 +30,9 @@ export function getCountryOptions(t) {
   return [{ value: null, label: t('common.settings.noCountry') }, ...options];
 }
 
-function getFields({ countryCode }, i18n) {
+function getFields(settings, i18n) {
   const { t } = i18n;
+  const { countryCode } = settings;
   return [
     {
       id: 'language',
@@ -59,10 +61,11 @@ function getFields({ countryCode }, i18n) {
         { value: 'US', label: t('common.settings.regionUs') },
       ],
       // A country of the other region would combine its voltages with the wrong tables.
-      getChanges: (region) => ({
-        region,
-        countryCode: getCountryRegion(countryCode) === region ? countryCode : null,
-      }),
+      getChanges: (region) =>
+        completeRegionChanges(settings, {
+          region,
+          countryCode: getCountryRegion(countryCode) === region ? countryCode : null,
+        }),
     },
     {
       id: 'countryCode',
@@ -71,7 +74,10 @@ function getFields({ countryCode }, i18n) {
       tooltip: t('common.settings.countryTooltip'),
       options: getCountryOptions(t),
       getChanges: (code) =>
-        code ? { countryCode: code, region: getCountryRegion(code) } : { countryCode: null },
+        completeRegionChanges(settings, {
+          countryCode: code,
+          region: code ? getCountryRegion(code) : settings.region,
+        }),
     },
     {
       id: 'defaultConductor',

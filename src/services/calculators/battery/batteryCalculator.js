@@ -1,16 +1,22 @@
 import {
   DAYS_PER_YEAR,
   DEFAULT_BATTERY_ASSUMPTIONS,
+  roundBatteryKwh,
   sizeBattery,
 } from '../../calculations/battery';
 import { drawBatteryFill } from '../../drawings/drawBatteryFill';
-import { getPaybackLink, roundBatteryKwh } from '../payback/getPaybackLink';
+import { getPaybackLink } from '../payback/getPaybackLink';
 import { getBatteryFields } from './getBatteryFields';
 
 const CAPACITY_FORMAT = { decimals: 1 };
 
 function getDefaultValues() {
-  return { billingPeriod: 'day', dailyKwh: 10, ...DEFAULT_BATTERY_ASSUMPTIONS };
+  return {
+    billingPeriod: 'day',
+    dailyKwh: 10,
+    ...DEFAULT_BATTERY_ASSUMPTIONS,
+    generationInputs: null,
+  };
 }
 
 function getResultRows(inputs, result, { t, formatQuantityParts }) {
@@ -65,13 +71,21 @@ function getFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
   ];
 }
 
-function getNextTools({ dailyKwh }, { usableKwh }, i18n) {
-  return [
-    getPaybackLink(
-      { annualKwh: Math.round(dailyKwh * DAYS_PER_YEAR), batteryKwh: roundBatteryKwh(usableKwh) },
-      i18n,
-    ),
-  ];
+/** generationInputs are the panels of Quick PV Advice if it opened this tool, and otherwise null. */
+function getNextTools({ billingPeriod, dailyKwh, generationInputs }, { usableKwh }, i18n) {
+  const { t, formatQuantity } = i18n;
+  const paybackInputs = {
+    ...generationInputs,
+    billingPeriod: billingPeriod === 'month' ? 'month' : 'year',
+    annualKwh: Math.round(dailyKwh * DAYS_PER_YEAR),
+    batteryKwh: roundBatteryKwh(usableKwh),
+  };
+  const description = generationInputs
+    ? t('climate.battery.withAdvisedPanels', {
+        power: formatQuantity(generationInputs.arrayKwp, 'kWp'),
+      })
+    : t('climate.battery.addPanels');
+  return [{ ...getPaybackLink(paybackInputs, i18n), description }];
 }
 
 export const batteryCalculator = {

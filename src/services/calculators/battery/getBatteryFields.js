@@ -2,16 +2,20 @@ import { DAYS_PER_YEAR } from '../../calculations/battery';
 import { createScaledUnit } from '../../i18n/units';
 
 const BILLING_PERIODS = {
-  day: { dayCount: 1, nameKey: 'climate.battery.perDay', labelKey: 'climate.battery.dailyUse' },
+  day: {
+    dayCount: 1,
+    nameKey: 'advice.fields.billingPeriod.day',
+    labelKey: 'advice.fields.consumption.day',
+  },
   month: {
     dayCount: DAYS_PER_YEAR / 12,
     nameKey: 'advice.fields.billingPeriod.month',
-    labelKey: 'advice.fields.monthlyKwh',
+    labelKey: 'advice.fields.consumption.month',
   },
   year: {
     dayCount: DAYS_PER_YEAR,
     nameKey: 'advice.fields.billingPeriod.year',
-    labelKey: 'advice.fields.annualKwh.label',
+    labelKey: 'advice.fields.consumption.year',
   },
 };
 
@@ -33,7 +37,7 @@ export function getBatteryFields({ billingPeriod, autonomyDays }, { t }) {
       id: 'dailyKwh',
       type: 'number',
       label: t(labelKey),
-      tooltip: t('climate.battery.useTooltip'),
+      tooltip: t('advice.fields.consumption.tooltip'),
       unit: createScaledUnit('kWh', 1 / dayCount, 2),
       max: 1000,
       allowsGrouping: billingPeriod !== 'day',

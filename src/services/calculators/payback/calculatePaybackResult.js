@@ -1,24 +1,36 @@
 import { getStatusFromFindings } from '../../calculations/status';
+import { checkInverterLoss } from '../../climate/assessRoof';
 import { simulateHousehold } from '../../climate/energyBalance';
 import { assessInvestment } from '../../climate/investment';
 import { simulateManualGeneration } from '../../climate/manualGeneration';
 import { simulateGeneration } from '../../climate/roofYield';
 import { findClimateSite, isRoofMode } from '../roof/yieldMode';
-import { EXAMPLE_PRICES, getExamplePrices } from './examplePrices';
+import { EXAMPLE_PRICES, getExamplePrices, hasBatteryPrice } from './examplePrices';
 
+/** Returns { site, generation, findings } of the panels in either yield mode. */
 function simulateSystem(inputs) {
-  if (!isRoofMode(inputs)) {
-    return simulateManualGeneration(inputs);
+  if (isRoofMode(inputs)) {
+    const system = { ...inputs, site: findClimateSite(inputs) };
+    const generation = simulateGeneration(system);
+    return {
+      site: system.site,
+      generation,
+      findings: checkInverterLoss(system, generation.annualKwh),
+    };
   }
-  const site = findClimateSite(inputs);
-  return { site, generation: simulateGeneration({ ...inputs, site }) };
+  const { site, generation } = simulateManualGeneration(inputs);
+  const values = { siteName: site.name };
+  return {
+    site,
+    generation,
+    findings: [{ code: 'referenceSeasons', severity: 'info', values, fix: null }],
+  };
 }
 
 /** Returns the price options of assessInvestment, with an example for each empty input. */
 function resolvePrices(inputs) {
   const { batteryKwh, batteryPrice, systemPrice, importPrice, exportPrice } = inputs;
   const examples = getExamplePrices(inputs);
-  const hasBatteryPrice = batteryKwh > 0 && batteryPrice !== null;
   const usedPrices = [
     systemPrice,
     importPrice,
@@ -27,7 +39,7 @@ function resolvePrices(inputs) {
   ];
   return {
     systemPrice: systemPrice ?? examples.systemPrice,
-    batteryPricePerKwh: hasBatteryPrice
+    batteryPricePerKwh: hasBatteryPrice(inputs)
       ? batteryPrice / batteryKwh
       : EXAMPLE_PRICES[inputs.currencyCode].perBatteryKwh,
     tariff: {
@@ -39,42 +51,28 @@ function resolvePrices(inputs) {
   };
 }
 
-function getFindings(inputs, site, battery) {
-  const findings = [];
-  if (battery !== null && battery.verdict !== 'pays') {
-    findings.push({
-      code: battery.verdict,
-      severity: 'warning',
-      values: {},
-      fix: { batteryKwh: 0 },
-    });
-  }
-  if (!isRoofMode(inputs)) {
-    findings.push({
-      code: 'referenceSeasons',
-      severity: 'info',
-      values: { siteName: site.name },
-      fix: null,
-    });
-  }
-  return findings;
+function checkBattery(battery) {
+  return battery === null || battery.verdict === 'pays'
+    ? []
+    : [{ code: battery.verdict, severity: 'warning', values: {}, fix: { batteryKwh: 0 } }];
 }
 
 export function calculatePaybackResult(inputs) {
   const { annualKwh, occupancy, batteryKwh, batteryLifeYears } = inputs;
-  const { site, generation } = simulateSystem(inputs);
+  const { site, generation, findings } = simulateSystem(inputs);
   const household = simulateHousehold({ site, generation, consumptionKwh: annualKwh, occupancy });
   const prices = resolvePrices(inputs);
   const investment = assessInvestment(household, { ...prices, batteryKwh, batteryLifeYears });
-  const findings = getFindings(inputs, site, investment.battery);
+  const batteryFindings = checkBattery(investment.battery);
   return {
     ...investment,
     tariff: prices.tariff,
+    batteryPricePerKwh: prices.batteryPricePerKwh,
     hasExamplePrices: prices.hasExamplePrices,
     monthlyKwh: generation.monthlyKwh ?? null,
     monthlyConsumptionKwh: household.monthlyConsumptionKwh,
     // The battery's life is the only limit that the result is checked against.
-    status: investment.battery === null ? null : getStatusFromFindings(findings),
-    findings,
+    status: investment.battery === null ? null : getStatusFromFindings(batteryFindings),
+    findings: [...batteryFindings, ...findings],
   };
 }

@@ -21,3 +21,8 @@ export function getExamplePrices(inputs) {
     exportPrice: hasNetMetering ? 0 : exportPrice,
   };
 }
+
+/** Returns whether the inputs give a price per kWh of battery, which then replaces the example. */
+export function hasBatteryPrice({ batteryKwh, batteryPrice }) {
+  return batteryKwh > 0 && batteryPrice !== null;
+}

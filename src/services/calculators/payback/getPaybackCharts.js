@@ -1,10 +1,8 @@
-import { drawBatterySweep } from '../../drawings/drawBatterySweep';
+import { drawSavingSweep, drawSelfSufficiencySweep } from '../../drawings/drawBatterySweep';
 import { drawCashFlow } from '../../drawings/drawCashFlow';
 import { drawShareBars } from '../../drawings/drawShareBars';
 import { getMonthlyChart } from '../roof/monthlyChart';
-import { EXAMPLE_PRICES } from './examplePrices';
-
-const WHOLE_NUMBER = { decimals: 0 };
+import { EXAMPLE_PRICES, hasBatteryPrice } from './examplePrices';
 
 export function getCashFlowPicture({ currencyCode }, { cumulativeBalances }, i18n) {
   const { t, formatCurrency, formatQuantity } = i18n;
@@ -37,7 +35,7 @@ function getEnergyFlowChart(energyBalance, { t, formatQuantity }) {
       ...segment,
       label: `${segment.name} ${formatQuantity(segment.value, '%')}`,
     }));
-    return { title, total: formatQuantity(totalKwh, 'kWh', WHOLE_NUMBER), segments };
+    return { title, total: formatQuantity(totalKwh, 'kWh', { decimals: 0 }), segments };
   }
 
   const bars = [
@@ -56,16 +54,24 @@ function getEnergyFlowChart(energyBalance, { t, formatQuantity }) {
   };
 }
 
-function getBatterySweepChart({ currencyCode, batteryLifeYears }, sweep, i18n) {
+/** Returns, for example, '€600/kWh (example) over 15 years'. */
+function describeBatteryCost(inputs, batteryPricePerKwh, { t, formatCurrency, formatQuantity }) {
+  const price = `${formatCurrency(batteryPricePerKwh, inputs.currencyCode)}/kWh`;
+  return t('climate.sweep.cost', {
+    price: hasBatteryPrice(inputs) ? price : t('climate.payback.exampleValue', { value: price }),
+    life: formatQuantity(inputs.batteryLifeYears, t('climate.units.years')),
+  });
+}
+
+function getBatterySweepChart(inputs, { batterySweep: sweep, batteryPricePerKwh }, i18n) {
+  const { currencyCode } = inputs;
   const { t, formatCurrency, formatNumber, formatQuantity } = i18n;
   const formatAmount = (amount) => formatCurrency(amount, currencyCode);
   const chart = {
     sweep,
     labels: {
       saving: t('climate.sweep.saving', { currency: EXAMPLE_PRICES[currencyCode].symbol }),
-      cost: t('climate.sweep.cost', {
-        life: formatQuantity(batteryLifeYears, t('climate.units.years')),
-      }),
+      cost: describeBatteryCost(inputs, batteryPricePerKwh, i18n),
       selfSufficiency: t('climate.payback.selfSufficiency'),
     },
     formatNumber,
@@ -76,24 +82,24 @@ function getBatterySweepChart({ currencyCode, batteryLifeYears }, sweep, i18n) {
       size: formatQuantity(usableKwh, 'kWh'),
       saving: formatAmount(annualSaving),
       cost: formatAmount(annualCost),
-      share: formatQuantity(selfSufficiencyPercent, '%', WHOLE_NUMBER),
+      share: formatQuantity(selfSufficiencyPercent, '%', { decimals: 0 }),
     });
   }
 
+  const hasSaving = sweep.some(({ verdict }) => verdict !== 'savesNothing');
+  const drawSweep = hasSaving ? drawSavingSweep : drawSelfSufficiencySweep;
   return {
-    title: t('climate.sweep.title'),
-    caption: sweep.every(({ verdict }) => verdict === 'savesNothing')
-      ? t('climate.sweep.noSavingCaption')
-      : t('climate.sweep.caption'),
+    title: hasSaving ? t('climate.sweep.title') : t('climate.sweep.noSavingTitle'),
+    caption: hasSaving ? t('climate.sweep.caption') : t('climate.sweep.noSavingCaption'),
     description: sweep.map(describeSize).join(' '),
-    draw: (frame) => drawBatterySweep(chart, frame),
+    draw: (frame) => drawSweep(chart, frame),
   };
 }
 
 export function getPaybackCharts(inputs, result, i18n) {
   const charts = [
     getEnergyFlowChart(result.energyBalance, i18n),
-    getBatterySweepChart(inputs, result.batterySweep, i18n),
+    getBatterySweepChart(inputs, result, i18n),
   ];
   // The one-page report has room for two charts.
   return result.monthlyKwh === null

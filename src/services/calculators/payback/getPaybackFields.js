@@ -1,6 +1,6 @@
 import { MAX_BATTERY_KWH } from '../../climate/investment';
 import { getGenerationFields } from '../roof/generationFields';
-import { getAnnualKwhField } from '../systemFields';
+import { getConsumptionField } from '../systemFields';
 import { EXAMPLE_PRICES } from './examplePrices';
 import { getPriceFields } from './getPriceFields';
 
@@ -45,36 +45,64 @@ function getAssumptionFields(inputs, i18n) {
       type: 'select',
       label: t('climate.payback.currency.label'),
       tooltip: t('climate.payback.currency.tooltip'),
-
+      summary: inputs.currencyCode,
       options: Object.keys(EXAMPLE_PRICES).map((code) => ({ value: code, label: code })),
     },
   ].map((field) => ({ ...field, isAdvanced: true, valueText: null }));
 }
 
+function getBatterySizeField(inputs, i18n) {
+  const { t, formatQuantity } = i18n;
+  return {
+    id: 'batteryKwh',
+    type: 'number',
+    label: t('climate.payback.batteryKwh.label'),
+    tooltip: t('climate.payback.batteryKwh.tooltip'),
+    unit: 'kWh',
+    min: 0,
+    max: MAX_BATTERY_KWH,
+    valueText:
+      inputs.batteryKwh === 0
+        ? t('advice.result.noBattery')
+        : `${formatQuantity(inputs.batteryKwh, 'kWh')} · ${describeBatteryLife(inputs, i18n)}`,
+  };
+}
+
+function getExportSchemeField({ t }) {
+  return {
+    id: 'hasNetMetering',
+    type: 'choice',
+    label: t('climate.payback.exportScheme.label'),
+    tooltip: t('climate.payback.exportScheme.tooltip'),
+    valueText: null,
+    options: [
+      { value: false, label: t('climate.payback.exportScheme.paid') },
+      { value: true, label: t('climate.payback.exportScheme.netMetering') },
+    ],
+  };
+}
+
+/** Each total price follows its size, because the user has to change them together. */
 export function getPaybackFields(inputs, i18n) {
   const { t, formatQuantity } = i18n;
+  const consumptionField = getConsumptionField(inputs, i18n);
+  const consumptionText = formatQuantity(inputs.annualKwh, consumptionField.unit, { decimals: 1 });
+  const priceFields = getPriceFields(inputs, i18n);
   return [
     {
-      ...getAnnualKwhField(i18n),
-      valueText: `${formatQuantity(inputs.annualKwh, 'kWh')} · ${t(OCCUPANCY_NAME_KEYS[inputs.occupancy])}`,
+      ...consumptionField,
+      isFullWidth: true,
+      valueText: `${consumptionText} · ${t(OCCUPANCY_NAME_KEYS[inputs.occupancy])}`,
     },
-    {
-      id: 'batteryKwh',
-      type: 'number',
-      label: t('climate.payback.batteryKwh.label'),
-      tooltip: t('climate.payback.batteryKwh.tooltip'),
-      unit: 'kWh',
-      min: 0,
-      max: MAX_BATTERY_KWH,
-      valueText:
-        inputs.batteryKwh === 0
-          ? t('advice.result.noBattery')
-          : `${formatQuantity(inputs.batteryKwh, 'kWh')} · ${describeBatteryLife(inputs, i18n)}`,
-    },
+    getBatterySizeField(inputs, i18n),
+    ...(inputs.batteryKwh === 0 ? [] : [priceFields.batteryPrice]),
     { id: 'panelsHeading', type: 'heading', label: t('climate.payback.panelsHeading') },
     ...getGenerationFields(inputs, i18n),
-    { id: 'pricesHeading', type: 'heading', label: t('climate.payback.pricesHeading') },
-    ...getPriceFields(inputs, i18n),
+    priceFields.systemPrice,
+    { id: 'tariffsHeading', type: 'heading', label: t('climate.payback.tariffsHeading') },
+    getExportSchemeField(i18n),
+    priceFields.importPrice,
+    priceFields.exportPrice,
     ...getAssumptionFields(inputs, i18n),
   ];
 }

@@ -7,8 +7,3 @@ export function getPaybackLink(inputs, { t }) {
     inputs,
   };
 }
-
-/** Rounds a calculated capacity as it is displayed, so that Payback opens with the same figure. */
-export function roundBatteryKwh(batteryKwh) {
-  return Math.round(batteryKwh * 10) / 10;
-}

@@ -1,7 +1,5 @@
 import { formatBatteryPaybackParts, formatPaybackParts } from './formatPayback';
 
-const WHOLE_NUMBER = { decimals: 0 };
-
 function getBatteryRows({ currencyCode }, { battery, solar }, i18n) {
   const { t, formatCurrency } = i18n;
   const [min, max] = [battery.reducedAnnualSaving, battery.annualSaving].map((amount) =>
@@ -29,8 +27,8 @@ function getBatteryRows({ currencyCode }, { battery, solar }, i18n) {
 export function getPaybackRows(inputs, result, i18n) {
   const { t, formatCurrency, formatQuantityParts } = i18n;
   const { energyBalance } = result;
-  const formatEnergy = (energyKwh) => formatQuantityParts(energyKwh, 'kWh', WHOLE_NUMBER);
-  const formatPercent = (percent) => formatQuantityParts(percent, '%', WHOLE_NUMBER);
+  const formatEnergy = (energyKwh) => formatQuantityParts(energyKwh, 'kWh', { decimals: 0 });
+  const formatPercent = (percent) => formatQuantityParts(percent, '%', { decimals: 0 });
   const amount = formatCurrency(result.annualSaving, inputs.currencyCode);
   return [
     {
@@ -53,7 +51,6 @@ export function getPaybackRows(inputs, result, i18n) {
       label: t('climate.payback.selfSufficiency'),
       ...formatPercent(energyBalance.selfSufficiencyPercent),
     },
-
     {
       label: t('climate.payback.totalPrice'),
       value: formatCurrency(result.totalPrice, inputs.currencyCode),

@@ -5,7 +5,7 @@ const MAX_TOTAL_PRICE = 100000000;
 // A tariff typed in cents exceeds this multiple of the example import price.
 const MAX_TARIFF_FACTOR = 5;
 
-/** Returns the price fields. An empty one uses its example value and is labelled as an example. */
+/** Returns the price fields by id. An empty one uses its example value and is labelled as such. */
 export function getPriceFields(inputs, { t, formatCurrency, formatNumber, formatQuantity }) {
   const { symbol, importPrice } = EXAMPLE_PRICES[inputs.currencyCode];
   const examplePrices = getExamplePrices(inputs);
@@ -33,41 +33,34 @@ export function getPriceFields(inputs, { t, formatCurrency, formatNumber, format
   function createTariffField(field) {
     const placeholder = formatNumber(examplePrices[field.id], TARIFF_FORMAT);
     const unit = `${symbol}/kWh`;
-    return createPriceField(
-      { ...field, placeholder, unit, max: MAX_TARIFF_FACTOR * importPrice },
-      (price) => formatQuantity(price, unit, TARIFF_FORMAT),
+    const max = MAX_TARIFF_FACTOR * importPrice;
+    const priceFromCents = inputs[field.id] / 100;
+    const maxMessage =
+      priceFromCents <= max
+        ? t('climate.payback.tariffInCents', { price: formatNumber(priceFromCents, TARIFF_FORMAT) })
+        : null;
+    return createPriceField({ ...field, placeholder, unit, max, maxMessage }, (price) =>
+      formatQuantity(price, unit, TARIFF_FORMAT),
     );
   }
 
-  const batteryPriceField = createTotalField({
-    id: 'batteryPrice',
-    label: t('climate.payback.batteryPrice.label'),
-    tooltip: t('climate.payback.batteryPrice.tooltip'),
-  });
-  return [
-    createTotalField({
+  return {
+    systemPrice: createTotalField({
       id: 'systemPrice',
       label: t('climate.payback.systemPrice.label'),
       tooltip: t('climate.payback.systemPrice.tooltip'),
     }),
-    ...(inputs.batteryKwh === 0 ? [] : [batteryPriceField]),
-    {
-      id: 'hasNetMetering',
-      type: 'choice',
-      label: t('climate.payback.exportScheme.label'),
-      tooltip: t('climate.payback.exportScheme.tooltip'),
-      valueText: null,
-      options: [
-        { value: false, label: t('climate.payback.exportScheme.paid') },
-        { value: true, label: t('climate.payback.exportScheme.netMetering') },
-      ],
-    },
-    createTariffField({
+    batteryPrice: createTotalField({
+      id: 'batteryPrice',
+      label: t('climate.payback.batteryPrice.label'),
+      tooltip: t('climate.payback.batteryPrice.tooltip'),
+    }),
+    importPrice: createTariffField({
       id: 'importPrice',
       label: t('climate.payback.importPrice.label'),
       tooltip: t('climate.payback.importPrice.tooltip'),
     }),
-    createTariffField({
+    exportPrice: createTariffField({
       id: 'exportPrice',
       label: inputs.hasNetMetering
         ? t('climate.payback.exportPrice.surplusLabel')
@@ -78,5 +71,5 @@ export function getPriceFields(inputs, { t, formatCurrency, formatNumber, format
       tooltip: t('climate.payback.exportPrice.tooltip'),
       min: 0,
     }),
-  ];
+  };
 }

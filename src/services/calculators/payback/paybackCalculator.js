@@ -1,7 +1,9 @@
 import { getRegionalDefaults } from '../../calculations/countries';
 import { completeGenerationInputs, getDefaultGenerationInputs } from '../roof/generationFields';
 import { validateClimateSite } from '../roof/yieldMode';
+import { getDefaultBillingPeriod } from '../systemFields';
 import { calculatePaybackResult } from './calculatePaybackResult';
+import { describePaybackFinding } from './describePaybackFinding';
 import { getCashFlowPicture, getPaybackCharts } from './getPaybackCharts';
 import { getPaybackFields } from './getPaybackFields';
 import { getPaybackFormulaSteps } from './getPaybackFormulaSteps';
@@ -14,10 +16,14 @@ const VERDICT_LABEL_KEYS = {
   savesNothing: 'climate.verdicts.doesNotPay',
 };
 
+const DEFAULT_ANNUAL_KWH_BY_BILLING_PERIOD = { year: 4000, month: 12 * 350 };
+
 function getDefaultValues(settings) {
+  const billingPeriod = getDefaultBillingPeriod(settings);
   return {
     ...getDefaultGenerationInputs(settings),
-    annualKwh: 4000,
+    billingPeriod,
+    annualKwh: DEFAULT_ANNUAL_KWH_BY_BILLING_PERIOD[billingPeriod],
     occupancy: 'typical',
     batteryKwh: 5,
     batteryLifeYears: 15,
@@ -39,32 +45,6 @@ function getStatusLabel(inputs, { battery }, { t }) {
   return battery === null ? null : t(VERDICT_LABEL_KEYS[battery.verdict]);
 }
 
-function describeFinding({ code, values }, inputs, { battery }, i18n) {
-  const { t, formatCurrency, formatQuantity } = i18n;
-  if (code === 'referenceSeasons') {
-    return { message: t('climate.payback.referenceSeasons', { site: values.siteName }) };
-  }
-  const fixLabel = t('climate.verdicts.removeBattery');
-  if (code === 'savesNothing') {
-    return {
-      title: t('climate.verdicts.savesNothingTitle'),
-      message: t('climate.verdicts.savesNothingMessage'),
-      fixLabel,
-    };
-  }
-  const life = formatQuantity(battery.lifeYears, t('climate.units.years'));
-  return {
-    title:
-      code === 'marginal'
-        ? t('climate.verdicts.marginalTitle', { life })
-        : t('climate.verdicts.doesNotPayTitle', { life }),
-    message: t('climate.verdicts.breakEven', {
-      price: formatCurrency(Math.floor(battery.breakEvenPrice), inputs.currencyCode),
-    }),
-    fixLabel,
-  };
-}
-
 export const paybackCalculator = {
   id: 'payback',
   getDefaultValues,
@@ -77,6 +57,6 @@ export const paybackCalculator = {
   getStatusLabel,
   getPicture: getCashFlowPicture,
   getCharts: getPaybackCharts,
-  describeFinding,
+  describeFinding: describePaybackFinding,
   getFormulaSteps: getPaybackFormulaSteps,
 };

@@ -1,5 +1,8 @@
 /** Typical answers for users who do not know their own number. */
 import { getCountry } from '../../calculations/countries';
+import { getHomeCountryCode } from '../../calculations/getHomeCountryCode';
+import { TYPICAL_YIELDS } from '../../calculations/typicalYields';
+import { getDefaultBillingPeriod } from '../systemFields';
 
 const REFERENCE_HOUSEHOLD_KWH = 3000;
 const HOUSEHOLDS = [
@@ -14,22 +17,43 @@ const PANELS = [
   { labelKey: 'advice.panels.large', panelWp: 550 },
 ];
 
-// About 90% of the climate model's yield for a 35° roof that faces the equator.
 const REGIONS = [
-  { icon: 'weather-cloudy', labelKey: 'advice.regions.northWestEurope', specificYield: 900 },
-  { icon: 'image-filter-hdr-outline', labelKey: 'advice.regions.alps', specificYield: 1100 },
-  { icon: 'weather-partly-cloudy', labelKey: 'advice.regions.usAndBrazil', specificYield: 1250 },
-  { icon: 'weather-sunny', labelKey: 'advice.regions.iberia', specificYield: 1400 },
-  { icon: 'white-balance-sunny', labelKey: 'advice.regions.mexico', specificYield: 1550 },
+  {
+    icon: 'weather-cloudy',
+    labelKey: 'advice.regions.northWestEurope',
+    specificYield: TYPICAL_YIELDS.northWestEurope,
+  },
+  {
+    icon: 'image-filter-hdr-outline',
+    labelKey: 'advice.regions.alps',
+    specificYield: TYPICAL_YIELDS.alps,
+  },
+  {
+    icon: 'weather-partly-cloudy',
+    labelKey: 'advice.regions.usAndBrazil',
+    specificYield: TYPICAL_YIELDS.usAndBrazil,
+  },
+  {
+    icon: 'weather-sunny',
+    labelKey: 'advice.regions.iberia',
+    specificYield: TYPICAL_YIELDS.iberia,
+  },
+  {
+    icon: 'white-balance-sunny',
+    labelKey: 'advice.regions.mexico',
+    specificYield: TYPICAL_YIELDS.mexico,
+  },
 ];
 
 /** Returns the three household sizes, scaled to the country's average consumption. */
-export function getHouseholds({ region, countryCode }) {
-  const country = getCountry(countryCode ?? (region === 'US' ? 'US' : null));
+export function getHouseholds(settings) {
+  const country = getCountry(getHomeCountryCode(settings));
   const scale = (country?.householdKwhPerYear ?? REFERENCE_HOUSEHOLD_KWH) / REFERENCE_HOUSEHOLD_KWH;
+  // 10 kWh a month or 100 kWh a year.
+  const stepKwh = getDefaultBillingPeriod(settings) === 'month' ? 120 : 100;
   return HOUSEHOLDS.map((household) => ({
     ...household,
-    annualKwh: Math.round((household.annualKwh * scale) / 100) * 100,
+    annualKwh: Math.round((household.annualKwh * scale) / stepKwh) * stepKwh,
   }));
 }
 

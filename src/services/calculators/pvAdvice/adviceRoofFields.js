@@ -22,9 +22,10 @@ export function getAdviceRoofFields(inputs, i18n) {
   if (!findClimateSite(inputs)) {
     return [locationField];
   }
+  const orientationText = formatOrientation(inputs, i18n);
   return [
     { ...locationField, summary: inputs.location.name },
-    { ...getAzimuthField(i18n), valueText: formatOrientation(inputs, i18n) },
+    { ...getAzimuthField(i18n), valueText: orientationText, summary: orientationText },
     { ...getTiltField(i18n), valueText: null },
   ];
 }

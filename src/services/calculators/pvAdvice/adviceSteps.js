@@ -1,6 +1,5 @@
-import { createScaledUnit } from '../../i18n/units';
 import { getYieldModeField, isRoofMode, validateClimateSite } from '../roof/yieldMode';
-import { getAnnualKwhField, getPanelWpField, getSpecificYieldField } from '../systemFields';
+import { getConsumptionField, getPanelWpField, getSpecificYieldField } from '../systemFields';
 import {
   getBatteryPresets,
   getHouseholdPresets,
@@ -10,15 +9,9 @@ import {
 import { getAdviceRoofFields } from './adviceRoofFields';
 import { pvAdviceCalculator } from './pvAdviceCalculator';
 
-const KWH_PER_MONTH = createScaledUnit('kWh', 12, 1);
-
 function getConsumptionFields(inputs, i18n) {
   const { t } = i18n;
-  const monthlyOverrides =
-    inputs.billingPeriod === 'month'
-      ? { label: t('advice.fields.monthlyKwh'), unit: KWH_PER_MONTH }
-      : {};
-  const consumptionField = { ...getAnnualKwhField(i18n), ...monthlyOverrides, isMainAnswer: true };
+  const consumptionField = { ...getConsumptionField(inputs, i18n), isMainAnswer: true };
   return [
     {
       id: 'billingPeriod',
@@ -80,23 +73,24 @@ export const ADVICE_STEPS = [
       billingPeriod === 'month'
         ? 'advice.steps.consumption.monthlyQuestion'
         : 'advice.steps.consumption.question',
-    tipKey: 'advice.steps.consumption.tip',
+    getTipKey: () => 'advice.steps.consumption.tip',
   },
   {
     getFields: getPanelFields,
     getQuestionKey: () => 'advice.steps.panel.question',
-    tipKey: 'advice.fields.panelWp.tooltip',
+    getTipKey: () => 'advice.fields.panelWp.tooltip',
   },
   {
     getFields: getYieldFields,
     validateInputs: validateClimateSite,
     getQuestionKey: () => 'advice.steps.yield.question',
-    tipKey: 'advice.steps.yield.tip',
+    getTipKey: (inputs) =>
+      isRoofMode(inputs) ? 'advice.steps.yield.roofTip' : 'advice.steps.yield.tip',
   },
   {
     getFields: getBatteryFields,
     getQuestionKey: () => 'advice.steps.battery.question',
-    tipKey: 'advice.steps.battery.tip',
+    getTipKey: () => 'advice.steps.battery.tip',
   },
 ].map((step) => ({
   ...step,

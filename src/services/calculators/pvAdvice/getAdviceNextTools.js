@@ -1,12 +1,11 @@
-import { getPaybackLink, roundBatteryKwh } from '../payback/getPaybackLink';
+import { DAYS_PER_YEAR, roundBatteryKwh } from '../../calculations/battery';
+import { getPaybackLink } from '../payback/getPaybackLink';
 
-function getPaybackInputs(inputs, { installedKwp, usableBatteryKwh }) {
-  const { standard, annualKwh, yieldMode, specificYieldKwhPerKwp, location, tiltDeg, azimuthDeg } =
-    inputs;
+/** Returns the advised panels as the generation inputs of Payback. */
+function getGenerationInputs(inputs, installedKwp) {
+  const { standard, yieldMode, specificYieldKwhPerKwp, location, tiltDeg, azimuthDeg } = inputs;
   return {
     standard,
-    annualKwh,
-    batteryKwh: roundBatteryKwh(usableBatteryKwh),
     yieldMode,
     arrayKwp: installedKwp,
     specificYieldKwhPerKwp,
@@ -20,13 +19,21 @@ function getPaybackInputs(inputs, { installedKwp, usableBatteryKwh }) {
 }
 
 export function getAdviceNextTools(inputs, result, i18n) {
-  const { region, countryCode, panelWp } = inputs;
+  const { region, countryCode, billingPeriod, annualKwh, panelWp, hasBattery } = inputs;
+  const generationInputs = getGenerationInputs(inputs, result.installedKwp);
+  const batteryKwh = roundBatteryKwh(result.usableBatteryKwh);
+  const batteryLink = {
+    toolId: 'battery',
+    description: i18n.t('advice.result.tuneBattery'),
+    inputs: { billingPeriod, dailyKwh: annualKwh / DAYS_PER_YEAR, generationInputs },
+  };
   return [
     {
       toolId: 'inverterAdvice',
       description: i18n.t('advice.result.tuneInverter'),
       inputs: { region, countryCode, arrayInput: 'panels', panelCount: result.panelCount, panelWp },
     },
-    getPaybackLink(getPaybackInputs(inputs, result), i18n),
+    ...(hasBattery ? [batteryLink] : []),
+    getPaybackLink({ ...generationInputs, billingPeriod, annualKwh, batteryKwh }, i18n),
   ];
 }

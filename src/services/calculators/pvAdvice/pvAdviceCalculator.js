@@ -13,14 +13,15 @@ import {
 } from '../roof/yieldMode';
 import {
   DEFAULT_PANEL_WP,
-  getAnnualKwhField,
+  getConsumptionField,
+  getDefaultBillingPeriod,
   getPanelWpField,
   getSpecificYieldField,
 } from '../systemFields';
 import { getHouseholds } from './advicePresets';
+import { completeAdviceInputs, getAdviceRoofFields } from './adviceRoofFields';
 import { getAdviceFormulaSteps } from './getAdviceFormulaSteps';
 import { getAdviceNextTools } from './getAdviceNextTools';
-import { completeAdviceInputs, getAdviceRoofFields } from './adviceRoofFields';
 import { getAdviceRows } from './getAdviceRows';
 
 const TIP_KEYS = {
@@ -36,7 +37,7 @@ function getDefaultValues(settings) {
     region: settings.region,
     countryCode: settings.countryCode,
     standard: getRegionalDefaults(settings).standard,
-    billingPeriod: 'year',
+    billingPeriod: getDefaultBillingPeriod(settings),
     annualKwh: typicalHousehold.annualKwh,
     panelWp: DEFAULT_PANEL_WP,
     yieldMode: 'manual',
@@ -50,9 +51,10 @@ function getDefaultValues(settings) {
 
 function getFields(inputs, i18n) {
   const { t } = i18n;
+  // The summary of "More options" omits the answers that the result card shows.
   const answerFields = [
-    getAnnualKwhField(i18n),
-    getPanelWpField(i18n),
+    { ...getConsumptionField(inputs, i18n), summary: null },
+    { ...getPanelWpField(i18n), summary: null },
     getYieldModeField(i18n),
     ...(isRoofMode(inputs) ? getAdviceRoofFields(inputs, i18n) : [getSpecificYieldField(i18n)]),
     {
@@ -60,6 +62,7 @@ function getFields(inputs, i18n) {
       type: 'switch',
       label: t('advice.result.battery'),
       tooltip: t('advice.steps.battery.tip'),
+      summary: null,
     },
   ];
   return [

@@ -50,16 +50,17 @@ function getFaceFields(roofFaces, faceIndex, i18n) {
   return [{ id: idPrefix, type: 'heading', label: faceName, action: removeAction }, ...valueFields];
 }
 
-/** The added face is the opposite side of the last one, as on a gable roof. */
+/** The added face lies opposite the last one and takes half of its power, as on a gable roof. */
 function getAddFaceField(roofFaces, { t }) {
   const lastFace = roofFaces[roofFaces.length - 1];
-  const addedFace = { ...lastFace, azimuthDeg: normalizeAngleDeg(lastFace.azimuthDeg + 180) };
+  const halvedFace = { ...lastFace, kwp: lastFace.kwp / 2 };
+  const addedFace = { ...halvedFace, azimuthDeg: normalizeAngleDeg(lastFace.azimuthDeg + 180) };
   return {
     id: 'addRoofFace',
     type: 'button',
     icon: 'plus',
     label: t('climate.fields.roofFace.add'),
-    changes: { roofFaces: [...roofFaces, addedFace] },
+    changes: { roofFaces: [...roofFaces.slice(0, -1), halvedFace, addedFace] },
   };
 }
 

@@ -3,6 +3,7 @@ import { assessRoof } from '../../climate/assessRoof';
 import { SYSTEM_LOSS_PERCENT } from '../../climate/dcPower';
 import { YIELD_UNCERTAINTY_PERCENT } from '../../climate/roofYield';
 import { drawPercentBars } from '../../drawings/drawPercentBars';
+import { describeInverterLoss } from '../roof/describeInverterLoss';
 import { getMonthlyChart } from '../roof/monthlyChart';
 import { formatOrientation } from '../roof/orientationFields';
 import { findClimateSite } from '../roof/yieldMode';
@@ -88,27 +89,16 @@ function getFormulaSteps({ shadingLossPercent }, result, { t, formatNumber, form
   ];
 }
 
-const INVERTER_MESSAGE_KEYS = {
-  inverterTooSmall: 'climate.yield.inverterTooSmall',
-  inverterTooLarge: 'climate.yield.inverterTooLarge',
-};
-
-export function describeRoofFinding({ code, values }, { roofFaces }, result, i18n) {
-  const { t, formatQuantity } = i18n;
-  if (code === 'poorOrientation') {
-    return {
-      message: t('climate.yield.poorOrientation', {
-        orientation: formatOrientation(roofFaces[values.faceIndex], i18n),
-        share: formatQuantity(values.percent, '%', WHOLE_NUMBER),
-      }),
-    };
+export function describeRoofFinding(finding, { roofFaces }, result, i18n) {
+  if (finding.code !== 'poorOrientation') {
+    return describeInverterLoss(finding, i18n);
   }
+  const { faceIndex, percent } = finding.values;
   return {
-    title: t('climate.yield.inverterLoss', {
-      loss: formatQuantity(values.lossPercent, '%', WHOLE_NUMBER),
+    message: i18n.t('climate.yield.poorOrientation', {
+      orientation: formatOrientation(roofFaces[faceIndex], i18n),
+      share: i18n.formatQuantity(percent, '%', WHOLE_NUMBER),
     }),
-    message: t(INVERTER_MESSAGE_KEYS[code]),
-    fixLabel: t('climate.yield.useInverter', { power: formatQuantity(values.inverterKw, 'kW') }),
   };
 }
 
