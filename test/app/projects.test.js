@@ -3,7 +3,14 @@ import { addCalculation } from '../../dev/sampleData/calculations';
 import { addSampleProjects } from '../../dev/sampleData/projects';
 import { selectTown } from '../locationSteps';
 import { chooseProjectAction, getRow, readStoredProjects, renderProject } from '../projectSteps';
-import { doubleTapButton, enterText, pressButton, pressControl, renderApp } from '../renderApp';
+import {
+  doubleTapButton,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../renderApp';
 import { buildSystem } from '../systemBuilders';
 
 function addAdvice(stores) {
@@ -158,10 +165,32 @@ describe('the project menu', () => {
     expect(readStoredProjects(services)).toHaveLength(1);
   });
 
-  it('completes a deletion that failed midway on Retry', async () => {
+  it('leaves the calculations of a deleted project in Saved, without a project', async () => {
     const services = await renderProject({}, addAdvice);
     await chooseProjectAction('Delete');
-    services.faults.enable('anyWriteFails', { skipCount: 1, failureCount: 1 });
+    await pressButton('Delete');
+
+    await restartApp(services);
+    await pressButton('Saved');
+
+    expect(screen.getByRole('heading', { name: 'No project' })).toBeOnTheScreen();
+    expect(getRow('First size')).toBeOnTheScreen();
+  });
+
+  it('deletes in one write, which leaves the calculations unchanged for a restore', async () => {
+    const { faults } = await renderProject({}, addAdvice);
+    await chooseProjectAction('Delete');
+    const initialWriteCount = faults.getOperationCount('anyWriteFails');
+
+    await pressButton('Delete');
+
+    expect(faults.getOperationCount('anyWriteFails')).toBe(initialWriteCount + 1);
+  });
+
+  it('completes a failed deletion on Retry', async () => {
+    const services = await renderProject({}, addAdvice);
+    await chooseProjectAction('Delete');
+    services.faults.enable('anyWriteFails', { failureCount: 1 });
 
     await pressButton('Delete');
     await pressButton('Retry');

@@ -5,11 +5,7 @@ import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { useDialogs } from '../../components/providers/DialogProvider';
 import { useI18n, useStores } from '../../components/providers/ServicesProvider';
 import { useToast } from '../../components/providers/ToastProvider';
-import {
-  deleteProject,
-  duplicateProject,
-  getProjectCalculations,
-} from '../../services/projects/projectActions';
+import { duplicateProject, getProjectCalculations } from '../../services/projects/projectActions';
 
 /** Returns showProjectMenu(). */
 export function useProjectMenu(project) {
@@ -32,7 +28,8 @@ export function useProjectMenu(project) {
   const [runDeletion] = useAction(async () => {
     // Retry can be pressed on a screen above this one, which still shows the project.
     if (navigation.isFocused()) {
-      await deleteProject(stores, project.id);
+      // Its calculations keep their projectId, so restoring a backup links them to it again.
+      await stores.projects.getState().removeRecord(project.id);
       navigation.goBack();
     }
   }, 'common.errors.deleteFailed');

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCardItem } from '../../components/ListCard';
+import { NoMatchState } from '../../components/NoMatchState';
 import { useI18n, useRecords } from '../../components/providers/ServicesProvider';
 import { Screen, ScreenFrame, ScreenList } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -24,12 +25,9 @@ const ProjectList = memo(function ProjectList({ projects, query, onQueryChange }
         </ListCardItem>
       )}
       ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('common.saved.noMatchTitle')}
+        <NoMatchState
           message={t('projects.list.noMatch')}
           action={{
-            variant: 'secondary',
             label: t('common.saved.showAll'),
             onPress: () => onQueryChange(''),
           }}

@@ -38,18 +38,6 @@ export function duplicateProject(stores, { name, client, address, notes, locatio
   });
 }
 
-/**
- * Deletes a project and keeps its calculations, without a project. They are detached first, so an
- * interruption leaves no calculation that refers to a missing project.
- */
-export async function deleteProject(stores, projectId) {
-  const { records, updateRecord } = stores.calculations.getState();
-  for (const calculation of getProjectCalculations(records, projectId)) {
-    await updateRecord(calculation.id, { projectId: null });
-  }
-  await stores.projects.getState().removeRecord(projectId);
-}
-
 /** Parsing orders the keys as the schema does, so equal systems give equal text. */
 function serializeSystem(system) {
   return JSON.stringify(v.parse(systemSchema, system));
