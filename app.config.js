@@ -59,7 +59,8 @@ module.exports = {
       },
     ],
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentVariant }],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // A right-to-left system language would mirror the layout, and swap east and west on the compass.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     [
       'expo-splash-screen',

@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { useLayout } from './hooks/useLayout';
 import { Text } from './Text';
 import { TEXT_STYLES } from './theme/typography';
 
 /** Text that shrinks only as far as needed for its longest word to fit availableWidth. */
-export function FittedText({ variant = 'body', availableWidth, style, children, ...textProps }) {
+export const FittedText = memo(function FittedText({
+  variant = 'body',
+  availableWidth,
+  style,
+  children,
+  ...textProps
+}) {
   const { getLongestWordWidth } = useLayout();
   const scale = availableWidth / getLongestWordWidth([children], variant);
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
@@ -14,4 +21,4 @@ export function FittedText({ variant = 'body', availableWidth, style, children, 
       {children}
     </Text>
   );
-}
+});

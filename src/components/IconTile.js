@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { getToneColorNames } from './theme/colors';
@@ -6,7 +7,7 @@ import { useTheme } from './theme/useTheme';
 
 export const ICON_TILE_SIZE = 38;
 
-export function IconTile({ icon, tone }) {
+export const IconTile = memo(function IconTile({ icon, tone }) {
   const { colors } = useTheme();
   const { foreground, background } = getToneColorNames(tone);
   return (
@@ -14,7 +15,7 @@ export function IconTile({ icon, tone }) {
       <Icon name={icon} color={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

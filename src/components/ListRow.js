@@ -58,7 +58,9 @@ export function ListRow({
   const titleProps = typeof title === 'string' ? { availableWidth: textWidth } : {};
   const radioProps = isSelected === undefined ? {} : { role: 'radio', 'aria-checked': isSelected };
   const Container = onPress ? Touchable : View;
-  const containerProps = onPress ? { onPress, 'aria-expanded': isExpanded, ...radioProps } : {};
+  const containerProps = onPress
+    ? { onPress, 'aria-expanded': isExpanded, ...radioProps }
+    : { accessible: true };
 
   return (
     <View style={styles.row}>

@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from './Card';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Text } from './Text';
 import { RADIUS, SPACING } from './theme/metrics';
 import { createStylesHook, useTheme } from './theme/useTheme';
@@ -27,8 +28,9 @@ export function ProgressBar({ label, progress }) {
 export function ProgressCard({ title, message, progress = null, children }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(title, { shouldAnnounceOnMount: true });
   return (
-    <Card aria-live="polite">
+    <Card>
       <View style={styles.header}>
         <ActivityIndicator aria-hidden color={colors.text} />
         <View style={styles.texts}>

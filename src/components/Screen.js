@@ -97,7 +97,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
-  scrollContent: { flexGrow: 1 },
+  // The padding keeps the focus ring of a first field from being clipped.
+  scrollContent: { flexGrow: 1, paddingTop: 2 },
   content: { ...CENTERED_COLUMN_STYLE, flexGrow: 1, paddingHorizontal: SPACING.lg },
   spacedContent: { gap: SPACING.md },
   listHeader: { gap: SPACING.md, marginBottom: SPACING.md },

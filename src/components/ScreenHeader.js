@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { FittedText } from './FittedText';
 import { useLayout } from './hooks/useLayout';
 import { useOpenRoute } from './hooks/useOpenRoute';
+import { useStableCallback } from './hooks/useStableCallback';
 import { IconButton } from './IconButton';
 import { useI18n } from './providers/ServicesProvider';
 import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
@@ -11,12 +13,20 @@ import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
  * @param {{ icon: string, label: string, onPress: Function }[]} [props.actions]
  * @param {string} [props.helpTopicId] Adds the Help button.
  */
-export function ScreenHeader({ title, actions = [], helpTopicId }) {
+export const ScreenHeader = memo(function ScreenHeader({ title, actions = [], helpTopicId }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const openRoute = useOpenRoute();
   const { contentWidth } = useLayout();
   const buttonCount = 1 + actions.length + (helpTopicId ? 1 : 0);
+
+  // The stack navigator does not tell a screen reader that the screen has changed.
+  useFocusEffect(
+    useStableCallback(() => {
+      AccessibilityInfo.announceForAccessibility(title);
+    }),
+  );
+
   return (
     <View style={styles.header}>
       <IconButton
@@ -45,7 +55,7 @@ export function ScreenHeader({ title, actions = [], helpTopicId }) {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useLayout } from './hooks/useLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme/metrics';
@@ -6,6 +6,9 @@ import { createStylesHook } from './theme/useTheme';
 import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
+// On iOS the roles tablist and tab map to no trait, and only iOS has tabbar.
+const TAB_LIST_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /**
  * Selects one of options (`{ value, label }`). Stacks them where a label would break in a word.
@@ -26,11 +29,13 @@ export function SegmentedControl({
   const labelWidths = options.map(
     (option) => getLongestWordWidth([option.label], 'label') + SPACING.lg,
   );
-  const isStacked =
-    labelWidths.reduce((sum, width) => sum + width, 0) > contentWidth - reservedWidth;
+  const trackWidth = contentWidth - reservedWidth;
+  const isStacked = labelWidths.reduce((sum, width) => sum + width, 0) > trackWidth;
+  const hasEqualWidths = Math.max(...labelWidths) * options.length <= trackWidth;
   return (
     <View
-      role={isTabs ? 'tablist' : 'radiogroup'}
+      {...(isTabs ? TAB_LIST_PROPS : { role: 'radiogroup' })}
+      collapsable={false}
       aria-label={label}
       style={[styles.track, !isStacked && styles.row]}
     >
@@ -39,12 +44,13 @@ export function SegmentedControl({
         const stateProps = isTabs
           ? { role: 'tab', 'aria-selected': isSelected }
           : { role: 'radio', 'aria-checked': isSelected };
+        const widthStyle = { flexGrow: 1, flexBasis: hasEqualWidths ? 0 : labelWidths[index] };
         return (
           <Touchable
             key={String(option.value)}
             {...stateProps}
             onPress={() => (isSelected ? undefined : onChange(option.value))}
-            style={[styles.segment, !isStacked && { flex: 1, minWidth: labelWidths[index] }]}
+            style={[styles.segment, !isStacked && widthStyle]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text

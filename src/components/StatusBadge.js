@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStatusName } from '../services/calculators/getStatusName';
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ import { useTheme } from './theme/useTheme';
 export const STATUS_ICONS = { ok: 'check-circle', warning: 'alert', fail: 'close-circle' };
 
 /** Shows status as icon, word and color. A null status is "Not checked". */
-export function StatusBadge({ status, label }) {
+export const StatusBadge = memo(function StatusBadge({ status, label }) {
   const i18n = useI18n();
   const { colors } = useTheme();
   const { foreground, background } = getToneColorNames(status);
@@ -22,7 +23,7 @@ export function StatusBadge({ status, label }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

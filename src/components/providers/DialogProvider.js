@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { InfoSheet } from '../dialogs/InfoSheet';
 import { MenuSheet } from '../dialogs/MenuSheet';
@@ -13,6 +13,7 @@ export function DialogProvider({ children }) {
   const dialogs = useMemo(() => {
     function openDialog(Component, props) {
       Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(props.title);
       return new Promise((resolve) => {
         function closeDialog(result) {
           setDialog(null);

@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
   wrapper: { ...CENTERED_COLUMN_STYLE, bottom: FOOTER_CLEARANCE },
   snackbar: { borderRadius: RADIUS.field, marginHorizontal: SPACING.lg },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  message: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore flexBasis and never wrap the action.
+  message: { flexGrow: 1, maxWidth: '100%' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

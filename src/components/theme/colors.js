@@ -1,6 +1,7 @@
 const SHARED_COLORS = {
   primary: '#FFB81F',
   onPrimary: '#111C2B',
+  textSelection: 'rgba(255, 184, 31, 0.4)',
   onResultCard: '#FFFFFF',
   onResultCardSecondary: '#AEB9C9',
 };

@@ -29,6 +29,7 @@ export function WebView({ ref, style, sourceUri, onMessage, onError }) {
       allowFileAccess
       allowsLinkPreview={false}
       bounces={false}
+      overScrollMode="never"
       setBuiltInZoomControls={false}
       setSupportMultipleWindows={false}
       // Android would apply the system font size to the text layer but not to the rendered page.

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { installNativeModule } from '../../../test/installNativeModule';
 
 const nativePrint = installNativeModule('ExpoPrint', {
@@ -18,6 +19,18 @@ describe('printing.printToFile', () => {
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
       textZoom: 100,
     });
+  });
+
+  it('sets the root width to the printable width on iOS only', async () => {
+    await printing.printToFile({ ...A4_JOB, html: '<head></head>' });
+
+    const [{ html }] = nativePrint.printToFileAsync.mock.lastCall;
+    expect(html).toBe(
+      Platform.select({
+        ios: '<head><style>@page { margin: auto; } html { width: 523pt; }</style></head>',
+        android: '<head></head>',
+      }),
+    );
   });
 
   it('returns the URI of the PDF', async () => {
