@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createEquipment } from '../../src/services/projects/createSystem';
 import {
   doubleTapButton,
   enterText,
@@ -63,6 +64,15 @@ describe('testing a string', () => {
     await renderFirstString({ system: buildSystem({ inverters: [buildOptimizerInverter()] }) });
 
     expect(screen.getByLabelText(/^Expected ±10%: 12.V/)).toBeOnTheScreen();
+  });
+
+  it('does not call a fully measured Tigo string incomplete', async () => {
+    const optimizer = createEquipment('optimizer', { manufacturer: 'Tigo', model: 'TS4-A-O' });
+    const system = buildSystem({ inverters: [buildOptimizerInverter({ optimizer })] });
+
+    await renderFirstString({ system, testRecord: buildTestRecord(system) });
+
+    expect(screen.getByText('Partly checked')).toBeOnTheScreen();
   });
 
   it('counts a string as passed once all five tests pass', async () => {

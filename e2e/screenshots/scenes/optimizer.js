@@ -17,7 +17,8 @@ export const scenes = [
         '4-no-replacement': 'P401I',
         '5-current-model': 'S500B',
         '6-tigo': 'TS4-R-O-Duo',
-        '7-result': 'P370',
+        '7-derived': 'p300',
+        '8-result': 'P370-5RM4MRM',
       };
       for (const [stateName, query] of Object.entries(queriesByState)) {
         await enterQuery(page, query);

@@ -35,6 +35,25 @@ export const scenes = [
       await captureReport();
       await enterText(page, t('catalog.specs.vocCoefficientPercentPerC'), '0.0028');
       await capture('4-invalid');
+      await enterText(page, t('catalog.specs.vocCoefficientPercentPerC'), '0.139');
+      await capture('5-volts-per-degree');
+    },
+  },
+  {
+    name: 'scanned-module',
+    options: { label: 'module' },
+    async run({ page, t, capture }) {
+      await pressButton(page, t('common.tools.stringVoltage'));
+      await pressButton(page, t('catalog.picker.scan.module'));
+      await pressButton(page, t('scan.takePhoto'));
+      await pressButton(page, t('catalog.picker.choose'));
+      await chooseEquipment(page, t, 'catalog.picker.titles.inverter', 'SB7.0-1SP-US-40');
+      await capture('1-cec-inverter');
+      await pressButton(page, 'SB7.0-1SP-US-40');
+      await page.getByRole('searchbox').fill('SE5000H-US');
+      await pressButton(page, t('catalog.picker.choose'));
+      await enterText(page, t('strings.fields.minTemp.label'), '15');
+      await capture('2-solaredge-positive-minimum');
     },
   },
   {
@@ -71,6 +90,16 @@ export const scenes = [
         'strings.fields.maxInverterIsc.label': '40',
       });
       await capture('4-no-rating');
+    },
+  },
+  {
+    name: 'us-fuse',
+    options: { settings: { region: 'US' } },
+    async run({ page, t, capture }) {
+      await pressButton(page, t('common.tools.stringFuse'));
+      await capture();
+      await pressButton(page, t('common.actions.help'));
+      await capture('help');
     },
   },
 ];

@@ -39,7 +39,7 @@ function renderRatingTable(ratingRows, checkRows, { t, joinQuantityParts }) {
 function renderReplacement(replacement, i18n) {
   const { model, badge, ratingRows, moduleCheck, conditions, incompatibilities } = replacement;
   const lines = [
-    ...conditions.map(({ text, detail }) => (detail ? `${text} (${detail})` : text)),
+    ...conditions.map(({ text, detail }) => (detail ? `${text} – ${detail}` : text)),
     ...incompatibilities.map((incompatibility) => incompatibility.title),
     ...replacement.notes,
   ];

@@ -39,5 +39,7 @@ export function describeOptimizer(optimizer, i18n) {
 
 /** Returns the title of a source with its date, if known. */
 export function formatSource({ title, date }, { formatCalendarDate }) {
-  return date === null ? title : `${title} (${formatCalendarDate(date)})`;
+  // Without spaces, a list of models such as P320/P340/P370 would break inside a name.
+  const name = title.replace(/\//g, ' / ');
+  return date === null ? name : `${name} (${formatCalendarDate(date)})`;
 }

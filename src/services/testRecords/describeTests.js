@@ -113,12 +113,22 @@ function isStarted({ measurement }) {
   return Object.keys(measurement).some((name) => measurement[name] !== EMPTY_MEASUREMENT[name]);
 }
 
+/** A voltage without a known expected value stays unchecked, but needs no further input. */
+function isComplete({ measurement, tests }) {
+  const isRecordedOnly = ({ findings }) =>
+    measurement.vocV !== null && findings[0]?.code === 'unknownIdleVoltage';
+  return Object.values(tests).every((test) => test.status !== null || isRecordedOnly(test));
+}
+
 /** Returns the badge text for the combined status of entries. */
 export function describeTestStatus(status, entries, i18n) {
   if (status !== null) {
     return getStatusName(status, i18n);
   }
-  return entries.some(isStarted)
-    ? i18n.t('testRecord.status.incomplete')
-    : i18n.t('testRecord.status.notTested');
+  if (!entries.some(isStarted)) {
+    return i18n.t('testRecord.status.notTested');
+  }
+  return entries.every(isComplete)
+    ? i18n.t('strings.status.partlyChecked')
+    : i18n.t('testRecord.status.incomplete');
 }

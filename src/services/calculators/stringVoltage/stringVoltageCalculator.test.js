@@ -52,6 +52,15 @@ describe('stringVoltageCalculator', () => {
     });
   });
 
+  it.each([
+    [10, 'Above zero. Tap ± for below zero.'],
+    [-10, null],
+  ])('gives minTempC %d the hint %j', (minTempC, expectedHint) => {
+    const { fields } = evaluateInputs({ minTempC });
+
+    expect(fields.find((field) => field.id === 'minTempC').hint).toBe(expectedHint);
+  });
+
   it('does not pass a string without maxDcVoltageV', () => {
     expect(describeInputs({ maxSystemVoltageV: 1500 })).toMatchObject({
       status: null,

@@ -1,6 +1,7 @@
+import { isAtMost } from '../../calculations/tolerance';
 import { getDesignMinTempC } from '../../climate/designTemperature';
 import { findNearestSite } from '../../climate/sites';
-import { getTemperatureUnit } from '../../i18n/units';
+import { getTemperatureUnit, resolveUnit } from '../../i18n/units';
 import { getLocationField } from '../roof/locationField';
 
 const MIN_TEMP_C = -40;
@@ -20,15 +21,26 @@ function getTemperatureProperties(standard) {
   return { type: 'number', unit: getTemperatureUnit(standard), min: MIN_TEMP_C, max: MAX_TEMP_C };
 }
 
+/** The decimal pad has no minus key, so a positive value that no site confirms may lack its sign. */
+function isSignDoubtful(minTempC, siteMinTempC, standard) {
+  const { convertFromMetric } = resolveUnit(getTemperatureUnit(standard));
+  const isPositive = minTempC !== null && !isAtMost(convertFromMetric(minTempC), 0);
+  return isPositive && !isAtMost(minTempC, siteMinTempC ?? -Infinity);
+}
+
 /** A location that is colder than MIN_TEMP_C extends the range to its design minimum. */
-export function getMinTempField({ standard, location }, { t }) {
+export function getMinTempField({ standard, location, minTempC = null }, { t }) {
+  const siteMinTempC = findSiteMinTempC(location);
   return {
     ...getTemperatureProperties(standard),
     id: 'minTempC',
     label: t('strings.fields.minTemp.label'),
     tooltip: t('strings.fields.minTemp.tooltip'),
     sign: 'toggle',
-    min: Math.min(MIN_TEMP_C, findSiteMinTempC(location) ?? MIN_TEMP_C),
+    min: Math.min(MIN_TEMP_C, siteMinTempC ?? MIN_TEMP_C),
+    hint: isSignDoubtful(minTempC, siteMinTempC, standard)
+      ? t('strings.validation.aboveZero')
+      : null,
   };
 }
 
