@@ -16,6 +16,17 @@ export const scenes = [
       await capture('about');
     },
   },
+  { name: 'region-offer', options: { locale: 'en-US' }, run: ({ capture }) => capture() },
+  {
+    name: 'unreadable-record',
+    options: { storedValues: { 'calculations/damaged': '{' } },
+    run: ({ capture }) => capture(),
+  },
+  {
+    name: 'newer-data',
+    options: { storedValues: { schemaVersion: '2' } },
+    run: ({ capture }) => capture(),
+  },
   {
     name: 'saved',
     options: { samples: ['calculations'] },

@@ -9,7 +9,8 @@ import { RADIUS, SPACING } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/useTheme';
 import { Touchable } from '../../components/Touchable';
 
-const TILE_PADDING = 10;
+// The tile's horizontal padding and border.
+const LABEL_MARGINS = 18;
 // A label wraps below the icon unless the tile spans enough columns to offer this width beside it.
 const LABEL_BASIS = 140;
 
@@ -26,7 +27,7 @@ export function TileSection({ title, tone, tiles }) {
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <Grid maxColumnCount={3} minColumnWidth={labelWidth + 2 * TILE_PADDING} shouldFillLastRow>
+      <Grid maxColumnCount={3} minColumnWidth={labelWidth + LABEL_MARGINS} shouldFillLastRow>
         {tiles.map(({ nameKey, icon, route }) => (
           <Touchable
             key={nameKey}
@@ -37,7 +38,7 @@ export function TileSection({ title, tone, tiles }) {
             <IconTile icon={icon} tone={tone} />
             <FittedText
               variant="captionStrong"
-              availableWidth={contentWidth - 2 * TILE_PADDING}
+              availableWidth={contentWidth - LABEL_MARGINS}
               style={styles.label}
             >
               {t(nameKey)}
@@ -58,8 +59,8 @@ const useStyles = createStylesHook((colors) => ({
     alignContent: 'space-between',
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
-    paddingLeft: TILE_PADDING + 1,
-    paddingRight: TILE_PADDING - 3,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.md - 1,
     backgroundColor: colors.surface,
     borderColor: colors.outline,

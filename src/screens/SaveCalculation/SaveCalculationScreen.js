@@ -96,7 +96,7 @@ export function SaveCalculationScreen({ navigation, route }) {
       </ListCard>
       <TextField
         label={t('common.save.name')}
-        placeholder={t('common.save.namePlaceholder')}
+        placeholder={t('common.values.optional')}
         maxLength={MAX_NAME_LENGTH}
         value={name}
         onChangeText={setName}
@@ -104,7 +104,7 @@ export function SaveCalculationScreen({ navigation, route }) {
       />
       <TextField
         label={t('common.save.project')}
-        placeholder={t('common.save.projectPlaceholder')}
+        placeholder={t('common.values.optional')}
         maxLength={MAX_NAME_LENGTH}
         value={projectName}
         onChangeText={setProjectName}
