@@ -3,6 +3,7 @@ import { pathToFileURL } from 'node:url';
 import { resolveProjectPath } from '../scripts/projectFiles';
 import { createPdfSession } from '../src/services/documents/pdf/createPdfSession';
 import { createPdfPayload, printManual } from './support/documentSteps';
+import { doubleTapPoint, pinchAroundPoint } from './support/gestures';
 import { expect, test } from './support/test';
 
 const PAGE_PATH = resolveProjectPath('src/services/documents/generated/pdfViewer.html');
@@ -52,21 +53,6 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function pinchOut(page, { x, y }, scale) {
-  const devTools = await page.context().newCDPSession(page);
-  for (const [type, radius] of [
-    ['touchStart', 10],
-    ['touchMove', 10 * scale],
-  ]) {
-    const touchPoints = [
-      { x: x - radius, y },
-      { x: x + radius, y },
-    ];
-    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 for (const [platform, eventTarget] of Object.entries(EVENT_TARGETS_BY_PLATFORM)) {
   test(`extracts text with the message events of ${platform}`, async ({ page }) => {
     const { session } = await openManual(page, { eventTarget });
@@ -89,7 +75,7 @@ test('a pinch zooms around the point between the fingers', async ({ page }) => {
   const heading = page.getByText('Section 6', { exact: true });
   const focus = await getCenter(heading);
 
-  await pinchOut(page, focus, 3);
+  await pinchAroundPoint(page, focus, { startRadius: 10, endRadius: 30 });
 
   await expect.poll(() => view.zoom).toBeCloseTo(3, 1);
   await heading.waitFor();
@@ -97,17 +83,23 @@ test('a pinch zooms around the point between the fingers', async ({ page }) => {
   expect(Math.hypot(x - focus.x, y - focus.y)).toBeLessThan(5);
 });
 
+test('a zoom without a focus keeps the selected match in view', async ({ page }) => {
+  const { session, view } = await openManual(page);
+  await session.showDocument(27);
+  await session.highlightQuery('Zulässige');
+  await page.locator('.highlight.selected').waitFor();
+
+  session.setZoom(4);
+
+  await expect.poll(() => view.zoom).toBe(4);
+  await expect(page.locator('.highlight.selected')).toBeInViewport();
+});
+
 test('a double tap zooms in', async ({ page }) => {
   const { session, view } = await openManual(page);
   await session.showDocument(5);
-  const devTools = await page.context().newCDPSession(page);
 
-  await devTools.send('Input.synthesizeTapGesture', {
-    x: 200,
-    y: 300,
-    tapCount: 2,
-    gestureSourceType: 'touch',
-  });
+  await doubleTapPoint(page, { x: 200, y: 300 });
 
   await expect.poll(() => view.zoom).toBe(2.5);
 });

@@ -1,4 +1,4 @@
-import { clampZoom, DOUBLE_TAP_ZOOM, MIN_ZOOM } from '../src/services/documents/zoom';
+import { clampZoom, DOUBLE_TAP_ZOOM, FIT_ZOOM, MIN_PDF_ZOOM } from '../src/services/documents/zoom';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const TAP_TOLERANCE_PX = 24;
@@ -26,7 +26,8 @@ function addPinchGesture(container, { getZoom, setZoom }) {
   function updatePinch(event) {
     if (pinch !== null && event.touches.length === 2) {
       event.preventDefault();
-      pinch.zoom = clampZoom((getZoom() * getDistance(...event.touches)) / pinch.startDistance);
+      const scale = getDistance(...event.touches) / pinch.startDistance;
+      pinch.zoom = clampZoom(getZoom() * scale, MIN_PDF_ZOOM);
       style.transform = `scale(${pinch.zoom / getZoom()})`;
     }
   }
@@ -66,7 +67,7 @@ function addDoubleTapGesture(container, { getZoom, setZoom }) {
     previousTap = isTap && !isDoubleTap ? tap : null;
     if (isDoubleTap) {
       event.preventDefault();
-      setZoom(getZoom() > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM, { x: clientX, y: clientY });
+      setZoom(getZoom() > FIT_ZOOM ? FIT_ZOOM : DOUBLE_TAP_ZOOM, { x: clientX, y: clientY });
     }
   });
 }

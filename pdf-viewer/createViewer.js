@@ -1,4 +1,4 @@
-import { clampZoom, MIN_ZOOM } from '../src/services/documents/zoom';
+import { clampZoom, FIT_ZOOM, MIN_PDF_ZOOM } from '../src/services/documents/zoom';
 import { addZoomGestures } from './addZoomGestures';
 import {
   AnnotationEditorType,
@@ -12,6 +12,20 @@ import { QueryFindController } from './QueryFindController';
 
 /** The limit of pdf.js's own viewer on phones; iOS draws nothing on a much larger canvas. */
 const MAX_CANVAS_PIXELS = 5242880;
+
+/** Returns the center of the selected match if it is visible, and otherwise of the viewport. */
+function getDefaultFocus() {
+  const rect = document.querySelector('.highlight.selected')?.getBoundingClientRect();
+  const isVisible =
+    rect &&
+    rect.left >= 0 &&
+    rect.top >= 0 &&
+    rect.right <= innerWidth &&
+    rect.bottom <= innerHeight;
+  return isVisible
+    ? { x: rect.left + rect.width / 2, y: rect.top + rect.height / 2 }
+    : { x: innerWidth / 2, y: innerHeight / 2 };
+}
 
 /**
  * Returns the commands of a scrolling, zoomable PDF viewer in container.
@@ -34,7 +48,7 @@ export function createViewer(container, reportView) {
   });
   linkService.externalLinkEnabled = false;
   linkService.setViewer(pdfViewer);
-  let zoom = MIN_ZOOM;
+  let zoom = FIT_ZOOM;
   let currentQuery = '';
 
   eventBus.on('pagechanging', ({ pageNumber }) => reportView({ pageNumber }));
@@ -50,14 +64,15 @@ export function createViewer(container, reportView) {
   }
 
   /** Keeps the content under focus, a viewport position, stationary. */
-  function setZoom(requestedZoom, focus = { x: innerWidth / 2, y: innerHeight / 2 }) {
-    const scaleFactor = clampZoom(requestedZoom) / zoom;
+  function setZoom(requestedZoom, focus = getDefaultFocus()) {
+    const targetZoom = clampZoom(requestedZoom, MIN_PDF_ZOOM);
+    const scaleFactor = targetZoom / zoom;
     // The gaps between pages do not scale, so the position is measured within one page.
     const pageElement =
       document.elementFromPoint(focus.x, focus.y)?.closest('.page') ??
       pdfViewer.getPageView(pdfViewer.currentPageNumber - 1).div;
     const before = pageElement.getBoundingClientRect();
-    zoom = clampZoom(requestedZoom);
+    zoom = targetZoom;
     pdfViewer.currentScale *= scaleFactor;
     const after = pageElement.getBoundingClientRect();
     container.scrollBy(
@@ -69,7 +84,7 @@ export function createViewer(container, reportView) {
 
   function fitPageWidth() {
     pdfViewer.currentScaleValue = 'page-width';
-    zoom = MIN_ZOOM;
+    zoom = FIT_ZOOM;
     reportView({ zoom });
   }
 

@@ -3,7 +3,7 @@ import { addInitialData, SAMPLE_AREAS } from '../../dev/sampleData/addInitialDat
 import { createBackupBytes, packBackup, startFilledContext } from '../backupBuilders';
 import { readStoredProjects, renderProject } from '../projectSteps';
 import { advanceTime, doubleTapButton, pressButton, renderApp } from '../renderApp';
-import { getStoredData } from '../storageContext';
+import { getRecords, getStoredData } from '../storageContext';
 import { buildSystem } from '../systemBuilders';
 
 let smallBackup;
@@ -92,6 +92,22 @@ describe('sending a project', () => {
 
     expect(readStoredProjects(colleague)).toEqual(readStoredProjects(sender));
   });
+
+  it('says before restoring that both phones edited it', async () => {
+    const colleague = await startFilledContext();
+    const [project] = getRecords(colleague, 'projects');
+    await colleague.stores.projects.getState().updateRecord(project.id, { notes: 'Tested' });
+    const services = await openBackup({
+      async seedStores({ projects }) {
+        await projects.getState().putRecords([project]);
+        await projects.getState().updateRecord(project.id, { client: 'De Vries' });
+      },
+    });
+
+    await chooseBackup(services, await createBackupBytes(colleague));
+
+    expect(screen.getByText('1 item was edited on both phones')).toBeOnTheScreen();
+  });
 });
 
 describe('creating a backup', () => {
@@ -108,7 +124,7 @@ describe('creating a backup', () => {
 
     await pressButton('Create backup');
 
-    expect(screen.getByLabelText('Last backup file created: 9 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last backup file: 9 Jan 2027')).toBeOnTheScreen();
   });
 
   it('shares nothing when cancelled', async () => {

@@ -1,4 +1,5 @@
 import { resolveProjectPath } from '../../../scripts/projectFiles';
+import { listFixtureRecords } from '../../../test/version1Fixtures';
 import { getButton, pressButton } from '../../support/controls';
 import { resumeFileOperation, suspendFileOperation } from '../../support/documentSteps';
 import { pickFile } from '../../support/previewPage';
@@ -6,6 +7,11 @@ import { receiveSharedFile } from '../../support/sharedFiles';
 
 const BACKUP_PATH = resolveProjectPath('test/fixtures/version1/backup.zip');
 const FOREIGN_FILE = { name: 'Photos.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') };
+const LOCALLY_EDITED_PROJECT = {
+  ...listFixtureRecords('projects')[0],
+  notes: 'Call before arrival',
+  versionVector: { local: 1 },
+};
 
 async function openBackup(page, t) {
   await pressButton(page, t('common.settings.title'));
@@ -46,6 +52,15 @@ export const scenes = [
       await capture('4-progress');
       await resumeFileOperation(page);
       await capture('5-done');
+    },
+  },
+  {
+    name: 'conflict',
+    options: { records: { projects: [LOCALLY_EDITED_PROJECT] } },
+    async run({ page, t }) {
+      await openBackup(page, t);
+      await pickFile(getButton(page, t('backup.chooseFile')), BACKUP_PATH);
+      await page.getByText(t('backup.restore.conflictMessage')).waitFor();
     },
   },
 ];

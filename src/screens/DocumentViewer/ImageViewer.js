@@ -7,6 +7,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { describeDocument } from '../../services/documents/describeDocument';
 import { getContentFileName } from '../../services/documents/documentFiles';
+import { FIT_ZOOM } from '../../services/documents/zoom';
 import { useImageZoom } from './useImageZoom';
 import { ViewerSurface } from './ViewerSurface';
 import { ZoomToolbar } from './ZoomToolbar';
@@ -37,7 +38,12 @@ export function ImageViewer({ userDocument, menuAction, notice, onError }) {
       actions={[menuAction]}
       pinned={notice}
       footer={
-        <ZoomToolbar zoom={zoom} isDisabled={isLoading} onZoomChange={changeZoom}>
+        <ZoomToolbar
+          zoom={zoom}
+          minZoom={FIT_ZOOM}
+          isDisabled={isLoading}
+          onZoomChange={changeZoom}
+        >
           <Text variant="note" color="textSecondary">
             {describeDocument(userDocument, i18n)}
           </Text>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { PdfWebView } from '../../components/documents/PdfWebView';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { ScreenFrame } from '../../components/Screen';
+import { MIN_PDF_ZOOM } from '../../services/documents/zoom';
 import { FindPanel } from './FindPanel';
 import { PageNumberPanel } from './PageNumberPanel';
 import { usePdfView } from './usePdfView';
@@ -61,7 +62,12 @@ export function PdfViewer({
       actions={[findAction, menuAction]}
       pinned={panelsByName[panelName] ?? notice}
       footer={
-        <ZoomToolbar zoom={zoom} isDisabled={isLoading} onZoomChange={session.setZoom}>
+        <ZoomToolbar
+          zoom={zoom}
+          minZoom={MIN_PDF_ZOOM}
+          isDisabled={isLoading}
+          onZoomChange={session.setZoom}
+        >
           {isLoading ? null : (
             <Button
               variant="secondary"

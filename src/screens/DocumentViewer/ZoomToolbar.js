@@ -2,12 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { SPACING } from '../../components/theme/metrics';
-import { clampZoom, MAX_ZOOM, MIN_ZOOM } from '../../services/documents/zoom';
-
-const ZOOM_STEP = 1.5;
+import { clampZoom, MAX_ZOOM, ZOOM_STEP } from '../../services/documents/zoom';
 
 /** The zoom buttons, for a user with one free hand, after children. */
-export function ZoomToolbar({ zoom, isDisabled, onZoomChange, children }) {
+export function ZoomToolbar({ zoom, minZoom, isDisabled, onZoomChange, children }) {
   const { t } = useI18n();
   return (
     <View style={styles.toolbar}>
@@ -16,15 +14,15 @@ export function ZoomToolbar({ zoom, isDisabled, onZoomChange, children }) {
         isFilled
         icon="magnify-minus-outline"
         label={t('documents.viewer.zoomOut')}
-        isDisabled={isDisabled || zoom <= MIN_ZOOM}
-        onPress={() => onZoomChange(clampZoom(zoom / ZOOM_STEP))}
+        isDisabled={isDisabled || zoom <= minZoom}
+        onPress={() => onZoomChange(clampZoom(zoom / ZOOM_STEP, minZoom))}
       />
       <IconButton
         isFilled
         icon="magnify-plus-outline"
         label={t('documents.viewer.zoomIn')}
         isDisabled={isDisabled || zoom >= MAX_ZOOM}
-        onPress={() => onZoomChange(clampZoom(zoom * ZOOM_STEP))}
+        onPress={() => onZoomChange(clampZoom(zoom * ZOOM_STEP, minZoom))}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { DOUBLE_TAP_ZOOM, MIN_ZOOM, transformImage } from '../../services/documents/zoom';
+import { DOUBLE_TAP_ZOOM, FIT_ZOOM, transformImage } from '../../services/documents/zoom';
 
 const ANIMATION = { duration: 180 };
 const TAP_TOLERANCE_DP = 24;
@@ -14,8 +14,8 @@ const TAP_TOLERANCE_DP = 24;
  * @param {object} layout See transformImage.
  */
 export function useImageZoom(layout) {
-  const transform = useSharedValue({ zoom: MIN_ZOOM, x: 0, y: 0 });
-  const [zoom, setZoom] = useState(MIN_ZOOM);
+  const transform = useSharedValue({ zoom: FIT_ZOOM, x: 0, y: 0 });
+  const [zoom, setZoom] = useState(FIT_ZOOM);
 
   function changeZoom(targetZoom, focus) {
     const current = transform.get();
@@ -31,7 +31,7 @@ export function useImageZoom(layout) {
     })
     .onEnd(() => scheduleOnRN(setZoom, transform.get().zoom));
   const drag = Gesture.Pan()
-    .enabled(zoom > MIN_ZOOM)
+    .enabled(zoom > FIT_ZOOM)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       transform.set(transformImage(transform.get(), { shift: { x: changeX, y: changeY } }, layout));
@@ -40,7 +40,7 @@ export function useImageZoom(layout) {
     .numberOfTaps(2)
     .maxDistance(TAP_TOLERANCE_DP)
     .runOnJS(true)
-    .onStart(({ x, y }) => changeZoom(zoom > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM, { x, y }));
+    .onStart(({ x, y }) => changeZoom(zoom > FIT_ZOOM ? FIT_ZOOM : DOUBLE_TAP_ZOOM, { x, y }));
 
   const imageStyle = useAnimatedStyle(() => {
     const { zoom: scale, x, y } = transform.get();

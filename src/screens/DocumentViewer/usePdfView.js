@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../components/providers/ServicesProvider';
 import { useTheme } from '../../components/theme/useTheme';
 import { createPdfSession } from '../../services/documents/pdf/createPdfSession';
-import { MIN_ZOOM } from '../../services/documents/zoom';
+import { FIT_ZOOM } from '../../services/documents/zoom';
 
 /**
  * Opens userDocument in a PDF session and keeps query highlighted in it.
@@ -17,7 +17,7 @@ export function usePdfView(userDocument, { initialPageNumber, query, onError }) 
   const [view, setView] = useState({
     pageCount: null,
     pageNumber: initialPageNumber,
-    zoom: MIN_ZOOM,
+    zoom: FIT_ZOOM,
     matches: null,
   });
   const [session] = useState(() =>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { ListCardItem } from '../../components/ListCard';
 import { ScreenList } from '../../components/Screen';
-import { sortByImportTime } from '../../services/documents/documentRecords';
+import { sortByCreatedAt } from '../../services/storage/sortRecords';
 import { DocumentRow } from './DocumentRow';
 
 export const DocumentList = memo(function DocumentList({ records }) {
@@ -10,7 +10,7 @@ export const DocumentList = memo(function DocumentList({ records }) {
   return (
     <ScreenList
       hasScreenFooter
-      data={sortByImportTime(records)}
+      data={sortByCreatedAt(records)}
       windowSize={5}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === records.length - 1}>

@@ -9,6 +9,7 @@ import { ListCardItem } from '../../components/ListCard';
 import { ProgressCard } from '../../components/ProgressCard';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { ScreenList } from '../../components/Screen';
+import { canSearchPages } from '../../services/documents/search/indexLookup';
 import { DEFAULT_RESULT_LIMIT } from '../../services/documents/search/searchDocuments';
 import { DocumentMenuButton } from './DocumentMenuButton';
 
@@ -38,7 +39,7 @@ export const DocumentResultList = memo(function DocumentResultList({ query, onQu
     <EmptyState
       icon="magnify"
       title={summary}
-      message={t('documents.noMatchMessage')}
+      message={t(canSearchPages(query) ? 'documents.noMatchMessage' : 'documents.queryTooShort')}
       action={{
         variant: 'secondary',
         label: t('common.saved.showAll'),

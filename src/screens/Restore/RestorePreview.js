@@ -96,7 +96,7 @@ export function RestorePreview({ backup }) {
       </ListCard>
       <SectionTitle>{t('backup.restore.changes')}</SectionTitle>
       <RestorePlanList plan={plan} />
-      <TipBanner message={t('backup.restore.mergeTip')} />
+      {plan.conflictCount === 0 ? <TipBanner message={t('backup.restore.mergeTip')} /> : null}
     </Screen>
   );
 }

@@ -163,11 +163,11 @@ describe.each([
   });
 });
 
-describe('other records that were edited on both phones', () => {
+describe('a record of another kind that was renamed on both phones', () => {
   it.each([
-    ['calculations', 'name', ['Local', 'Remote']],
-    ['documents', 'title', ['Remote']],
-  ])('of %s keeps the versions whose %s is in %j', async (kind, key, expectedValues) => {
+    ['both versions of a calculation', 'calculations', 'name', ['Local', 'Remote']],
+    ['only the newer version of a document', 'documents', 'title', ['Remote']],
+  ])('keeps %s', async (_, kind, key, expectedValues) => {
     const { local, remote } = await startPhones();
     await updateFirstRecord(local, kind, { [key]: 'Local' }, EARLIER_TIME);
     await updateFirstRecord(remote, kind, { [key]: 'Remote' }, LATER_TIME);

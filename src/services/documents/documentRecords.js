@@ -1,3 +1,4 @@
+import { sortByCreatedAt } from '../storage/sortRecords';
 import { removeRecordFiles } from '../storage/storedFiles';
 import { isPdfDocument, MAX_TITLE_LENGTH } from './documentSchema';
 
@@ -11,22 +12,12 @@ export function findDocument(records, id) {
   return records.find((record) => record.id === id) ?? null;
 }
 
-/** Returns a copy of records with the most recently imported first. */
-export function sortByImportTime(records) {
-  return [...records].sort((first, second) => {
-    if (first.createdAt === second.createdAt) {
-      return first.id < second.id ? -1 : 1;
-    }
-    return first.createdAt < second.createdAt ? 1 : -1;
-  });
-}
-
 /** Returns the pending document that was imported first and is not in skippedIds, or null. */
 export function findNextPendingDocument(records, skippedIds) {
   const pendingRecords = records.filter(
     ({ id, ocrState }) => ocrState === 'pending' && !skippedIds.includes(id),
   );
-  return sortByImportTime(pendingRecords).at(-1) ?? null;
+  return sortByCreatedAt(pendingRecords).at(-1) ?? null;
 }
 
 export function renameDocument({ stores }, id, title) {

@@ -4,15 +4,16 @@ import { discardFile, removeRecordFiles } from '../storage/storedFiles';
 import { getContentFileName } from './documentFiles';
 import { normalizeTitle } from './documentRecords';
 import { PDF_MIME_TYPE } from './documentSchema';
-import { validateDocumentFile } from './validateDocumentFile';
+import { IMAGE_EXTENSION_PATTERN, validateDocumentFile } from './validateDocumentFile';
 
-export const IMPORT_MIME_TYPES = [PDF_MIME_TYPE, 'image/*'];
+/** An attachment that was saved without its extension has the generic type. */
+export const IMPORT_MIME_TYPES = [PDF_MIME_TYPE, 'image/*', 'application/octet-stream'];
 
 const MAX_IMAGE_SIZE_PX = 4096;
-const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|hei[cf]|webp|gif|bmp|tiff?|avif)$/i;
 
 function getTitle(fileName) {
-  return normalizeTitle(fileName.replace(EXTENSION_PATTERN, '').replace(/_/g, ' ')) || fileName;
+  const baseName = fileName.replace(/\.pdf$/i, '').replace(IMAGE_EXTENSION_PATTERN, '');
+  return normalizeTitle(baseName.replace(/_|%20/g, ' ')) || fileName;
 }
 
 /** Re-encoding converts HEIC, applies the EXIF rotation and bounds the viewer's memory. */

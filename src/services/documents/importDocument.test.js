@@ -41,11 +41,23 @@ describe('importDocument', () => {
     expect(await importFile(context, IMAGE_FILE)).toMatchObject({ mimeType: 'image/jpeg' });
   });
 
-  it('recognizes a PDF for which the picker reports no MIME type', async () => {
-    const userDocument = await importFile(context, { ...PDF_FILE, mimeType: null });
+  it.each([null, 'application/octet-stream', 'image/jpeg'])(
+    'recognizes a PDF for which the picker reports the type %s',
+    async (mimeType) => {
+      const userDocument = await importFile(context, { ...PDF_FILE, name: 'DOC-0001', mimeType });
 
-    expect(userDocument.mimeType).toBe('application/pdf');
-  });
+      expect(userDocument.mimeType).toBe('application/pdf');
+    },
+  );
+
+  it.each([null, 'application/octet-stream'])(
+    'recognizes an image for which the picker reports the type %s',
+    async (mimeType) => {
+      const userDocument = await importFile(context, { ...IMAGE_FILE, mimeType });
+
+      expect(userDocument.mimeType).toBe('image/jpeg');
+    },
+  );
 
   it('accepts a PDF with padding after its end marker', async () => {
     const content = Buffer.concat([PDF_BYTES, Buffer.alloc(4096)]);
@@ -58,6 +70,7 @@ describe('importDocument', () => {
     ['SB5.0-1AV-41', 'SB5.0-1AV-41'],
     ['Gera\u0308t.PDF', 'Gerät'],
     ['SG5.0RS_User_Manual.pdf', 'SG5.0RS User Manual'],
+    ['Quick%20guide.pdf', 'Quick guide'],
     ['.pdf', '.pdf'],
     [`${'x'.repeat(200)}.pdf`, 'x'.repeat(120)],
   ])('derives a title from the file name %s', async (name, expectedTitle) => {

@@ -2,6 +2,8 @@ import { strFromU8 } from 'fflate';
 import { AppError } from '../errors/AppError';
 import { PDF_MIME_TYPE } from './documentSchema';
 
+export const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|png|hei[cf]|webp|gif|bmp|tiff?|avif)$/i;
+
 const MAX_FILE_SIZE_MB = 200;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1e6;
 
@@ -14,13 +16,23 @@ async function hasMarker(files, uri, { marker, offset, length }) {
   return strFromU8(await files.readBytes(uri, offset, length), isLatin1).includes(marker);
 }
 
+/** A picker reports no type, or a generic one, for some files from mail and cloud apps. */
+function getStoredImageType({ uri, name, mimeType }) {
+  if (!mimeType?.startsWith('image/') && !IMAGE_EXTENSION_PATTERN.test(name)) {
+    const message = `${uri} has no PDF header, and mimeType ${mimeType} is not an image type`;
+    throw new AppError('documents.errors.unsupported', message, { values: { name } });
+  }
+  return mimeType === 'image/png' || /\.png$/i.test(name) ? 'image/png' : 'image/jpeg';
+}
+
 /**
  * Returns the MIME type under which pickedFile is stored. Encryption and internal damage show only
  * when text extraction opens the file.
  *
  * @throws {AppError} If the file is empty, oversized, truncated, or neither a PDF nor an image.
  */
-export async function validateDocumentFile(files, { uri, name, mimeType }) {
+export async function validateDocumentFile(files, pickedFile) {
+  const { uri, name } = pickedFile;
   const values = { name, maxSizeMb: MAX_FILE_SIZE_MB };
   const sizeBytes = await files.getSize(uri);
   if (sizeBytes === 0) {
@@ -30,13 +42,10 @@ export async function validateDocumentFile(files, { uri, name, mimeType }) {
     const message = `sizeBytes must be at most ${MAX_FILE_SIZE_BYTES}, received ${sizeBytes}`;
     throw new AppError('documents.errors.oversized', message, { values });
   }
-  if (mimeType?.startsWith('image/')) {
-    return mimeType === 'image/png' ? 'image/png' : 'image/jpeg';
-  }
 
   const header = { marker: '%PDF-', offset: 0, length: Math.min(sizeBytes, HEADER_SEARCH_BYTES) };
   if (!(await hasMarker(files, uri, header))) {
-    throw new AppError('documents.errors.unsupported', `${uri} has no PDF header`, { values });
+    return getStoredImageType(pickedFile);
   }
   const length = Math.min(sizeBytes, END_MARKER_SEARCH_BYTES);
   if (!(await hasMarker(files, uri, { marker: '%%EOF', offset: sizeBytes - length, length }))) {

@@ -1,11 +1,14 @@
 /** Zoom is relative to the size at which the page or image fits the viewer. */
-export const MIN_ZOOM = 1;
+export const FIT_ZOOM = 1;
+export const ZOOM_STEP = 1.5;
+/** A PDF fits by its first page, and a fold-out diagram in it can be twice as wide. */
+export const MIN_PDF_ZOOM = FIT_ZOOM / ZOOM_STEP / ZOOM_STEP;
 export const MAX_ZOOM = 8;
 export const DOUBLE_TAP_ZOOM = 2.5;
 
-export function clampZoom(zoom) {
+export function clampZoom(zoom, minZoom) {
   'worklet';
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+  return Math.min(MAX_ZOOM, Math.max(minZoom, zoom));
 }
 
 /** Limits offset so that no gap opens between the image and an edge of the viewport. */
@@ -26,7 +29,7 @@ function clampOffset(offset, imageLength, viewportLength) {
 export function transformImage(transform, step, layout) {
   'worklet';
   const { width, height } = layout.viewport;
-  const zoom = clampZoom(transform.zoom * (step.scale ?? 1));
+  const zoom = clampZoom(transform.zoom * (step.scale ?? 1), FIT_ZOOM);
   const scale = zoom / transform.zoom;
   const focusX = step.focus ? step.focus.x - width / 2 : 0;
   const focusY = step.focus ? step.focus.y - height / 2 : 0;

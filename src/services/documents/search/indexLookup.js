@@ -7,6 +7,11 @@ export function getTermBits(term) {
   return getFilterBits(term.key, canStartInsideWord(term) ? [] : [0]);
 }
 
+/** Returns whether the typed text is long enough for the index. If not, it matches titles only. */
+export function canSearchPages(text) {
+  return parseDocumentQuery({ text }).some((terms) => terms.flatMap(getTermBits).length > 0);
+}
+
 /** Returns the bytes of the page index of userDocument, or null if it has none. */
 export async function readIndex(files, userDocument) {
   if (userDocument.ocrState !== 'done') {

@@ -15,9 +15,11 @@ const FILTER_BIT_COUNT = 8191;
 const GRAM_LENGTHS = [3, 4];
 const HASH_MULTIPLIER = 131;
 const WORD_START_SEED = ' '.charCodeAt(0);
+const SHORT_CODE_LENGTH = 2;
+const SHORT_CODE_PATTERN = /\d.|.\d/;
+const SHORT_CODE_SEEDS = [1, 2];
 
-/** A shorter key has no gram, so the index cannot exclude any page for it. */
-export const MIN_INDEXED_KEY_LENGTH = GRAM_LENGTHS[0];
+export const MIN_GRAM_LENGTH = GRAM_LENGTHS[0];
 
 function getGramBit(key, start, gramLength, seed = 0) {
   let hash = seed;
@@ -28,13 +30,22 @@ function getGramBit(key, start, gramLength, seed = 0) {
 }
 
 /**
- * Returns the filter bit of each gram of key. The 3-gram at each of wordOffsets sets a second bit,
- * so that the word "ion" does not make every page with "installation" a candidate.
+ * The start of a word sets its own bits, so that "ion" does not make every page with "installation"
+ * a candidate, and so that an error code such as F1, which has no 3-gram, can be looked up.
  */
+function addWordStartBits(bits, key, offset) {
+  if (offset + MIN_GRAM_LENGTH <= key.length) {
+    bits.push(getGramBit(key, offset, MIN_GRAM_LENGTH, WORD_START_SEED));
+  }
+  if (SHORT_CODE_PATTERN.test(key.slice(offset, offset + SHORT_CODE_LENGTH))) {
+    bits.push(...SHORT_CODE_SEEDS.map((seed) => getGramBit(key, offset, SHORT_CODE_LENGTH, seed)));
+  }
+}
+
+/** Returns the filter bits of the grams of key, and of the words that start at wordOffsets. */
 export function getFilterBits(key, wordOffsets) {
-  const bits = wordOffsets
-    .filter((offset) => offset + MIN_INDEXED_KEY_LENGTH <= key.length)
-    .map((offset) => getGramBit(key, offset, MIN_INDEXED_KEY_LENGTH, WORD_START_SEED));
+  const bits = [];
+  wordOffsets.forEach((offset) => addWordStartBits(bits, key, offset));
   for (const gramLength of GRAM_LENGTHS) {
     for (let start = 0; start + gramLength <= key.length; start += 1) {
       bits.push(getGramBit(key, start, gramLength));

@@ -1,5 +1,5 @@
 import { getSearchKey } from '../../catalog/searchKey';
-import { MIN_INDEXED_KEY_LENGTH } from './pageIndex';
+import { MIN_GRAM_LENGTH } from './pageIndex';
 
 const MAX_KEY_LENGTH = 60;
 const MAX_WORD_COUNT = 8;
@@ -8,6 +8,9 @@ const MIN_MODEL_KEY_LENGTH = 4;
 const PROSE_WORD_COUNT = 3;
 /** "error E1" is complete, and not the start of "error E10". */
 const SHORT_FINAL_CODE_PATTERN = /\S\s+\w?\d\s*$/;
+/** Users type "error 2062" or "fout 2062" for a code that the manual lists as "Alarm ID 2062". */
+const ERROR_WORD_PATTERN =
+  /^((error?|fault|alarm[ae]?|evento?|fout|storings?|fehler|storung|fall[ao]|falha)(code)?|code|codigo)$/;
 /** Standards, protection classes, connectors and ratings, which labels of every brand print. */
 const GENERIC_CODE_PATTERN =
   /^(iec|en|ul|vde|iso|din|ieee|csa|nbr|ip|am|mc|dc|ac|rs|cat|nema|[uvi](oc|sc|mpp?)|pmax)\d/;
@@ -25,16 +28,8 @@ function isValidTerm({ key }) {
 function getWordTerms(text) {
   return text
     .split(/\s+/)
-    .map((word) => createTerm(word, getSearchKey(word).length < MIN_INDEXED_KEY_LENGTH))
+    .map((word) => createTerm(word, getSearchKey(word).length < MIN_GRAM_LENGTH))
     .filter(isValidTerm);
-}
-
-function getTypedAlternatives(text) {
-  const phraseTerms = [createTerm(text, SHORT_FINAL_CODE_PATTERN.test(text))];
-  const wordTerms = getWordTerms(text).slice(0, MAX_WORD_COUNT);
-  // The exact code comes before longer ones that start with it: P401 before P401I.
-  const exactTerms = /\d/.test(text) ? [createTerm(text, true)] : [];
-  return [exactTerms, phraseTerms, wordTerms];
 }
 
 function isModelName(word) {
@@ -45,6 +40,35 @@ function isModelName(word) {
     key.length >= MIN_MODEL_KEY_LENGTH &&
     !GENERIC_CODE_PATTERN.test(key)
   );
+}
+
+/** A manual often names only the series: CS6K for CS6K-300MS. */
+function getSeriesNames(modelNames) {
+  return modelNames.map((name) => name.split(/[-/\s]/)[0]).filter(isModelName);
+}
+
+function getNameAlternatives(names) {
+  return names.map((name) => [createTerm(name, true)]);
+}
+
+function getTypedAlternatives(text) {
+  const phraseTerms = [createTerm(text, SHORT_FINAL_CODE_PATTERN.test(text))];
+  const wordTerms = getWordTerms(text).slice(0, MAX_WORD_COUNT);
+  if (!/\d/.test(text)) {
+    return [phraseTerms, wordTerms];
+  }
+  // The exact code comes before longer ones that start with it: P401 before P401I.
+  const exactTerms = [createTerm(text, true)];
+  const errorCodeTerms = wordTerms
+    .filter(({ key }) => !ERROR_WORD_PATTERN.test(key))
+    .map((term) => ({ ...term, isWholeWord: true }));
+  return [
+    exactTerms,
+    phraseTerms,
+    wordTerms,
+    errorCodeTerms.length < wordTerms.length ? errorCodeTerms : [],
+    ...(wordTerms.length === 1 ? getNameAlternatives(getSeriesNames([text.toUpperCase()])) : []),
+  ];
 }
 
 /** Returns word with the letters that OCR reads for digits replaced: 3O0MS gives 300MS. */
@@ -68,9 +92,7 @@ function getLabelAlternatives(labelText, modelNames) {
     );
     return [terms.slice(0, PROSE_WORD_COUNT)];
   }
-  // A manual often names only the series: CS6K for CS6K-300MS.
-  const seriesNames = fullNames.map((name) => name.split(/[-/\s]/)[0]).filter(isModelName);
-  return [...fullNames, ...seriesNames].map((name) => [createTerm(name, true)]);
+  return getNameAlternatives([...fullNames, ...getSeriesNames(fullNames)]);
 }
 
 function getAlternatives({ text = '', labelText = '', modelNames = [] }) {
@@ -80,7 +102,7 @@ function getAlternatives({ text = '', labelText = '', modelNames = [] }) {
   if (text) {
     return getTypedAlternatives(text);
   }
-  return modelNames.map((name) => [createTerm(name, true)]);
+  return getNameAlternatives(modelNames);
 }
 
 /**

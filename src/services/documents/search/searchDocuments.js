@@ -1,10 +1,10 @@
 import { createTimeSlicer } from '../../scheduling/createTimeSlicer';
-import { sortByImportTime } from '../documentRecords';
+import { sortByCreatedAt } from '../../storage/sortRecords';
 import { isPdfDocument } from '../documentSchema';
 import { createTermMatcher } from './createTermMatcher';
 import { findPageMatch } from './findPageMatch';
 import { getTermBits, readIndex } from './indexLookup';
-import { findCandidatePages, MIN_INDEXED_KEY_LENGTH } from './pageIndex';
+import { findCandidatePages } from './pageIndex';
 import { parseDocumentQuery } from './parseDocumentQuery';
 
 export const DEFAULT_RESULT_LIMIT = 20;
@@ -12,7 +12,6 @@ const TITLE_MATCH = { pageNumber: null, snippet: null, matchedText: null };
 
 function compileTerm(term) {
   return {
-    isIndexed: term.key.length >= MIN_INDEXED_KEY_LENGTH,
     bits: getTermBits(term),
     findMatch: createTermMatcher(term),
     findOcrMatch: createTermMatcher(term, true),
@@ -25,7 +24,7 @@ function createCandidate(userDocument, indexBytes, terms) {
   const isTitleMatch = termsOutsideTitle.length === 0;
   const pageTerms = isTitleMatch ? terms : termsOutsideTitle;
   const isPdf = isPdfDocument(userDocument);
-  const canSearchText = indexBytes !== null && terms.some((term) => term.isIndexed);
+  const canSearchText = indexBytes !== null && terms.some((term) => term.bits.length > 0);
   // OCR text may spell a term differently, so the filter must not exclude an image.
   const bits = isPdf ? pageTerms.flatMap((term) => term.bits) : [];
   return {
@@ -46,7 +45,7 @@ function compareCandidates(first, second) {
 
 async function rankCandidates(search, userDocuments, alternatives) {
   const candidates = [];
-  for (const userDocument of sortByImportTime(userDocuments)) {
+  for (const userDocument of sortByCreatedAt(userDocuments)) {
     await search.yieldIfDue();
     if (search.signal?.aborted) {
       break;

@@ -41,6 +41,11 @@ describe('searchDocuments with typed text', () => {
     ['4 mm2', 'Use 4 mm² cable', '4 mm²'],
     ['39,7', 'Voc 39.7 V', '39.7'],
     ['error e1', 'E10 and E1 are error codes', 'error'],
+    ['error 2062', 'Alarm ID 2062: low insulation resistance', '2062'],
+    ['Störung E031', 'E-031 Grid overvoltage', 'E-031'],
+    ['sun2000-5ktl-l1', 'SUN2000-(2KTL-6KTL)-L1 User Manual', 'SUN2000'],
+    ['f1', 'F1 Grid overvoltage', 'F1'],
+    ['35', 'Event 35: insulation fault', '35'],
   ])('finds "%s" in "%s"', async (text, pageText, expectedMatch) => {
     expect(await findMatchedText(pageText, { text })).toBe(expectedMatch);
   });
