@@ -12,7 +12,7 @@ import {
   buildModule,
   buildOptimizerInverter,
   buildSystem,
-} from './systemBuilders';
+} from '../dev/sampleData/systemBuilders';
 
 const createInteger = (min, max) => fc.integer({ min, max });
 const createDecimal = (min, max) => createInteger(min * 100, max * 100).map((value) => value / 100);

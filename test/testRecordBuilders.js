@@ -1,6 +1,6 @@
 import { listStrings } from '../src/services/projects/systemModel';
 import { EMPTY_MEASUREMENT } from '../src/services/testRecords/testRecordSchema';
-import { buildInverter, buildSystem } from './systemBuilders';
+import { buildInverter, buildSystem } from '../dev/sampleData/systemBuilders';
 
 /** Returns what a sound string measures at STC. */
 function buildSoundMeasurement({ input, optimizerCount }) {

@@ -5,7 +5,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildUsSystem,
-} from '../../test/systemBuilders';
+} from './systemBuilders';
 
 function createLocation(name, region, countryCode, [latitude, longitude]) {
   return { name, region, countryCode, latitude, longitude };

@@ -4,7 +4,7 @@ import { createBackupBytes, packBackup, startFilledContext } from '../backupBuil
 import { readStoredProjects, renderProject } from '../projectSteps';
 import { advanceTime, doubleTapButton, pressButton, renderApp } from '../renderApp';
 import { getRecords, getStoredData } from '../storageContext';
-import { buildSystem } from '../systemBuilders';
+import { buildSystem } from '../../dev/sampleData/systemBuilders';
 
 let smallBackup;
 

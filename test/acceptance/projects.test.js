@@ -3,7 +3,11 @@ import { getNecArea } from '../../src/services/calculations/conductorSizes';
 import { chooseEquipment } from '../equipmentSteps';
 import { getRow, renderProject, restartAtProject } from '../projectSteps';
 import { enterText, pressButton, renderApp, selectOption } from '../renderApp';
-import { buildSystem, buildSystemWithInverter, buildUsSystem } from '../systemBuilders';
+import {
+  buildSystem,
+  buildSystemWithInverter,
+  buildUsSystem,
+} from '../../dev/sampleData/systemBuilders';
 
 describe('14 modules east and west on 5 kW, with 22 m of 2.5 mm² to the meter', () => {
   const system = buildSystemWithInverter({ acCable: { crossSectionMm2: 2.5 } });

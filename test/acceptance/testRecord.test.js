@@ -14,7 +14,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildUsSystem,
-} from '../systemBuilders';
+} from '../../dev/sampleData/systemBuilders';
 import { buildTestedProject, buildTestRecord } from '../testRecordBuilders';
 
 async function openTestRecord() {

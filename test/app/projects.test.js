@@ -11,7 +11,7 @@ import {
   renderApp,
   restartApp,
 } from '../renderApp';
-import { buildSystem } from '../systemBuilders';
+import { buildSystem } from '../../dev/sampleData/systemBuilders';
 
 function addAdvice(stores) {
   return addCalculation(stores, {

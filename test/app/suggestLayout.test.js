@@ -18,7 +18,7 @@ import {
   buildMicroBranch,
   buildSystem,
   buildSystemWithInverter,
-} from '../systemBuilders';
+} from '../../dev/sampleData/systemBuilders';
 
 const REPLACE_LABEL = 'Replace the current layout';
 

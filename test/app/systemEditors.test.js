@@ -8,7 +8,7 @@ import {
   buildMicroBranch,
   buildSystem,
   buildSystemWithInverter,
-} from '../systemBuilders';
+} from '../../dev/sampleData/systemBuilders';
 
 const LENGTH_LABEL = 'One-way length';
 const THIN_CABLE_SYSTEM = buildSystemWithInverter({ acCable: { crossSectionMm2: 6 } });

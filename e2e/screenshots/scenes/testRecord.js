@@ -6,7 +6,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildUsSystem,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { buildTestedProject, buildTestRecord } from '../../../test/testRecordBuilders';
 import { enterText, pressButton, selectOption } from '../../support/controls';
 import { openString, openTestRecord } from '../../support/testRecordSteps';

@@ -7,7 +7,7 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { buildTestedProject, buildTestRecord } from '../../../test/testRecordBuilders';
 import { getI18n } from '../i18n/getI18n';
 import { LANGUAGES } from '../i18n/languages';

@@ -3,7 +3,7 @@ import {
   buildMicroBranch,
   buildOptimizerInverter,
   buildSystem,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { listEquipment } from './renderEquipment';
 
 describe('listEquipment', () => {

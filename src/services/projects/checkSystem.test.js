@@ -6,7 +6,7 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { checkSystem } from './checkSystem';
 import { createEquipment } from './createSystem';
 

@@ -4,7 +4,7 @@ import {
   buildModule,
   buildSystem,
   buildSystemWithInverter,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { calculateRoofYield } from '../climate/roofYield';
 import { findNearestSite } from '../climate/sites';
 import { estimateProjectYield } from './estimateProjectYield';

@@ -1,4 +1,5 @@
-import { buildSystem, buildUsSystem, findCheck } from '../../../test/systemBuilders';
+import { buildSystem, buildUsSystem } from '../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../test/findCheck';
 import { getCalculator } from '../calculators/getCalculator';
 import { getInitialInputs } from '../calculators/getInitialInputs';
 import { getDefaultSettings } from '../settings/settingsSchema';

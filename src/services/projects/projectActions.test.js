@@ -1,5 +1,5 @@
 import { createHeadlessServices } from '../../../dev/standIns/createHeadlessServices';
-import { buildSystem } from '../../../test/systemBuilders';
+import { buildSystem } from '../../../dev/sampleData/systemBuilders';
 import { createStores } from '../storage/createStores';
 import { duplicateProject, getCopyName } from './projectActions';
 

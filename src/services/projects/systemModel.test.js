@@ -5,7 +5,7 @@ import {
   buildMicroBranch,
   buildSystem,
   buildSystemWithInverter,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { getAcOutput, getRoofFaces, listStrings } from './systemModel';
 
 describe('getAcOutput', () => {

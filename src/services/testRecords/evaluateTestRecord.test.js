@@ -8,7 +8,7 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-} from '../../../test/systemBuilders';
+} from '../../../dev/sampleData/systemBuilders';
 import { buildTestRecord } from '../../../test/testRecordBuilders';
 import { createEquipment } from '../projects/createSystem';
 import { evaluateTestRecord } from './evaluateTestRecord';

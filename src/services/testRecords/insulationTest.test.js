@@ -1,4 +1,4 @@
-import { buildInput, buildModule } from '../../../test/systemBuilders';
+import { buildInput, buildModule } from '../../../dev/sampleData/systemBuilders';
 import { getInsulationRequirement } from './insulationTest';
 
 function buildString(moduleCount, specs) {

@@ -4,8 +4,8 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 import { getNecArea } from '../../calculations/conductorSizes';
 
 describe('AC circuit checks', () => {

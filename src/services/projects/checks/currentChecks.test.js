@@ -3,8 +3,8 @@ import {
   buildInput,
   buildInverterEquipment,
   buildSystemWithInverter,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 describe('input current checks', () => {
   const parallelSystem = buildSystemWithInverter({ inputs: [buildInput({ stringCount: 2 })] });

@@ -5,8 +5,8 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 describe('dcDrop check', () => {
   it('uses string Vmp and Imp', () => {

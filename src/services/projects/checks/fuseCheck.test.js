@@ -5,8 +5,8 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildSystemWithInverter,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 function checkFuse(inputFields) {
   const equipment = buildInverterEquipment({

@@ -4,8 +4,8 @@ import {
   buildMicroBranch,
   buildSystem,
   buildSystemWithInverter,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 describe('inverter checks', () => {
   it('warns above a DC/AC ratio of 1.5 without maxPvPowerW', () => {

@@ -4,8 +4,8 @@ import {
   buildModule,
   buildOptimizerInverter,
   buildSystem,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 function findOptimizerCheck(code, inverterFields) {
   return findCheck(buildSystem({ inverters: [buildOptimizerInverter(inverterFields)] }), code);

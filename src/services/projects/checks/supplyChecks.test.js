@@ -3,8 +3,8 @@ import {
   buildInverter,
   buildSystem,
   buildUsSystem,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 function buildThreePhaseSystem(phaseNumbers, countryCode) {
   return buildSystem({

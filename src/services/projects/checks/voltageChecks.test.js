@@ -6,8 +6,8 @@ import {
   buildSystem,
   buildSystemWithInverter,
   buildUsSystem,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 
 describe('coldVoc check', () => {
   it('compares the string Voc at minTempC with maxDcVoltageV', () => {

@@ -3,7 +3,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildUsSystem,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
 import { evaluateForm } from '../../forms/evaluateForm';
 import { getI18n } from '../../i18n/getI18n';
 import { createEditorContext, createEditorForm, SYSTEM_EDITORS } from './systemEditors';

@@ -6,7 +6,7 @@ import {
   buildOptimizerInverter,
   buildSystem,
   buildUsSystem,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
 import { getNecArea } from '../../calculations/conductorSizes';
 import { getRoofFaces, getUnitCount } from '../systemModel';
 import { suggestLayout } from './suggestLayout';

@@ -4,8 +4,8 @@ import {
   buildInverterEquipment,
   buildSystem,
   buildSystemWithInverter,
-  findCheck,
-} from '../../../../test/systemBuilders';
+} from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 import { getI18n } from '../../i18n/getI18n';
 import { LANGUAGES } from '../../i18n/languages';
 import { checkSystem } from '../checkSystem';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { systemArbitrary } from '../../../../test/systemArbitraries';
-import { buildSystem, findCheck } from '../../../../test/systemBuilders';
+import { buildSystem } from '../../../../dev/sampleData/systemBuilders';
+import { findCheck } from '../../../../test/findCheck';
 import { getI18n } from '../../i18n/getI18n';
 import { getDefaultSettings } from '../../settings/settingsSchema';
 import { checkSystem } from '../checkSystem';

@@ -1,12 +1,11 @@
-/** Builders of PV systems for tests and benchmarks. The equipment is fictional. */
-import { getNecArea } from '../src/services/calculations/conductorSizes';
-import { checkSystem } from '../src/services/projects/checkSystem';
+/** Builders of PV systems for sample data, tests and benchmarks. The equipment is fictional. */
+import { getNecArea } from '../../src/services/calculations/conductorSizes';
 import {
   createEquipment,
   createInput,
   createInverter,
   createSystem,
-} from '../src/services/projects/createSystem';
+} from '../../src/services/projects/createSystem';
 
 export function buildModule(specs) {
   return createEquipment('module', {
@@ -132,9 +131,4 @@ export function buildUsSystem({ supply, acCable, ...inverterFields } = {}) {
     supply: { mainFuseA: 200, busbarA: 200, ...supply },
     inverters: [inverter],
   });
-}
-
-/** Returns the first check of system with this code, or undefined. */
-export function findCheck(system, code) {
-  return checkSystem(system).checks.find((check) => check.code === code);
 }
