@@ -119,6 +119,16 @@ describe('continuing in the next tool', () => {
     expect(screen.getByLabelText('Recommended cable and breaker: 10 mm² · 25 A')).toBeOnTheScreen();
   });
 
+  it("carries a chosen inverter's maximum current from Inverter Advice", async () => {
+    await openTool('Inverter Advice');
+    await chooseEquipment(/^Choose an inverter/, 'SUN2000-6KTL-M1 (High Current)');
+
+    await pressButton(/^Open in Voltage rise/);
+
+    // Rated power over voltage would give 8.66 A.
+    expect(screen.getByLabelText('Current')).toHaveDisplayValue('10.1');
+  });
+
   it('carries the current from Power / current to Cable & breaker', async () => {
     await openTool('Power / current');
     await selectOption('AC 3-phase');

@@ -47,10 +47,10 @@ describe('the system field', () => {
     );
   });
 
-  it("lists the country's supply first", () => {
+  it("lists the country's supplies first", () => {
     const { options } = openForm('voltageRise', { countryCode: 'BR' }).getField('supply');
 
-    expect(options[0].changes).toEqual({ voltageV: 220 });
+    expect(options.slice(0, 2).map((option) => option.changes.voltageV)).toEqual([220, 127]);
   });
 });
 
@@ -154,6 +154,12 @@ describe('the inverter field', () => {
     );
 
     expect(inputs).toMatchObject({ loadInput: 'power', powerW: 5000 });
+  });
+
+  it('asks for an unknown maximum current', () => {
+    const form = openForm('voltageRise', { inverter: createInverter({ acPowerW: 5000 }) });
+
+    expect(form.getField('powerW').hint).toMatch(/max\. current/);
   });
 
   it('asks to check an unknown number of phases', () => {

@@ -56,6 +56,7 @@ export function getLoadCount({ inverter, inverterCount }) {
 export function getLoadField(inputs, i18n) {
   const { t } = i18n;
   const isPower = inputs.loadInput === 'power';
+  const isMaxCurrentUnknown = inputs.inverter?.specs.maxAcCurrentA === null;
   const field = isPower ? getPowerField(i18n) : getCurrentField(i18n);
   return {
     ...field,
@@ -63,6 +64,7 @@ export function getLoadField(inputs, i18n) {
       getLoadCount(inputs) > 1
         ? t('circuits.fields.perInverter', { quantity: field.label })
         : field.label,
+    hint: isPower && isMaxCurrentUnknown ? t('circuits.fields.power.unknownCurrent') : null,
     alternative: {
       label: isPower ? t('circuits.fields.current.switchTo') : t('circuits.fields.power.switchTo'),
       changes: { loadInput: isPower ? 'current' : 'power', ...convertLoad(inputs) },

@@ -1,5 +1,5 @@
 /** Fields that describe the supply: inputs system, voltageV and powerFactor. */
-import { getRegionalDefaults } from '../../calculations/countries';
+import { getCountry, getDefaultCountry, getRegionalDefaults } from '../../calculations/countries';
 import { findSupply, SUPPLIES } from '../../calculations/supplies';
 
 export const MAX_VOLTAGE_V = 1500;
@@ -53,13 +53,13 @@ export function getSupplyLabel({ id, voltageV, phaseVoltageV }, { t }) {
   return voltageV === phaseVoltageV ? `${voltageV} V` : `${phaseVoltageV}/${voltageV} V`;
 }
 
-/** Returns SUPPLIES with the defaults first, then the others that go with inputs.standard. */
-export function listSupplies(inputs) {
-  const { singlePhaseV, threePhaseV } = getDefaultsForInputs(inputs);
+/** Returns SUPPLIES with the country's first, then the others that go with standard. */
+export function listSupplies({ standard, countryCode }) {
+  const { singlePhaseV, threePhaseV } = getCountry(countryCode) ?? getDefaultCountry(standard);
   const orderedSupplies = new Set([
-    findSupply({ system: 'ac1', voltageV: singlePhaseV }),
-    findSupply({ system: 'ac3', voltageV: threePhaseV }),
-    ...SUPPLIES.filter((supply) => supply.standards.includes(inputs.standard)),
+    ...singlePhaseV.map((voltageV) => findSupply({ system: 'ac1', voltageV })),
+    ...threePhaseV.map((voltageV) => findSupply({ system: 'ac3', voltageV })),
+    ...SUPPLIES.filter((supply) => supply.standards.includes(standard)),
     ...SUPPLIES,
   ]);
   return Array.from(orderedSupplies);

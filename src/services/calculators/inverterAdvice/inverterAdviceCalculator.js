@@ -2,6 +2,7 @@ import { getRegionalDefaults } from '../../calculations/countries';
 import { INVERTER_SIZES_KW, recommendInverter } from '../../calculations/inverter';
 import { checkInverterFit } from '../../calculations/inverterFit';
 import { drawInverterScale } from '../../drawings/drawInverterScale';
+import { getInverterLoad } from '../circuits/inverterFields';
 import { describeFitFinding, FIT_STATUS_LABEL_KEYS, RATIO_FORMAT } from './chosenInverter';
 import { describeInverterFinding } from './describeInverterFinding';
 import { getArrayKwp, getDefaultValues, getFields } from './inverterAdviceFields';
@@ -125,6 +126,13 @@ function getFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
   return steps;
 }
 
+/** Hands over a chosen inverter with its maximum current, unless its power was edited. */
+function getLoad({ inverter, acPowerW }, inverterKw) {
+  return inverter?.specs.acPowerW === acPowerW
+    ? { inverter, ...getInverterLoad(inverter.specs) }
+    : { loadInput: 'power', powerW: inverterKw * 1000 };
+}
+
 function getNextTools(inputs, result, { t }) {
   const inverterKw = inputs.inverter ? inputs.acPowerW / 1000 : result.inverterKw;
   if (inverterKw === null) {
@@ -143,7 +151,7 @@ function getNextTools(inputs, result, { t }) {
     {
       toolId: 'voltageRise',
       description: t('advice.inverter.checkCable'),
-      inputs: { standard, countryCode, ...supply, loadInput: 'power', powerW: inverterKw * 1000 },
+      inputs: { standard, countryCode, ...supply, ...getLoad(inputs, inverterKw) },
     },
   ];
 }
