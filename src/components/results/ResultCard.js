@@ -42,6 +42,8 @@ export function ResultCard({ primaryRow, status, statusLabel, picture, statRows 
   const { joinQuantityParts } = useI18n();
   const { pictureWidth, textWidth } = useInlinePictureLayout(picture?.isInline);
   const { label, value, unit, note, isLabelHidden } = primaryRow;
+  const { getTextWidth } = useLayout();
+  const unitWidth = unit && pictureWidth > 0 ? getTextWidth(unit, 'input') + SPACING.sm : 0;
 
   return (
     <ResultSurface>
@@ -61,7 +63,7 @@ export function ResultCard({ primaryRow, status, statusLabel, picture, statRows 
               <FittedText
                 variant={value.length > MAX_FIGURE_LENGTH ? 'question' : 'result'}
                 color="onResultCard"
-                availableWidth={textWidth}
+                availableWidth={textWidth - unitWidth}
                 style={styles.value}
               >
                 {value}
