@@ -96,8 +96,10 @@ describe('sending a project', () => {
   it('says before restoring that both phones edited it', async () => {
     const colleague = await startFilledContext();
     const [project] = getRecords(colleague, 'projects');
+    colleague.services.clock.setNow('2027-01-09T11:00:00Z');
     await colleague.stores.projects.getState().updateRecord(project.id, { notes: 'Tested' });
     const services = await openBackup({
+      now: '2027-01-09T10:30:00Z',
       async seedStores({ projects }) {
         await projects.getState().putRecords([project]);
         await projects.getState().updateRecord(project.id, { client: 'De Vries' });
@@ -106,7 +108,7 @@ describe('sending a project', () => {
 
     await chooseBackup(services, await createBackupBytes(colleague));
 
-    expect(screen.getByText('1 item was edited on both phones')).toBeOnTheScreen();
+    expect(screen.getByText('Edited on both phones: Garage roof')).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ const FOREIGN_FILE = { name: 'Photos.zip', mimeType: 'application/zip', buffer: 
 const LOCALLY_EDITED_PROJECT = {
   ...listFixtureRecords('projects')[0],
   notes: 'Call before arrival',
+  updatedAt: '2027-01-08T12:00:00.000Z',
   versionVector: { local: 1 },
 };
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressCard';
 import { useI18n } from '../providers/ServicesProvider';
@@ -11,10 +12,11 @@ import { SPACING } from '../theme/metrics';
  */
 export function TaskProgress({ title, progress, onCancel }) {
   const { t, formatQuantity } = useI18n();
+  useAnnouncement(title, { shouldAnnounceOnMount: true });
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <Text aria-live="polite" variant="bodyStrong" style={styles.text}>
+        <Text variant="bodyStrong" style={styles.text}>
           {title}
         </Text>
         <IconButton isFilled icon="close" label={t('common.actions.cancel')} onPress={onCancel} />

@@ -13,7 +13,6 @@ function RecordCountRow({ kind, ...rowProps }) {
   return (
     <ListRow
       {...rowProps}
-      accessible
       subtitle={sizeBytes > 0 ? formatFileSize(sizeBytes, i18n) : null}
       trailing={<Text variant="figure">{i18n.formatNumber(records.length)}</Text>}
     />

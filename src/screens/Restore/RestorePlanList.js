@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { getRecordKindRows } from '../../components/backup/recordKindRows';
-import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
@@ -33,30 +32,19 @@ export const RestorePlanList = memo(function RestorePlanList({ plan }) {
     const kindPlan = plan.plansByKind[kind];
     const lines = [describeCounts(kindPlan, t), kind === 'projects' && listProjectNames(kindPlan)];
     const subtitle = lines.filter(Boolean).join('\n');
-    return subtitle ? <ListRow key={kind} {...rowProps} accessible subtitle={subtitle} /> : null;
+    return subtitle ? <ListRow key={kind} {...rowProps} subtitle={subtitle} /> : null;
   }
 
   return (
-    <>
-      <ListCard>
-        {getRecordKindRows(t).map(renderKindRow)}
-        {plan.hasAddedSettings ? (
-          <ListRow
-            accessible
-            icon="cog-outline"
-            title={t('common.settings.title')}
-            subtitle={t('backup.restore.settings')}
-          />
-        ) : null}
-      </ListCard>
-      {plan.conflictCount > 0 ? (
-        <Banner
-          tone="warning"
-          icon="content-copy"
-          title={t('backup.restore.conflictTitle', { count: plan.conflictCount })}
-          message={t('backup.restore.conflictMessage')}
+    <ListCard>
+      {getRecordKindRows(t).map(renderKindRow)}
+      {plan.hasAddedSettings ? (
+        <ListRow
+          icon="cog-outline"
+          title={t('common.settings.title')}
+          subtitle={t('backup.restore.settings')}
         />
       ) : null}
-    </>
+    </ListCard>
   );
 });

@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { planRestore } from '../../services/backup/planRestore';
 import { restoreBackup } from '../../services/backup/restoreBackup';
+import { ConflictBanner } from './ConflictBanner';
 import { RestorePlanList } from './RestorePlanList';
 
 function RestoreOutcome({ plan, title, message }) {
@@ -42,6 +43,7 @@ export function RestorePreview({ backup }) {
   const showToast = useToast();
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [plan] = useState(() => planRestore(stores, backup));
+  const hasConflicts = plan.conflictingRecords.length > 0;
   const [isRestored, setIsRestored] = useState(false);
   useAnnouncement(isRestored ? t('backup.restore.doneTitle') : null);
 
@@ -94,9 +96,10 @@ export function RestorePreview({ backup }) {
           subtitle={t('backup.restore.createdOn', { date: formatDate(backup.createdAt) })}
         />
       </ListCard>
+      {hasConflicts ? <ConflictBanner records={plan.conflictingRecords} /> : null}
       <SectionTitle>{t('backup.restore.changes')}</SectionTitle>
       <RestorePlanList plan={plan} />
-      {plan.conflictCount === 0 ? <TipBanner message={t('backup.restore.mergeTip')} /> : null}
+      {hasConflicts ? null : <TipBanner message={t('backup.restore.mergeTip')} />}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { calculationSchema } from '../calculators/calculationSchema';
 import { getDocumentFileNames } from '../documents/documentFiles';
 import { documentSchema } from '../documents/documentSchema';
 import { equipmentSchema, getEquipmentFileNames } from '../equipment/equipmentSchema';
-import { getCopyName } from '../projects/projectActions';
 import { projectSchema } from '../projects/projectSchema';
 import { storedSettingsSchema } from '../settings/settingsSchema';
 
@@ -11,18 +10,10 @@ export const FORMAT_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/zip';
 export const MANIFEST_ENTRY_NAME = 'kilopeak-backup.json';
 
-/**
- * In restore order: a calculation refers to its project. A kind with getCopyName(name, records)
- * keeps both versions of a record that was edited on two phones.
- */
+/** In restore order: a calculation refers to its project. */
 export const RECORD_KINDS = [
-  { kind: 'projects', schema: projectSchema, getFileNames: () => [], getCopyName },
-  {
-    kind: 'calculations',
-    schema: calculationSchema,
-    getFileNames: () => [],
-    getCopyName: (name) => name,
-  },
+  { kind: 'projects', schema: projectSchema, getFileNames: () => [] },
+  { kind: 'calculations', schema: calculationSchema, getFileNames: () => [] },
   { kind: 'equipment', schema: equipmentSchema, getFileNames: getEquipmentFileNames },
   { kind: 'documents', schema: documentSchema, getFileNames: getDocumentFileNames },
 ];

@@ -1,68 +1,37 @@
-import { NIL as NIL_UUID, v5 as deriveUuid } from 'uuid';
 import { hasUpdatesMissingFrom } from '../storage/versionVector';
 import { mapRecordKinds } from './backupFormat';
 
-/** A version that includes the other is the newer one. Otherwise updatedAt decides. */
-function compareVersions(backupRecord, storedRecord) {
-  const hasBackupUpdates = hasUpdatesMissingFrom(backupRecord, storedRecord);
-  const hasStoredUpdates = hasUpdatesMissingFrom(storedRecord, backupRecord);
-  const isBackupLater = Date.parse(backupRecord.updatedAt) > Date.parse(storedRecord.updatedAt);
-  return {
-    isBackupNewer: hasBackupUpdates === hasStoredUpdates ? isBackupLater : hasBackupUpdates,
-    isConflict: hasBackupUpdates && hasStoredUpdates,
-  };
-}
-
-/** The id derives from the version, so a second restore finds the copy and adds no other. */
-function getCopyId({ id, versionVector }) {
-  return deriveUuid(JSON.stringify([id, versionVector]), NIL_UUID);
-}
-
-function planRecords(items, storedRecords, getCopyName) {
+function planRecords(items, storedRecords) {
   const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
-  const knownIds = new Set([...storedRecordsById.keys(), ...items.map(({ record }) => record.id)]);
-  const plan = { addedItems: [], updatedItems: [], keptCount: 0, conflictCount: 0 };
-
-  function addConflictCopy(olderRecord) {
-    const id = getCopyId(olderRecord);
-    if (!knownIds.has(id)) {
-      const name = getCopyName(olderRecord.name, storedRecords);
-      plan.addedItems.push({ record: { ...olderRecord, id, name }, fileEntries: [] });
-      plan.conflictCount += 1;
-    }
-  }
-
+  const plan = { addedItems: [], updatedItems: [], keptCount: 0, conflictingRecords: [] };
   for (const item of items) {
-    const storedRecord = storedRecordsById.get(item.record.id);
+    const { record } = item;
+    const storedRecord = storedRecordsById.get(record.id);
     if (storedRecord === undefined) {
       plan.addedItems.push(item);
-      continue;
-    }
-    const { isBackupNewer, isConflict } = compareVersions(item.record, storedRecord);
-    if (isBackupNewer) {
+    } else if (Date.parse(record.updatedAt) > Date.parse(storedRecord.updatedAt)) {
       plan.updatedItems.push(item);
+      if (hasUpdatesMissingFrom(storedRecord, record)) {
+        plan.conflictingRecords.push(storedRecord);
+      }
     } else {
       plan.keptCount += 1;
-    }
-    if (isConflict && getCopyName) {
-      addConflictCopy(isBackupNewer ? storedRecord : item.record);
     }
   }
   return plan;
 }
 
 /**
- * Returns what restoring backup would change. Records merge by id, and the newer one is kept; if
- * both were edited, the older one is added as a copy. Settings have no version, so the backup
- * supplies only those that the user has not set here.
+ * Returns what restoring backup would change. Records merge by id, and the later updatedAt is kept.
+ * Settings have no timestamp, so the backup supplies only those that the user has not set here.
  *
- * @returns {{ plansByKind: object, conflictCount: number, addedSettings: object,
- *   hasAddedSettings: boolean, hasChanges: boolean }} The plan of a kind is
- *   { addedItems, updatedItems, keptCount, conflictCount }.
+ * @returns {{ plansByKind: object, conflictingRecords: object[], addedSettings: object,
+ *   hasAddedSettings: boolean, hasChanges: boolean }} The plan of a kind has addedItems,
+ *   updatedItems and keptCount. conflictingRecords are the stored records that would lose an edit.
  */
 export function planRestore(stores, backup) {
-  const plansByKind = mapRecordKinds(({ kind, getCopyName }) =>
-    planRecords(backup.itemsByKind[kind], stores[kind].getState().records, getCopyName),
+  const plansByKind = mapRecordKinds(({ kind }) =>
+    planRecords(backup.itemsByKind[kind], stores[kind].getState().records),
   );
   const plans = Object.values(plansByKind);
   const { storedSettings } = stores.settings.getState();
@@ -75,7 +44,7 @@ export function planRestore(stores, backup) {
   );
   return {
     plansByKind,
-    conflictCount: plans.reduce((sum, plan) => sum + plan.conflictCount, 0),
+    conflictingRecords: plans.flatMap((plan) => plan.conflictingRecords),
     addedSettings: Object.fromEntries(settingEntries),
     hasAddedSettings,
     hasChanges: hasRecordChanges || hasAddedSettings,

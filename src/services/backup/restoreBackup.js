@@ -53,7 +53,6 @@ export async function restoreBackup({ services, stores }, backup, options) {
   const plan = planRestore(stores, backup);
   const itemsByKind = mapRecordKinds(({ kind }) => {
     const { addedItems, updatedItems } = plan.plansByKind[kind];
-    // The copy of a conflicting record must be stored before the record is replaced.
     return [...addedItems, ...updatedItems];
   });
   const allItems = Object.values(itemsByKind).flat();
