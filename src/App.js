@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardToolbar } from './components/KeyboardToolbar';
 import { DialogProvider } from './components/providers/DialogProvider';
 import { DocumentLibraryProvider } from './components/providers/DocumentLibraryProvider';
+import { LayoutProvider } from './components/providers/LayoutProvider';
 import { SelectionProvider } from './components/providers/SelectionProvider';
 import { ServicesProvider } from './components/providers/ServicesProvider';
 import { ThemeProvider } from './components/providers/ThemeProvider';
@@ -19,22 +20,24 @@ export function App({ services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider services={services}>
-            <ThemeProvider>
-              <CrashBoundary>
-                <StartupLoader>
-                  <ToastProvider>
-                    <DialogProvider>
-                      <SelectionProvider>
-                        <DocumentLibraryProvider>
-                          <RootNavigator />
-                        </DocumentLibraryProvider>
-                      </SelectionProvider>
-                    </DialogProvider>
-                  </ToastProvider>
-                  <KeyboardToolbar />
-                </StartupLoader>
-              </CrashBoundary>
-            </ThemeProvider>
+            <LayoutProvider>
+              <ThemeProvider>
+                <CrashBoundary>
+                  <StartupLoader>
+                    <ToastProvider>
+                      <DialogProvider>
+                        <SelectionProvider>
+                          <DocumentLibraryProvider>
+                            <RootNavigator />
+                          </DocumentLibraryProvider>
+                        </SelectionProvider>
+                      </DialogProvider>
+                    </ToastProvider>
+                    <KeyboardToolbar />
+                  </StartupLoader>
+                </CrashBoundary>
+              </ThemeProvider>
+            </LayoutProvider>
           </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

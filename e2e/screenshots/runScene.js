@@ -4,6 +4,7 @@ import { LANGUAGE_DETAILS } from '../../src/services/i18n/languages';
 import { collectPageErrors, openApp } from '../support/previewPage';
 import { receiveSharedReport } from '../support/sharedFiles';
 import { captureScreen } from './captureScreen';
+import { findBrokenWords } from './findBrokenWords';
 import { VARIANTS } from './variants';
 
 const ACTION_TIMEOUT_MS = 15000;
@@ -37,7 +38,8 @@ export async function runScene({ browser, baseURL }, scene, variantName) {
   async function capture(suffix, options) {
     const outputPath = reserveOutputPath(suffix, 'png');
     await captureScreen(page, resolveProjectPath(outputPath), options);
-    console.log(outputPath);
+    const brokenWords = await page.evaluate(findBrokenWords);
+    console.log(outputPath, ...brokenWords.map((word) => `(broken word: ${word})`));
   }
 
   async function captureReport(suffix) {

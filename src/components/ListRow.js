@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { FittedText } from './FittedText';
 import { useLayout } from './hooks/useLayout';
 import { Icon } from './Icon';
 import { ICON_TILE_SIZE, IconTile } from './IconTile';
@@ -54,8 +53,6 @@ export function ListRow({
     2 * SPACING.lg -
     (hasIcon ? ICON_TILE_SIZE + SPACING.md : 0) -
     (hasIndicator || action ? INDICATOR_WIDTH : 0);
-  const TitleText = typeof title === 'string' ? FittedText : Text;
-  const titleProps = typeof title === 'string' ? { availableWidth: textWidth } : {};
   const radioProps = isSelected === undefined ? {} : { role: 'radio', 'aria-checked': isSelected };
   const Container = onPress ? Touchable : View;
   const containerProps = onPress
@@ -71,11 +68,11 @@ export function ListRow({
       >
         {hasIcon ? <IconTile icon={icon} tone={tone} /> : null}
         <View style={styles.texts}>
-          <TitleText {...titleProps} variant="bodyStrong" color={titleColor}>
+          <Text availableWidth={textWidth} variant="bodyStrong" color={titleColor}>
             {title}
-          </TitleText>
+          </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary">
+            <Text availableWidth={textWidth} variant="caption" color="textSecondary">
               {subtitle}
             </Text>
           ) : null}

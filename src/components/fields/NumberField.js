@@ -30,7 +30,7 @@ function FieldLabel({ field: { label, alternative }, actions }) {
   return (
     <Touchable
       aria-label={alternative.label}
-      hitSlop={{ top: SPACING.lg, bottom: SPACING.xs }}
+      hitSlop={{ top: SPACING.lg, bottom: SPACING.xs + 1 }}
       onPress={() => actions.applyChanges(alternative.changes)}
       style={styles.label}
     >

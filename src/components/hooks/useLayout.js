@@ -1,30 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-import { estimateTextWidth } from '../../services/drawings/estimateTextWidth';
-import { MAX_COLUMN_WIDTH, SPACING } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { createContext, useContext } from 'react';
 
-// From this scale on, decorative icons leave their width to the text.
-const LARGE_FONT_SCALE = 1.5;
+export const LayoutContext = createContext(null);
 
 /** Returns the width between the screen's margins, and text widths at the system font scale. */
 export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
-
-  function getTextWidth(text, variant) {
-    return estimateTextWidth(text, TEXT_STYLES[variant].fontSize * fontScale);
-  }
-
-  /** Returns the width of the widest part of texts that cannot wrap. */
-  function getLongestWordWidth(texts, variant) {
-    const words = texts.flatMap((text) => text.replace(/-/g, '- ').split(' '));
-    return Math.max(0, ...words.map((word) => getTextWidth(word, variant)));
-  }
-
-  return {
-    contentWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.lg,
-    fontScale,
-    isFontLarge: fontScale >= LARGE_FONT_SCALE,
-    getTextWidth,
-    getLongestWordWidth,
-  };
+  return useContext(LayoutContext);
 }
