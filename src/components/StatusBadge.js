@@ -16,7 +16,7 @@ export const StatusBadge = memo(function StatusBadge({ status, label }) {
   const { colors } = useTheme();
   const { foreground, background } = getToneColorNames(status);
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[status ? background : 'neutralBadge'] }]}>
       <Icon name={STATUS_ICONS[status] ?? 'help-circle-outline'} size={16} color={foreground} />
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label ?? getStatusName(status, i18n)}

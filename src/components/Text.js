@@ -24,6 +24,7 @@ function getFittedStyle(text, variant, availableWidth, { fontScale, getLongestWo
  * @param {string} [props.variant] A key of TEXT_STYLES.
  * @param {string} [props.color] The name of a theme color.
  * @param {number} [props.availableWidth] With enlarged fonts, defaults to the width inside a card.
+ * @param {string} [props.plainText] The string to fit when children are elements.
  */
 export const Text = memo(function Text({
   variant = 'body',
@@ -31,14 +32,15 @@ export const Text = memo(function Text({
   availableWidth,
   style,
   children,
+  plainText = children,
   ...textProps
 }) {
   const colorStyles = useColorStyles();
   const layout = useLayout();
   const shouldFit =
-    typeof children === 'string' && (availableWidth !== undefined || layout.fontScale > 1);
+    typeof plainText === 'string' && (availableWidth !== undefined || layout.fontScale > 1);
   const width = availableWidth ?? layout.contentWidth - TYPICAL_MARGINS;
-  const fittedStyle = shouldFit ? getFittedStyle(children, variant, width, layout) : null;
+  const fittedStyle = shouldFit ? getFittedStyle(plainText, variant, width, layout) : null;
   return (
     <NativeText
       {...textProps}

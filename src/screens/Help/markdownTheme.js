@@ -6,6 +6,8 @@ import { RADIUS, SPACING } from '../../components/theme/metrics';
 import { FONT_FAMILIES, TEXT_STYLES } from '../../components/theme/typography';
 import { createStylesHook } from '../../components/theme/useTheme';
 
+const MAX_INDENT = 2 * SPACING.lg;
+
 function getNodeText(node) {
   return node.children.length > 0 ? node.children.map(getNodeText).join('') : node.content;
 }
@@ -19,7 +21,22 @@ function Heading({ node, variant, style }) {
   );
 }
 
+/** The text of a paragraph or list item. Its parts inherit the size at which no word breaks. */
+function TextGroup({ node, style, children }) {
+  const { contentWidth } = useLayout();
+  return (
+    <Text plainText={getNodeText(node)} availableWidth={contentWidth - MAX_INDENT} style={style}>
+      {children}
+    </Text>
+  );
+}
+
 export const MARKDOWN_RULES = {
+  textgroup: (node, children, parents, styles) => (
+    <TextGroup key={node.key} node={node} style={styles.textgroup}>
+      {children}
+    </TextGroup>
+  ),
   heading1: (node, children, parents, styles) => (
     <Heading key={node.key} node={node} variant="question" style={styles.pageTitle} />
   ),
@@ -41,13 +58,15 @@ export const MARKDOWN_RULES = {
 };
 
 export const useMarkdownStyles = createStylesHook((colors) => ({
-  body: { ...TEXT_STYLES.body, lineHeight: 23, color: colors.text },
+  body: { color: colors.text },
   pageTitle: { marginVertical: SPACING.sm },
   sectionTitle: { marginTop: SPACING.lg + 4, marginBottom: SPACING.xs },
   paragraph: { marginTop: SPACING.xs, marginBottom: SPACING.xs },
+  textgroup: { maxWidth: '100%' },
   strong: { fontFamily: FONT_FAMILIES.semiBold, fontWeight: 'normal' },
   list_item: { marginVertical: 3 },
-  bullet_list_icon: { marginLeft: SPACING.xs, fontFamily: FONT_FAMILIES.bold },
+  bullet_list_icon: { ...TEXT_STYLES.bodyStrong, marginLeft: SPACING.xs },
+  ordered_list_icon: { ...TEXT_STYLES.body, marginLeft: SPACING.xs },
   formulas: {
     gap: SPACING.sm,
     marginVertical: SPACING.sm,
