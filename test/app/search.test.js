@@ -123,7 +123,7 @@ describe('documents in Search', () => {
     await searchFromHome('overvoltage');
 
     expect(screen.getByText(/Page 2/)).toBeOnTheScreen();
-    expect(screen.queryByText('No model found')).toBeNull();
+    expect(screen.queryByText('Nothing found')).toBeNull();
   });
 
   it('finds a document that was imported from Search', async () => {

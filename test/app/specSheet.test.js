@@ -69,15 +69,18 @@ describe('spec sheet', () => {
     expect(sharing.sharedFiles[0].getText()).toContain('&lt;b&gt;NC &amp; 440');
   });
 
-  it('shows the completed copy after saving it', async () => {
-    await openSpecSheet('SE6000H-US');
-    await pressButton('Complete a copy');
+  it.each(['Complete a copy', 'Add the missing values'])(
+    'shows the copy saved after "%s"',
+    async (buttonName) => {
+      await openSpecSheet('SE6000H-US');
+      await pressButton(buttonName);
 
-    await enterText('Max. DC voltage', '480');
-    await pressButton('Save');
+      await enterText('Max. DC voltage', '480');
+      await pressButton('Save');
 
-    expect(screen.getByLabelText('Max. DC voltage: 480 V')).toBeOnTheScreen();
-  });
+      expect(screen.getByLabelText('Max. DC voltage: 480 V')).toBeOnTheScreen();
+    },
+  );
 
   it('opens a calculator with the entry', async () => {
     await openSpecSheet('CS6K-300MS');

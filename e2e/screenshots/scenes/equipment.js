@@ -29,7 +29,6 @@ export const scenes = [
       await getButton(page, t('scan.photo')).waitFor();
       await capture('3-values');
       await pressButton(page, t('scan.photo'));
-      await selectOption(page, t('catalog.kinds.optimizer'));
       await capture('4-photo');
     },
   },
@@ -58,6 +57,8 @@ export const scenes = [
       await enterText(page, t('catalog.specs.vmpV'), '40.2');
       await pressButton(page, t('common.actions.save'));
       await capture('2-invalid');
+      await selectOption(page, t('catalog.kinds.optimizer'));
+      await capture('3-optimizer');
     },
   },
   {

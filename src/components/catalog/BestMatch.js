@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { findLabelDifferences } from '../../services/catalog/labelDifferences';
+import { findLabelDifferences, isContradiction } from '../../services/catalog/labelDifferences';
 import { formatSpec, SPEC_FIELDS } from '../../services/catalog/specFields';
 import { Banner, TipBanner } from '../Banner';
 import { useI18n } from '../providers/ServicesProvider';
@@ -28,7 +28,7 @@ export function BestMatch({ entry, request, action, onPress, onReview }) {
     () => (request.isScan ? findLabelDifferences(entry, request.text) : []),
     [entry, request],
   );
-  const isContradicted = differences.some(({ listedValue }) => listedValue !== null);
+  const isContradicted = differences.some(isContradiction);
   const message = differences.map((difference) => describeDifference(difference, i18n)).join('\n');
   const reviewAction = { label: t('catalog.search.useLabelValues'), onPress: onReview };
   return (

@@ -83,7 +83,6 @@ export function CatalogSearchLayout({
         sections={sections}
         scrollResetKey={request.isScan ? request.imageUri : request.text}
         onPressEntry={onPressEntry}
-
         header={
           <>
             {request.isScan ? <RecognizedTextCard key={request.imageUri} search={search} /> : null}

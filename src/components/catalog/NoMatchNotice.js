@@ -1,6 +1,6 @@
 import { getEntryCaption } from '../../services/catalog/describeEntry';
 import { Banner } from '../Banner';
-import { EmptyState } from '../EmptyState';
+import { NoMatchState } from '../NoMatchState';
 import { useI18n } from '../providers/ServicesProvider';
 
 /**
@@ -30,14 +30,7 @@ export function NoMatchNotice({ result, hasDocuments, onAdd, onClearFilter }) {
     : t('catalog.search.noTypedMatchHint');
   const action = { label: t('catalog.search.addToMyEquipment'), icon: 'plus', onPress: onAdd };
   if (similar.length === 0 && !hasDocuments) {
-    return (
-      <EmptyState
-        icon="magnify"
-        title={t('catalog.search.noMatch')}
-        message={message}
-        action={action}
-      />
-    );
+    return <NoMatchState message={message} action={action} />;
   }
   // A typed query that only documents contain was probably not meant as a model.
   if (similar.length === 0 && !request.isScan) {

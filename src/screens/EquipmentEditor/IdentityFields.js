@@ -37,7 +37,7 @@ export const IdentityFields = memo(function IdentityFields({
     <>
       {isKindEditable ? (
         <SegmentedControl
-          label={t('equipment.editor.kind')}
+          label={t('catalog.kindOfEquipment')}
           options={ENTRY_KINDS.map((kind) => ({ value: kind, label: getKindLabel(kind, i18n) }))}
           value={kind}
           onChange={onChangeKind}

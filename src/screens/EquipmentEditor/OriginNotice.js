@@ -91,5 +91,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.backdrop,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 }));

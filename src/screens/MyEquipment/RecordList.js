@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCardItem } from '../../components/ListCard';
+import { NoMatchState } from '../../components/NoMatchState';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { ScreenList } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -72,12 +72,9 @@ export const RecordList = memo(function RecordList({ records, query, ...listProp
       renderItem={renderItem}
       windowSize={5}
       ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('common.saved.noMatchTitle')}
+        <NoMatchState
           message={t('equipment.noMatchMessage')}
           action={{
-            variant: 'secondary',
             label: t('equipment.searchCatalog'),
             onPress: () => openRoute('Search', { query }),
           }}

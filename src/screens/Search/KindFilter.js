@@ -12,7 +12,7 @@ const OPTIONS = [
 export const KindFilter = memo(function KindFilter({ selectedKind, onChange }) {
   const { t } = useI18n();
   return (
-    <ChipRow role="radiogroup" aria-label={t('catalog.search.filter')}>
+    <ChipRow role="radiogroup" aria-label={t('catalog.kindOfEquipment')}>
       {OPTIONS.map(({ kind, labelKey }) => (
         <Chip
           key={labelKey}

@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SPACING } from '../../components/theme/metrics';
 import { getTool } from '../../services/calculators/tools';
+import { hasUnknownKeySpec } from '../../services/catalog/describeEntry';
 import { getModelNames } from '../../services/catalog/entry';
 import { getToolActionLabel, TOOL_IDS_BY_KIND } from '../../services/catalog/entryTools';
 import { buildSpecSheetReport } from '../../services/catalog/specSheet/buildSpecSheetReport';
@@ -45,6 +46,7 @@ export function SpecSheetScreen({ navigation, route }) {
     );
   }
 
+  const copyAction = { label: t('catalog.sheet.addValues'), onPress: openEditor };
   const footer = (
     <View style={styles.footer}>
       <Button
@@ -65,7 +67,9 @@ export function SpecSheetScreen({ navigation, route }) {
   return (
     <Screen title={t('catalog.sheet.title')} helpTopicId="search" footer={footer}>
       <EntryHeadline entry={entry} picture={picture} />
-      {note ? <TipBanner message={note} /> : null}
+      {note ? (
+        <TipBanner message={note} action={hasUnknownKeySpec(entry) ? copyAction : null} />
+      ) : null}
       <DocumentResults results={documentSearch.results} />
       {sections.map(({ title, rows }) => (
         <Fragment key={title}>

@@ -44,6 +44,15 @@ function getUnlistedFinding(arrayKwp, requiredKw) {
   };
 }
 
+/** singlePhaseLimitKva is null where the country's limit is unknown. */
+export function getSinglePhaseFindings(inverterKw, singlePhaseLimitKva) {
+  if (singlePhaseLimitKva === null || isAtMost(inverterKw, singlePhaseLimitKva)) {
+    return [];
+  }
+  const values = { singlePhaseLimitKva };
+  return [{ code: 'aboveSinglePhaseLimit', severity: 'info', values, fix: null }];
+}
+
 /**
  * Recommends a standard inverter size. inverterKw and actualDcAcRatio are null beyond the list.
  *
@@ -56,15 +65,10 @@ export function recommendInverter({
 }) {
   const requiredKw = arrayKwp / dcAcRatio;
   const inverterKw = selectInverterSize(arrayKwp, requiredKw);
-  const findings = inverterKw === null ? [getUnlistedFinding(arrayKwp, requiredKw)] : [];
-  if (singlePhaseLimitKva !== null && !isAtMost(inverterKw ?? requiredKw, singlePhaseLimitKva)) {
-    findings.push({
-      code: 'aboveSinglePhaseLimit',
-      severity: 'info',
-      values: { singlePhaseLimitKva },
-      fix: null,
-    });
-  }
+  const findings = [
+    ...(inverterKw === null ? [getUnlistedFinding(arrayKwp, requiredKw)] : []),
+    ...getSinglePhaseFindings(inverterKw ?? requiredKw, singlePhaseLimitKva),
+  ];
   return {
     arrayKwp,
     requiredKw,

@@ -16,7 +16,19 @@ import { getManufacturerKeys } from './manufacturers';
 import { getSearchKey } from './searchKey';
 import { encodePostings, getTrigrams, KEY_START } from './trigrams';
 
-const INDEX_FORMAT_VERSION = 1;
+export const INDEX_FORMAT_VERSION = 1;
+const SERIES_AND_POWER_PATTERN = /^([A-Z]+-)(\S+) (\d{3})$/;
+
+/**
+ * A datasheet names a series and lists its power classes ('TSM-NEG21C.20 690'). The label prints
+ * the power class after the series prefix ('TSM-690NEG21C.20'), so that order is searched too.
+ */
+function getSearchNames(entry) {
+  const names = getModelNames(entry);
+  return entry.kind === 'module'
+    ? [...names, entry.model.replace(SERIES_AND_POWER_PATTERN, '$1$3$2')]
+    : names;
+}
 
 function getSpecValues({ kind, specs }) {
   const values = SPEC_KEYS_BY_KIND[kind].map((key) => specs[key] ?? null);
@@ -77,7 +89,7 @@ export function createIndexBuilder() {
     }
     revisionsById.set(entry.id, [...revisions, revision]);
     addRow(entry, revisions.length === 0 ? entry.id : `${entry.id}#${revisions.length + 1}`);
-    new Set(getModelNames(entry).map(getSearchKey)).forEach((key) => addName(key, entry));
+    new Set(getSearchNames(entry).map(getSearchKey)).forEach((key) => addName(key, entry));
   }
 
   function getIndex() {

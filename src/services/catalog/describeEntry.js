@@ -31,6 +31,10 @@ export function getKeySpecRows({ kind, specs }, i18n) {
   }));
 }
 
+export function hasUnknownKeySpec({ kind, specs }) {
+  return Object.keys(KEY_SPEC_LABEL_KEYS[kind]).some((key) => specs[key] === null);
+}
+
 /** Returns the rated power as { label, value }. */
 export function getPowerRow({ kind, specs }, i18n) {
   const key = POWER_KEYS[kind];

@@ -42,7 +42,7 @@ export const SPEC_KEYS_BY_KIND = {
   ],
 };
 
-const USER_SOURCE_TYPES = ['user', 'label', 'pvsyst'];
+export const USER_SOURCE_TYPES = ['user', 'label', 'pvsyst'];
 
 export function getDefaultEntryId({ kind, manufacturer, model }) {
   return `${kind}:${manufacturer}:${model}`;

@@ -26,3 +26,7 @@ export function findLabelDifferences(entry, labelText) {
     .map((key) => ({ key, labelValue: labelSpecs[key], listedValue: entry.specs[key] }))
     .filter(isRelevant);
 }
+
+export function isContradiction({ listedValue }) {
+  return listedValue !== null;
+}

@@ -34,6 +34,7 @@ describe('searchLabel', () => {
     ['another power class', 'Jinko Solar\nModel: JKM430N-54HL4R-V', 'JKM450N-54HL4R-V'],
     ['an extra letter', 'Canadian Solar\nModel: CS6K-300MSX', 'CS6K-300MS'],
     ['an extra segment', 'Canadian Solar\nModel: CS6K-300MS-XZ', 'CS6K-300MS'],
+    ['a misread extra segment', 'Canadian Solar\nModel: CS6K-300MS-}Z', 'CS6K-300MS'],
     ['an extra word', 'LG Electronics\nModel: LG335N1C-A5 BLK', 'LG335N1C-A5'],
     ['an extra prefix', 'Canadian Solar\nModel: X-CS6K-300MS', 'CS6K-300MS'],
     ['a plus sign', 'Q CELLS\nQ.PEAK DUO-G5+ 320', 'Q.PEAK DUO-G5 320'],
@@ -43,6 +44,12 @@ describe('searchLabel', () => {
 
     expect(result).toMatchObject({ bestMatch: null, matches: [] });
     expect(result.similar.map((entry) => entry.model)).toContain(expectedModel);
+  });
+
+  it('ranks a model first when its last character is lost', () => {
+    const { similar } = searchBundled('Trina Solar\nType: TSM-290DD05A.18(I)\nMaximum Power 290 W');
+
+    expect(similar[0].model).toBe('TSM-290DD05A.18(II)');
   });
 
   it('does not read a rating as a model', () => {

@@ -30,6 +30,7 @@ describe('searchCatalog', () => {
     ['model among other words', 'CS6K-300MS datasheet', 'CS6K-300MS'],
     ['part number', 'P370-5RM4MRM', 'P370'],
     ['part number one typo from an alias', 'S440-1GM4MBM', 'S440'],
+    ['power class inside the series name', 'TSM-690NEG21C.20', 'TSM-NEG21C.20 690'],
     ['model that extends another', 'P401I', 'P401I'],
   ])('returns the best match for a %s', (_, query, expectedModel) => {
     expect(searchBundled(query).bestMatch.model).toBe(expectedModel);
@@ -46,6 +47,23 @@ describe('searchCatalog', () => {
 
   it('finds words that are not adjacent in the model', () => {
     expect(getModels(searchBundled('q.peak 320').matches)).toContain('Q.PEAK DUO-G5 320');
+  });
+
+  it.each([
+    ['a power in W', 'canadian 545w', 'CS6W-545MS'],
+    ['a power in Wp', 'jinko 450 Wp', 'JKM450N-54HL4R-V'],
+    ['a power in kW', 'huawei 5 kW', 'SUN2000-5KTL-M1'],
+    ['a word for the kind', 'omvormer growatt', 'MID 11KTL3-XH'],
+  ])('lists the model for a query with %s', (_, query, expectedModel) => {
+    expect(getModels(searchBundled(query).matches)).toContain(expectedModel);
+  });
+
+  it('does not take a W at the end of a model for a unit', () => {
+    expect(searchBundled('SPR-X21-345W').bestMatch).toBeNull();
+  });
+
+  it('lists the models of the power class as similar for an unlisted series name', () => {
+    expect(getModels(searchBundled('lg neon 335').similar)).toContain('LG335N1C-A5');
   });
 
   it('returns no best match for a part of a model', () => {
@@ -76,15 +94,18 @@ describe('searchCatalog', () => {
     expect(getModels(result.similar)).toContain('CS6K-300MS');
   });
 
-  it.each(['SUN2000-5KTL-L1', 'JKM430N-54HL4R-V', 'CS6K-300MS-XZ', 'JKM400M-72-V'])(
-    'lists only similar models for the unlisted %s',
-    (query) => {
-      const result = searchBundled(query);
+  it.each([
+    'SUN2000-5KTL-L1',
+    'JKM430N-54HL4R-V',
+    'CS6K-300MS-XZ',
+    'JKM400M-72-V',
+    'Fronius Symo Advanced 17.5-3-M',
+  ])('lists only similar models for the unlisted %s', (query) => {
+    const result = searchBundled(query);
 
-      expect(result).toMatchObject({ bestMatch: null, matches: [] });
-      expect(result.similar).not.toEqual([]);
-    },
-  );
+    expect(result).toMatchObject({ bestMatch: null, matches: [] });
+    expect(result.similar).not.toEqual([]);
+  });
 
   it('returns only entries of the given kind', () => {
     const entries = getResultEntries(searchBundled('huawei', { kind: 'optimizer' }));

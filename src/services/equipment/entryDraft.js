@@ -1,24 +1,19 @@
 /** A draft is the entry that the editor opens with. Its model may still be empty. */
 import { v4 as createUuid } from 'uuid';
 import { createEntry, getEntryName } from '../catalog/entry';
+import { findLabelDifferences, isContradiction } from '../catalog/labelDifferences';
 import { getSearchKey } from '../catalog/searchKey';
 import { readLabel } from './label/readLabel';
 
 export const MAX_NAME_LENGTH = 80;
-/** A label and a list can round the same rating differently. */
-const ROUNDING_TOLERANCE = 0.01;
 
 function getKnownSpecs(specs) {
   return Object.fromEntries(Object.entries(specs).filter(([, value]) => value !== null));
 }
 
-/** A label that contradicts specs is of another revision, so its unread ratings become unknown. */
-function mergeLabelSpecs(specs, labelSpecs) {
-  const knownLabelSpecs = getKnownSpecs(labelSpecs);
-  const isOtherRevision = Object.entries(knownLabelSpecs).some(
-    ([key, value]) => specs[key] && Math.abs(value / specs[key] - 1) > ROUNDING_TOLERANCE,
-  );
-  return { ...specs, ...(isOtherRevision ? labelSpecs : knownLabelSpecs) };
+/** A label that contradicts entry is of another revision, so its unread ratings become unknown. */
+function isOtherRevision(entry, labelText) {
+  return findLabelDifferences(entry, labelText).some(isContradiction);
 }
 
 /**
@@ -33,16 +28,18 @@ function mergeLabelSpecs(specs, labelSpecs) {
 export function createDraft({ copyOf, imported, labelText = '', suggestedKind, ...names }) {
   const template = copyOf ?? imported ?? names;
   const label = readLabel(labelText, template.kind ?? suggestedKind);
+  const knownSpecs = getKnownSpecs(label.specs);
+  const labelSpecs = copyOf && isOtherRevision(copyOf, labelText) ? label.specs : knownSpecs;
   const draft = createEntry({
     id: createUuid(),
     kind: label.kind,
     manufacturer: template.manufacturer ?? '',
     model: template.model ?? label.model ?? '',
     aliases: template.aliases,
-    specs: mergeLabelSpecs(template.specs ?? {}, label.specs),
+    specs: { ...template.specs, ...labelSpecs },
     source: imported?.source ?? { type: labelText && !copyOf ? 'label' : 'user' },
   });
-  return { draft, labelValueCount: Object.keys(getKnownSpecs(label.specs)).length };
+  return { draft, labelValueCount: Object.keys(knownSpecs).length };
 }
 
 function normalizeName(name) {

@@ -40,6 +40,15 @@ describe('createDraft', () => {
     expect(draft.specs).toMatchObject({ acPowerW: 5000, maxDcVoltageV: 600 });
   });
 
+  it('keeps the ratings of an inverter whose label states another MPPT range', () => {
+    const specs = { maxDcVoltageV: 600, mpptMinV: 125, maxPvPowerW: 7500 };
+    const copyOf = { kind: 'inverter', model: 'EP-5K', specs };
+
+    const { draft } = createDraft({ copyOf, labelText: INVERTER_LABEL_TEXT });
+
+    expect(draft.specs.maxPvPowerW).toBe(7500);
+  });
+
   it('clears the unread ratings of a copy that the label contradicts', () => {
     const labelText = MODULE_LABEL_TEXT.replace('14.07 A', '');
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ENTRY_KINDS, SPEC_KEYS_BY_KIND } from '../catalog/entry';
+import { ENTRY_KINDS, SPEC_KEYS_BY_KIND, USER_SOURCE_TYPES } from '../catalog/entry';
 import { RECORD_ENTRIES } from '../storage/recordEntries';
 
 /** The kind of a record that stands for an imported bulk list. Other records are single entries. */
@@ -29,7 +29,7 @@ function createEntrySchema(kind) {
     aliases: v.array(v.string()),
     specs: SPEC_SCHEMAS_BY_KIND[kind],
     source: v.object({
-      type: v.picklist(['user', 'label', 'pvsyst']),
+      type: v.picklist(USER_SOURCE_TYPES),
       date: v.pipe(v.string(), v.isoTimestamp()),
       title: v.optional(v.string()),
     }),

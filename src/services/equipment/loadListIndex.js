@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { INDEX_FORMAT_VERSION } from '../catalog/catalogIndex';
 import { getListFileName } from './equipmentSchema';
 
 // A restored backup can hold any JSON. Checking each of the rows would double the load time.
 const largeArraySchema = v.custom(Array.isArray);
 const indexSchema = v.looseObject({
-  formatVersion: v.literal(1),
+  formatVersion: v.literal(INDEX_FORMAT_VERSION),
   manufacturers: v.array(v.object({ name: v.string(), keys: v.array(v.string()) })),
   sources: largeArraySchema,
   groups: largeArraySchema,

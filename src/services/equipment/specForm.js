@@ -1,3 +1,4 @@
+import { describeUnitMismatch } from '../calculators/strings/coefficientField';
 import { SPEC_KEYS_BY_KIND } from '../catalog/entry';
 import { formatSpec, SPEC_FIELDS } from '../catalog/specFields';
 import { INVERTER_TYPES } from './equipmentSchema';
@@ -6,16 +7,16 @@ import { findSpecConflicts, SPEC_LIMITS } from './specRules';
 /** The specs of a kind that are in no section appear under "More options". */
 const SECTIONS_BY_KIND = {
   module: [
-    { titleKey: 'equipment.sections.stc', keys: ['pmaxW', 'vocV', 'vmpV', 'iscA', 'impA'] },
+    { titleKey: 'catalog.sheet.stc', keys: ['pmaxW', 'vocV', 'vmpV', 'iscA', 'impA'] },
     {
-      titleKey: 'equipment.sections.coefficients',
+      titleKey: 'catalog.sheet.coefficients',
       keys: ['vocCoefficientPercentPerC', 'pmaxCoefficientPercentPerC'],
     },
-    { titleKey: 'equipment.sections.limits', keys: ['maxSystemVoltageV', 'maxSeriesFuseA'] },
+    { titleKey: 'equipment.editor.limits', keys: ['maxSystemVoltageV', 'maxSeriesFuseA'] },
   ],
   inverter: [
     {
-      titleKey: 'equipment.sections.input',
+      titleKey: 'catalog.sheet.dcInput',
       keys: [
         'maxDcVoltageV',
         'startVoltageV',
@@ -28,16 +29,16 @@ const SECTIONS_BY_KIND = {
       ],
     },
     {
-      titleKey: 'equipment.sections.output',
+      titleKey: 'catalog.sheet.output',
       keys: ['acPowerW', 'maxAcCurrentA', 'phaseCount', 'inverterType'],
     },
   ],
   optimizer: [
     {
-      titleKey: 'equipment.sections.input',
+      titleKey: 'catalog.sheet.dcInput',
       keys: ['maxInputW', 'maxInputVoltageV', 'maxIscA', 'mpptMinV', 'mpptMaxV'],
     },
-    { titleKey: 'equipment.sections.output', keys: ['maxOutputVoltageV', 'maxOutputCurrentA'] },
+    { titleKey: 'catalog.sheet.output', keys: ['maxOutputVoltageV', 'maxOutputCurrentA'] },
   ],
 };
 
@@ -83,7 +84,7 @@ export function createSpecField(key, i18n) {
     ...SPEC_LIMITS[key],
     type: 'number',
     unit,
-    placeholder: i18n.t('equipment.emptyValue'),
+    placeholder: i18n.t('common.values.unknown'),
     tooltip: key in TOOLTIP_KEYS ? i18n.t(TOOLTIP_KEYS[key]) : undefined,
     isFullWidth: FULL_WIDTH_KEYS.includes(key),
   };
@@ -129,12 +130,15 @@ function describeConflict({ code, upperKey, productW }, specs, i18n) {
 
 function validateInputs(inputs, i18n) {
   const specs = getFormSpecs(inputs);
-  return Object.fromEntries(
+  const errors = Object.fromEntries(
     findSpecConflicts(specs).map((conflict) => [
       conflict.key,
       describeConflict(conflict, specs, i18n),
     ]),
   );
+  const { vocCoefficientPercentPerC = null, vocV = null } = specs;
+  const unitError = describeUnitMismatch(vocCoefficientPercentPerC, vocV, i18n);
+  return unitError === null ? errors : { ...errors, vocCoefficientPercentPerC: unitError };
 }
 
 /** The form definition for the specs of an entry. Its inputs are `{ kind, ...specs }`. */

@@ -21,6 +21,10 @@ describe('SPEC_FORM', () => {
   it.each([
     ['a coefficient typed as a fraction', { kind: 'module', vocCoefficientPercentPerC: -0.0028 }],
     ['a coefficient typed in mV/K', { kind: 'module', vocCoefficientPercentPerC: -128 }],
+    [
+      'a coefficient typed in V/K',
+      { kind: 'module', vocV: 49.5, vocCoefficientPercentPerC: -0.139 },
+    ],
     ['a length typed in metres', { kind: 'module', lengthMm: 1.76 }],
     ['an AC power typed in kW', { kind: 'inverter', acPowerW: 5 }],
   ])('rejects %s', (description, inputs) => {

@@ -1,5 +1,9 @@
 import { getRegionalDefaults } from '../../calculations/countries';
-import { INVERTER_SIZES_KW, recommendInverter } from '../../calculations/inverter';
+import {
+  getSinglePhaseFindings,
+  INVERTER_SIZES_KW,
+  recommendInverter,
+} from '../../calculations/inverter';
 import { checkInverterFit } from '../../calculations/inverterFit';
 import { drawInverterScale } from '../../drawings/drawInverterScale';
 import { getInverterLoad } from '../circuits/inverterFields';
@@ -10,10 +14,6 @@ import { getArrayKwp, getDefaultValues, getFields } from './inverterAdviceFields
 // Without a country's limit, Voltage rise opens with three phases above this size in region EU.
 const TYPICAL_SINGLE_PHASE_MAX_KW = 6;
 
-function isGridFinding({ code }) {
-  return code === 'aboveSinglePhaseLimit';
-}
-
 function calculateResult(inputs) {
   const { singlePhaseLimitKva } = getRegionalDefaults(inputs);
   const arrayKwp = getArrayKwp(inputs);
@@ -21,9 +21,12 @@ function calculateResult(inputs) {
   if (inputs.inverter === null) {
     return { ...advice, chosenDcAcRatio: null };
   }
-  // A chosen inverter makes the lack of a standard size irrelevant, but not the grid's limits.
+  // The status and findings are those of the chosen inverter, not of the recommended size.
   const { dcAcRatio, status, findings } = checkInverterFit({ ...inputs, arrayKwp });
-  const gridFindings = advice.findings.filter(isGridFinding);
+  const gridFindings =
+    inputs.inverter.specs.phaseCount === 3
+      ? []
+      : getSinglePhaseFindings(inputs.acPowerW / 1000, singlePhaseLimitKva);
   return {
     ...advice,
     chosenDcAcRatio: dcAcRatio,
@@ -32,43 +35,35 @@ function calculateResult(inputs) {
   };
 }
 
+function assignRoles(rows) {
+  return rows
+    .filter(Boolean)
+    .map((row, index) => ({ ...row, role: index === 0 ? 'primary' : 'stat' }));
+}
+
+/** The status badge stands beside the primary row, so a chosen inverter's ratio comes first. */
 function getResultRows(inputs, result, { t, formatQuantityParts }) {
-  const arrayRow = {
-    role: 'stat',
-    label: t('advice.inverter.arrayPower'),
-    ...formatQuantityParts(result.arrayKwp, 'kWp'),
-  };
-  const requiredRow = {
-    role: 'stat',
-    label: t('advice.inverter.requiredPower'),
-    ...formatQuantityParts(result.requiredKw, 'kW'),
-  };
-  const chosenInverterRows = inputs.inverter
-    ? [
-        {
-          label: t('catalog.inverterFit.ratio'),
-          ...formatQuantityParts(result.chosenDcAcRatio, '', RATIO_FORMAT),
-        },
-      ]
-    : [];
-  if (result.inverterKw === null) {
-    return [{ ...requiredRow, role: 'primary' }, arrayRow, ...chosenInverterRows];
+  const createRow = (label, value, unit, format) =>
+    value === null ? null : { label, ...formatQuantityParts(value, unit, format) };
+  const arrayRow = createRow(t('advice.inverter.arrayPower'), result.arrayKwp, 'kWp');
+  const requiredRow = createRow(t('advice.inverter.requiredPower'), result.requiredKw, 'kW');
+  if (inputs.inverter) {
+    return assignRoles([
+      createRow(t('catalog.inverterFit.ratio'), result.chosenDcAcRatio, '', RATIO_FORMAT),
+      arrayRow,
+      requiredRow,
+      createRow(t('advice.inverter.standardSize'), result.inverterKw, 'kW'),
+    ]);
   }
-  return [
-    {
-      role: 'primary',
-      label: t('advice.inverter.recommended'),
-      ...formatQuantityParts(result.inverterKw, 'kW'),
-    },
+  if (result.inverterKw === null) {
+    return assignRoles([requiredRow, arrayRow]);
+  }
+  return assignRoles([
+    createRow(t('advice.inverter.recommended'), result.inverterKw, 'kW'),
     arrayRow,
     requiredRow,
-    {
-      role: 'stat',
-      label: t('advice.inverter.actualRatio'),
-      ...formatQuantityParts(result.actualDcAcRatio, '', { minDecimals: 2 }),
-    },
-    ...chosenInverterRows,
-  ];
+    createRow(t('advice.inverter.actualRatio'), result.actualDcAcRatio, '', { minDecimals: 2 }),
+  ]);
 }
 
 function getStatusLabel(inputs, { status }, { t }) {
@@ -94,7 +89,7 @@ function getPicture(inputs, { requiredKw, inverterKw }, { t, formatNumber, forma
 }
 
 function describeFinding(finding, inputs, result, i18n) {
-  if (inputs.inverter && !isGridFinding(finding)) {
+  if (inputs.inverter && finding.code !== 'aboveSinglePhaseLimit') {
     return describeFitFinding(finding, inputs, i18n);
   }
   const fix = finding.fix ? { ...finding.fix, arrayInput: 'kwp' } : null;
@@ -116,7 +111,14 @@ function getFormulaSteps(inputs, result, { t, formatNumber, formatQuantity }) {
     formula: 'Pac = Pdc / (DC/AC)',
     substitution: `Pac = ${arrayKwp} / ${formatNumber(inputs.dcAcRatio)} = ${formatQuantity(result.requiredKw, 'kW')}`,
   });
-  if (result.inverterKw !== null) {
+  if (inputs.inverter) {
+    const acPowerKw = formatNumber(inputs.acPowerW / 1000, { decimals: 3 });
+    steps.push({
+      label: t('catalog.inverterFit.ratio'),
+      formula: 'DC/AC = Pdc / Pinv',
+      substitution: `DC/AC = ${arrayKwp} / ${acPowerKw} = ${formatNumber(result.chosenDcAcRatio, RATIO_FORMAT)}`,
+    });
+  } else if (result.inverterKw !== null) {
     steps.push({
       label: t('advice.inverter.actualRatio'),
       formula: t('advice.inverter.sizeRule'),

@@ -5,7 +5,7 @@ import { foldHomoglyphs } from '../searchKey';
 import { TRIGRAM_LENGTH } from '../trigrams';
 import { alignKey } from './alignment';
 import { countRatingsOnLabel, findLabelNumbers } from './labelRatings';
-import { getTextRange } from './labelText';
+import { findLineEnd, getTextRange } from './labelText';
 import { getModelContext } from './modelContext';
 
 /** Leaves room for characters that OCR inserted. */
@@ -21,7 +21,10 @@ const KIND_WORD_PATTERNS = {
 function alignNearHits(label, key, { hitCount, end }) {
   const missCount = Math.max(0, key.length - TRIGRAM_LENGTH + 1 - hitCount);
   const windowStart = Math.max(0, end - key.length - 2 * WINDOW_MARGIN - 1);
-  const alignment = alignKey(key, label.key.slice(windowStart, end + missCount + WINDOW_MARGIN));
+  // Without the line end, a lost last character would be aligned with the start of the next line.
+  const lineEnd = hitCount === 0 ? label.key.length : findLineEnd(label, end);
+  const windowEnd = Math.min(end + missCount + WINDOW_MARGIN, lineEnd);
+  const alignment = alignKey(key, label.key.slice(windowStart, windowEnd));
   return {
     cost: alignment.cost,
     start: windowStart + alignment.start,

@@ -5,7 +5,7 @@ const KEY_PART_PATTERN = /[a-z0-9]+|[\u00c0-\uffff]/gi;
 
 /** Restores the letters that OCR read as symbols inside a word, without moving any character. */
 function restoreLetters(text) {
-  return text.replace(/\b[|!](?=[\w-])/g, 'I').replace(/[$§](?=\w)|\b[$§]/g, 'S');
+  return text.replace(/(\b|\()[|!](?=[\w)-])/g, '$1I').replace(/[$§](?=\w)|\b[$§]/g, 'S');
 }
 
 /**
@@ -25,6 +25,19 @@ export function parseLabelText(ocrText) {
   }
   const key = keyParts.join('');
   return { text, key, foldedKey: foldHomoglyphs(key), offsets };
+}
+
+/** Returns the position in label.key where the line of the character before keyEnd ends. */
+export function findLineEnd({ text, offsets }, keyEnd) {
+  const lineBreakOffset = text.indexOf('\n', offsets[keyEnd - 1]);
+  if (lineBreakOffset === -1) {
+    return offsets.length;
+  }
+  let lineEnd = keyEnd;
+  while (offsets[lineEnd] < lineBreakOffset) {
+    lineEnd++;
+  }
+  return lineEnd;
 }
 
 /** Converts a non-empty range of label.key to the range of label.text that it came from. */

@@ -4,7 +4,8 @@ const CONTEXT_LENGTH = 24;
 const MODEL_CAPTION_PATTERN =
   /(m[o0]de[li1]l?o?|typ[eo]?|tipo|m.dul[eo]?|\bp\/?n|m[o0]de[li1]\W?(no|name|number))[\s.:;]*$/i;
 const ATTACHED_PREFIX_PATTERN = /[a-z0-9]+[-/_.]?$/i;
-const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?- ?)?[a-z0-9]+/i;
+/** After a hyphen, a symbol is a misread character: '-}4' for '-J4'. */
+const ATTACHED_SUFFIX_PATTERN = /^\)?(?:[/_.(]| ?-[^\w\n]?)?[a-z0-9]+/i;
 /** Matches a following word that names a variant, as in 'REC295TP2 BLK' or 'SW 235 mono black'. */
 const VARIANT_WORD_PATTERN =
   /^\)? {1,2}\(?([a-z0-9]{1,3}|blk\w+|black|white|silver|clear|mono|poly|plus|perc|bifacial|advanced|hybrid|lite|premium)\b/i;

@@ -18,6 +18,7 @@ export const SIMILAR_RATING_COUNT = 2;
 /** With this many, the ratings confirm a name without its manufacturer. */
 const CONFIRMING_RATING_COUNT = 3;
 const MIN_DISTINCTIVE_KEY_LENGTH = 7;
+const MIN_KEY_LENGTH_WITH_BRAND = 5;
 /** The highest edit cost per character of a similar name, by the number of supporting signs. */
 const MAX_SIMILAR_COST_SHARES = [0.25, 0.35, 0.5];
 
@@ -72,7 +73,11 @@ export function isMatch(evidence, labelManufacturer) {
 /** Returns whether the label has text that reads nearly as the entry's name. */
 export function hasSimilarName(evidence) {
   const { key, editCost } = evidence;
-  const signCount = [evidence.hasManufacturer, evidence.isMarkedAsModel].filter(Boolean).length;
+  // OCR noise often contains both a short brand and a short name, such as 'AE' and 'AE5.0'.
+  const hasManufacturer =
+    evidence.hasFullManufacturerName ||
+    (evidence.hasManufacturer && key.length >= MIN_KEY_LENGTH_WITH_BRAND);
+  const signCount = [hasManufacturer, evidence.isMarkedAsModel].filter(Boolean).length;
   const isSupported =
     signCount > 0 ||
     (isDistinctive(key) && !evidence.hasLineBreak) ||

@@ -7,15 +7,20 @@ const MAX_CAPTION_LENGTH = 70;
 
 // One number, or several joined as a range ("100-480"), a list ("13/13") or a product ("2x13").
 const READING_PATTERN =
-  /(\d+(?:[.,]\d+)*(?: ?(?:v|a|vdc)? ?(?:[-–—~/x×*]|\.\.\.?|to|bis) ?\+?\d+(?:[.,]\d+)*)*) ?([a-z°%]*)/g;
-// Standards, air mass and ingress protection: "IEC 61215", "AM 1.5", "IP65".
-const DESIGNATION_PATTERN = /(ec|ul|\ben|\biso|\bam|\bip) ?\d[\d.,-]*/g;
+  /(\d+(?:[.,]\d+)*(?: ?(?:v|a|vdc)? ?(?:[-–—~/x×*]|\.\.\.?|to|bis) ?\+?\d+(?:[.,]\d+)*)*) ?([a-z¥°%]*)/g;
+// Standards, air mass and ingress protection: "IEC 61215", "AM 1.5", "IP65"; not "UL 1000 V".
+const DESIGNATION_PATTERN = /(ec|ul|\ben|\biso|\bam|\bip) ?(?!\d+ ?v(dc)?\b)\d[\d.,-]*/g;
 // A tolerance can separate a number from its unit: "39.13±3% V".
 const TOLERANCE_PATTERN = / ?± ?[\d.,]+ ?%/g;
 const CAPTION_UNIT_PATTERN = /[[(](v|a|wp?)[\])][ :|]*$/;
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)*/g;
+// OCR reads table rules and dust as these characters, and none of them as a digit.
+const NUMBER_START_PATTERN = /(^|[\s:=|()[\]{}_‘“"—])$/;
+const NUMBER_END_PATTERN = /^($|[\s|\]}_])/;
+const UNIT_END_PATTERN = /^(?!\/?[a-z0-9])/;
 const UNITS = [
-  { pattern: /^([ad]c)?vv?(d|dc|ac|cc|ca)?$/, unit: 'V', scale: 1 },
+  // OCR also reads V as Y or ¥.
+  { pattern: /^(([ad]c)?vv?(d|dc|ac|cc|ca)?|[y¥])$/, unit: 'V', scale: 1 },
   { pattern: /^([ad]c)?a(d|dc|ac|cc|ca)?$/, unit: 'A', scale: 1 },
   { pattern: /^(ww?p?|watts?)$/, unit: 'W', scale: 1 },
   { pattern: /^kwp?$/, unit: 'W', scale: 1000 },
@@ -45,8 +50,8 @@ function findLineReadings(line, lineIndex, captions) {
     captionStart = end;
 
     const followsCaption = caption !== null && unit !== null && /[a-z]$/.test(textBefore);
-    const hasIntactStart = /(^|[\s:=|()[\]])$/.test(textBefore) || followsCaption;
-    const hasIntactEnd = (unit ? /^(?!\/?\w)/ : /^($|[\s|\]])/).test(line.slice(end));
+    const hasIntactStart = NUMBER_START_PATTERN.test(textBefore) || followsCaption;
+    const hasIntactEnd = (unit ? UNIT_END_PATTERN : NUMBER_END_PATTERN).test(line.slice(end));
     return {
       numbers: numbersText.match(NUMBER_PATTERN),
       shape: getShape(numbersText),

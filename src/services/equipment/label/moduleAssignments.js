@@ -1,6 +1,8 @@
 /** An assignment maps some of the five module ratings to one candidate each. */
 import { isInWindow } from './isInWindow';
 
+/** Two numbers can fit each other by coincidence. */
+export const MIN_AGREEING_COUNT = 3;
 /** Rounding Vmp and Imp to three digits moves their product by up to about 0.3%. */
 const EXACT_POWER_RATIO_WINDOW = [0.997, 1.003];
 /** More candidates than this in one unit indicate a datasheet with several power classes. */
@@ -55,48 +57,48 @@ export function hasExactProduct(assignment) {
   return isInWindow(getPowerRatio(assignment), EXACT_POWER_RATIO_WINDOW);
 }
 
-/** Stray integers multiply by coincidence: 25 (°C) × 9.6 = 240. */
-function getFactors(candidatesByKey, key) {
-  return candidatesByKey[key].filter(
-    (candidate) =>
-      isLegible(candidate) ||
-      !Number.isInteger(candidate.value) ||
-      candidate.reading.caption?.key === key,
-  );
-}
-
+/** Stray integers multiply by coincidence, so one of the three numbers must be certain. */
 function isIndependentProduct({ pmaxW, vmpV, impA }) {
   return (
     new Set([pmaxW.reading, vmpV.reading, impA.reading]).size === 3 &&
-    !(Number.isInteger(vmpV.value) && Number.isInteger(impA.value))
+    !(Number.isInteger(vmpV.value) && Number.isInteger(impA.value)) &&
+    (pmaxW.isInModel || [pmaxW, vmpV, impA].some(isLegible))
   );
 }
 
-function findExactProducts(candidatesByKey) {
-  const voltages = getFactors(candidatesByKey, 'vmpV');
-  const currents = getFactors(candidatesByKey, 'impA');
-  return candidatesByKey.pmaxW
+function findExactProducts({ pmaxW: powers, vmpV: voltages, impA: currents }) {
+  return powers
     .flatMap((pmaxW) => voltages.flatMap((vmpV) => currents.map((impA) => ({ pmaxW, vmpV, impA }))))
     .filter((product) => hasExactProduct(product) && isIndependentProduct(product));
 }
 
-/** Returns each assignment without key and with each legible candidate that fits it. */
+/** An integer without a unit, as in "Voc [V] 38", can only join ratings that already agree. */
+function canExtendAssignment(assignment, candidate) {
+  const candidates = Object.values(assignment);
+  const isBareInteger = candidate.quality === 'weak' && Number.isInteger(candidate.value);
+  const isSupported = isBareInteger && candidates.length >= MIN_AGREEING_COUNT;
+  return (
+    candidates.every(({ reading }) => reading !== candidate.reading) &&
+    (isLegible(candidate) || candidate.isInModel || isSupported)
+  );
+}
+
+/** Returns each assignment without key and with each candidate that fits it. */
 function extendAssignments(assignments, key, candidates) {
   return assignments.flatMap((assignment) => {
     if (assignment[key]) {
       return [assignment];
     }
-    const usedReadings = Object.values(assignment).map(({ reading }) => reading);
     const extensions = candidates
-      .filter((candidate) => isLegible(candidate) && !usedReadings.includes(candidate.reading))
+      .filter((candidate) => canExtendAssignment(assignment, candidate))
       .map((candidate) => ({ ...assignment, [key]: candidate }));
     return [assignment, ...extensions.filter(passesCrossChecks)];
   });
 }
 
 /**
- * Returns every assignment that passes the cross-checks. A weak or damaged candidate takes part
- * only in an exact product.
+ * Returns every assignment that passes the cross-checks, adding the ratings in the order of
+ * candidatesByKey. A damaged candidate takes part only in an exact product.
  */
 export function findAssignments(candidatesByKey) {
   const hasTooManyCandidates = Object.values(candidatesByKey).some(

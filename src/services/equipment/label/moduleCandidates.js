@@ -1,7 +1,7 @@
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { isInWindow } from './isInWindow';
 
-const WINDOWS_BY_UNIT = { W: [20, 900], V: [12, 300], A: [0.8, 22] };
+const WINDOWS_BY_UNIT = { W: [20, 900], V: [12, 300], A: [0.5, 22] };
 const THREE_DECIMALS_PATTERN = /[.,]\d{3}$/;
 
 /** Returns true for the second value of a row, such as the bifacial rating beside the STC one. */

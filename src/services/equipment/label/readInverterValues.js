@@ -46,7 +46,7 @@ function readCaptionedValue(label, key) {
   return getOnlySingleValue(getCaptionedReadings(label, key));
 }
 
-function isMpptRange(reading) {
+function isInputRange(reading) {
   const [minV, maxV] = getValues(reading);
   return (
     reading.shape === 'range' &&
@@ -65,28 +65,35 @@ function findMpptRange(label) {
     ...getCaptionedReadings(label, 'mpptRange'),
     ...(hasOneRangeCaption ? readings.filter(({ unit }) => unit === 'V') : []),
   ];
-  return getOnlyValue(ranges.filter(isMpptRange));
+  return getOnlyValue(ranges.filter(isInputRange));
+}
+
+/** Without an MPPT range, the PV operating range confirms the maximum DC voltage. */
+function readMaxDcVoltage(label, mpptRange) {
+  const ranges = mpptRange ? [mpptRange] : getCaptionedReadings(label, 'otherRange');
+  const voltageV = readCaptionedValue(label, 'maxDcVoltageV');
+  const isConfirmed =
+    isRoundVoltage(voltageV) &&
+    isInWindow(voltageV, MAX_DC_VOLTAGE_WINDOW_V) &&
+    ranges
+      .filter(isInputRange)
+      .some((range) => isInWindow(getValues(range)[1] / voltageV, MPPT_MAX_TO_DC_MAX_WINDOW));
+  return isConfirmed ? voltageV : null;
 }
 
 function readDcVoltages(label) {
-  const range = findMpptRange(label);
-  if (!range) {
-    return {};
+  const mpptRange = findMpptRange(label);
+  const maxDcVoltageV = readMaxDcVoltage(label, mpptRange);
+  if (!mpptRange) {
+    return { maxDcVoltageV };
   }
-  const [mpptMinV, mpptMaxV] = getValues(range);
-
-  const maxDcVoltageV = readCaptionedValue(label, 'maxDcVoltageV');
-  const isMaxDcVoltageConfirmed =
-    isRoundVoltage(maxDcVoltageV) &&
-    isInWindow(maxDcVoltageV, MAX_DC_VOLTAGE_WINDOW_V) &&
-    isInWindow(mpptMaxV / maxDcVoltageV, MPPT_MAX_TO_DC_MAX_WINDOW);
-
+  const [mpptMinV, mpptMaxV] = getValues(mpptRange);
   const startVoltageV = readCaptionedValue(label, 'startVoltageV');
   const isStartConfirmed = isInWindow(startVoltageV / mpptMinV, START_TO_MPPT_MIN_WINDOW);
   return {
     mpptMinV,
     mpptMaxV,
-    maxDcVoltageV: isMaxDcVoltageConfirmed ? maxDcVoltageV : null,
+    maxDcVoltageV,
     startVoltageV: isStartConfirmed ? startVoltageV : null,
   };
 }

@@ -49,6 +49,12 @@ describe('readInverterValues', () => {
     expect(readInverterValues(text).maxAcCurrentA).toBe(13.3);
   });
 
+  it('confirms the maximum DC voltage by the PV range on a label without an MPPT range', () => {
+    const values = readInverterValues('Max. PV voltage 550 d.c.V\nPV voltage range 80-550 d.c.V');
+
+    expect(values).toMatchObject({ maxDcVoltageV: 550, mpptMaxV: null });
+  });
+
   it('ignores the battery section of a hybrid inverter', () => {
     const text = `${createLabel('en')}\nBattery voltage range 80-460 V\nMax. charge current 30 A`;
 

@@ -1,10 +1,11 @@
 import { normalizeSearchText } from '../../i18n/normalizeSearchText';
 import { readInverterValues } from './readInverterValues';
-import { readModelName } from './readModelName';
+import { findModelByPower, readModelName } from './readModelName';
 import { readModuleValues } from './readModuleValues';
 
 const OPTIMIZER_PATTERN = /optimi[sz]er|optimierer|op?timizador/;
-const INVERTER_PATTERN = /inverter|wechselrichter|omvormer|inversor|mppt|[56]0 ?hz|vd[ce] ?m/;
+// The last alternative matches the caption "Vdc max", but not "1500 VDC Maximum series fuse".
+const INVERTER_PATTERN = /inverter|wechselrichter|omvormer|inversor|mppt|[56]0 ?hz|^\W*vd[ce] ?m/m;
 
 function detectKind(text) {
   const normalizedText = normalizeSearchText(text);
@@ -30,5 +31,6 @@ export function readLabel(text, expectedKind = null) {
   const kind = expectedKind ?? detectedKind;
   // 'module' is also the result of detectKind for a label whose keywords are illegible.
   const isOtherKind = detectedKind !== 'module' && detectedKind !== kind;
-  return { kind, model: readModelName(text), specs: isOtherKind ? {} : readSpecs(text, kind) };
+  const specs = isOtherKind ? {} : readSpecs(text, kind);
+  return { kind, model: readModelName(text) ?? findModelByPower(text, specs.pmaxW), specs };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { INVERTER_LABEL_TEXT } from '../../../../test/equipment/labelTexts';
+import { INVERTER_LABEL_TEXT, MODULE_LABEL_TEXT } from '../../../../test/equipment/labelTexts';
 import { findSpecConflicts } from '../specRules';
 import { readLabel } from './readLabel';
 
@@ -27,6 +27,10 @@ describe('readLabel', () => {
     expect(readLabel(text).kind).toBe(kind);
   });
 
+  it('does not take a system voltage in VDC for an inverter caption', () => {
+    expect(readLabel('System Voltage: 1500VDC Maximum Series Fuse: 25A').kind).toBe('module');
+  });
+
   it('returns no specs when the label is not of expectedKind', () => {
     expect(readLabel(INVERTER_LABEL_TEXT, 'module')).toEqual({
       kind: 'module',
@@ -44,6 +48,14 @@ describe('readLabel', () => {
     'Tipo dem6dulo:EX-445N',
   ])('reads the model from "%s"', (line) => {
     expect(readLabel(`Example Solar\n${line}\nPmax 445 W`).model).toBe('EX-445N');
+  });
+
+  it('reads a model without a caption by its power class', () => {
+    expect(readLabel(MODULE_LABEL_TEXT.replace('Model: ', '')).model).toBe('EX-445N');
+  });
+
+  it('does not take the power rating for a model without a caption', () => {
+    expect(readLabel('PMAX445W\nVmp 33.51 V\nImp 13.28 A').model).toBeNull();
   });
 
   it('does not take another type designation for the model', () => {

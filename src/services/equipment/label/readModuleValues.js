@@ -5,51 +5,60 @@ import { isInWindow } from './isInWindow';
 import { isRatingConfirmed } from './isRatingConfirmed';
 import { findAssignments, isLegible } from './moduleAssignments';
 import { getCandidates } from './moduleCandidates';
-import { readModelName } from './readModelName';
+import { getModelNumbers, readModelName } from './readModelName';
 
 const FUSE_RATINGS_A = [10, 12, 15, 16, 20, 25, 30, 35, 40];
 const SYSTEM_VOLTAGES_V = [600, 1000, 1500];
 const FUSE_TO_ISC_WINDOW = [1.25, 3.6];
+/** Matches a quantity with a letter among its digits: "1O00 V", "B.56 A", "32S W". */
+const MISREAD_DIGIT_PATTERN = /[\s:](\d[\d.,]*[a-z][\d.,]*|[a-z][.,]?\d[\d.,]*) ?[vaw]p?(\s|$)/i;
 // One more rating outweighs all captions together, as row skew displaces captions.
 const RATING_SCORE = 20;
 
-/** Most model names contain the power class, which is a second printing of Pmax. */
+/** The power class in the model name is a second printing of Pmax. */
 function getPowerCandidates(readings, modelNumbers) {
   const printedPowers = getCandidates(readings, 'W')
     .filter(({ value, reading }) => Number.isInteger(value) || reading.unit === 'W')
     .map((candidate) =>
       candidate.reading.isIntact && modelNumbers.includes(candidate.value)
-        ? { ...candidate, quality: 'clean' }
+        ? { ...candidate, quality: 'clean', isInModel: true }
         : candidate,
     );
-  const modelPowers = modelNumbers.map((value) => ({ value, quality: 'weak', reading: {} }));
-  return [...printedPowers, ...modelPowers];
+  const modelPowers = modelNumbers.map((value) => ({
+    value,
+    quality: 'weak',
+    reading: { numbers: [String(value)], unit: null },
+    isInModel: true,
+  }));
+  return printedPowers.some(({ isInModel }) => isInModel)
+    ? printedPowers
+    : [...printedPowers, ...modelPowers];
 }
 
-function getCandidatesByKey(readings, { modelNumbers }) {
+function getCandidatesByKey(readings, modelNumbers) {
   const voltages = getCandidates(readings, 'V');
   const currents = getCandidates(readings, 'A').filter(
     ({ reading }) => !FUSE_RATINGS_A.map(String).includes(reading.numbers[0]),
   );
   const powers = getPowerCandidates(readings, modelNumbers);
-  return { pmaxW: powers, vmpV: voltages, impA: currents, vocV: voltages, iscA: currents };
+  return { pmaxW: powers, impA: currents, iscA: currents, vmpV: voltages, vocV: voltages };
 }
 
-function scoreAssignment(assignment, { modelNumbers, isSkewed }) {
+function scoreAssignment(assignment, isSkewed) {
   return Object.entries(assignment).reduce((score, [key, candidate]) => {
     const { unit, caption } = candidate.reading;
     const evidence = [
       isLegible(candidate),
       !isSkewed && unit !== null && caption?.key === key,
-      key === 'pmaxW' && modelNumbers.includes(candidate.value),
+      candidate.isInModel,
     ];
     return score + RATING_SCORE + evidence.filter(Boolean).length;
   }, 0);
 }
 
-function findBestAssignments(readings, label) {
-  const assignments = findAssignments(getCandidatesByKey(readings, label));
-  const scores = assignments.map((assignment) => scoreAssignment(assignment, label));
+function findBestAssignments(candidatesByKey, isSkewed) {
+  const assignments = findAssignments(candidatesByKey);
+  const scores = assignments.map((assignment) => scoreAssignment(assignment, isSkewed));
   const bestScore = scores.reduce((best, score) => Math.max(best, score));
   return assignments.filter((assignment, index) => scores[index] === bestScore);
 }
@@ -76,18 +85,16 @@ function readFuseRating(readings, iscA) {
  */
 export function readModuleValues(text) {
   const model = readModelName(text) ?? '';
-  const readings = findReadings(text.replace(model, ''), MODULE_CAPTIONS);
-  const label = {
-    modelNumbers: (model.match(/\d+/g) ?? []).filter((digits) => digits.length === 3).map(Number),
-    isSkewed: hasRowSkew(readings),
-  };
-  const assignments = findBestAssignments(readings, label);
+  const ratingText = text.replace(model, '');
+  const readings = findReadings(ratingText, MODULE_CAPTIONS);
+  const candidatesByKey = getCandidatesByKey(readings, getModelNumbers(model));
+  const assignments = findBestAssignments(candidatesByKey, hasRowSkew(readings));
+  const label = { candidatesByKey, hasMisreadDigit: MISREAD_DIGIT_PATTERN.test(ratingText) };
 
   function readRating(key) {
     const value = getOnlyValue(assignments.map((assignment) => assignment[key]?.value ?? null));
     const isOffered =
-      value !== null &&
-      assignments.some((assignment) => isRatingConfirmed(assignment, key, label.modelNumbers));
+      value !== null && assignments.some((assignment) => isRatingConfirmed(assignment, key, label));
     return isOffered ? value : null;
   }
 

@@ -34,6 +34,8 @@ describe('readModuleValues', () => {
     ['a dropped decimal point', MODULE_LABEL_TEXT.replace('33.51', '3351')],
     ['a tolerance before the unit', MODULE_LABEL_TEXT.replace('40.2 V', '40.2±3% V')],
     ['one unit in its caption', MODULE_LABEL_TEXT.replace('40.2 V', '[V] 40.2')],
+    ['a table rule after a unit', MODULE_LABEL_TEXT.replace('40.2 V', '40.2V_')],
+    ['V read as Y', MODULE_LABEL_TEXT.replace('40.2 V', '40.2Y')],
     ['no captions', '445W | 14.07A | 40.2V | 13.28A | 33.51V'],
     [
       'units in the captions',
@@ -55,6 +57,32 @@ describe('readModuleValues', () => {
     expect(readModuleValues(MODULE_LABEL_TEXT.replace('445 W', 'aa5 W')).pmaxW).toBe(445);
   });
 
+  it('reads an integer Voc on a label with units in the captions', () => {
+    const text = 'Pmax [W] 445\nVoc [V] 40\nVmp [V] 33.51\nIsc [A] 14.07\nImp [A] 13.28';
+
+    expect(readModuleValues(text).vocV).toBe(40);
+  });
+
+  it('reads both voltages when the currents are illegible', () => {
+    const text = MODULE_LABEL_TEXT.replace('14.07 A', '').replace('13.28 A', '');
+
+    expect(readModuleValues(text)).toMatchObject({ vocV: 40.2, vmpV: 33.51 });
+  });
+
+  it('returns null on a partial label for Voc when a digit elsewhere was read as a letter', () => {
+    expect(readModuleValues(MODULE_LABEL_TEXT.replace('13.28', '13.2B')).vocV).toBeNull();
+  });
+
+  it('returns null on a partial label for Voc when another voltage fits no rating', () => {
+    expect(readModuleValues('95W\n102V\n1.17A\n138V').vocV).toBeNull();
+  });
+
+  it('returns null for Voc when two other values have lost their decimal point', () => {
+    const text = MODULE_LABEL_TEXT.replace('33.51', '3351').replace('13.28', '1328');
+
+    expect(readModuleValues(text).vocV).toBeNull();
+  });
+
   it('returns null for Vmp and Imp when their product contradicts Pmax', () => {
     const values = readModuleValues(MODULE_LABEL_TEXT.replace('33.51', '32.51'));
 
@@ -67,6 +95,7 @@ describe('readModuleValues', () => {
     ['vocV', 'has a letter for a digit', '40.2 V', '40.Z V'],
     ['iscA', 'may end in a misread unit', '14.07 A', '14.14'],
     ['maxSystemVoltageV', 'differs between IEC and UL', '1500 V', '1500 V (IEC) 1000 V (UL)'],
+    ['maxSystemVoltageV', 'is lower after "UL"', '1500 V', '1500 V, UL 1000 V'],
   ])('returns null for %s when it %s', (key, description, printed, recognized) => {
     expect(readModuleValues(MODULE_LABEL_TEXT.replace(printed, recognized))[key]).toBeNull();
   });
