@@ -65,6 +65,16 @@ describe('Suggest a layout', () => {
     expect(screen.getByRole('button', { name: REPLACE_LABEL })).toBeEnabled();
   });
 
+  it('shows the rating of the chosen inverter that a typed limit contradicts', async () => {
+    await renderLayout(
+      buildSystemWithInverter({ equipment: buildInverterEquipment({ maxIscPerMpptA: null }) }),
+    );
+
+    await enterText('Max. Isc per MPPT', '2');
+
+    expect(screen.getByLabelText('Max. current per MPPT')).toHaveDisplayValue('16');
+  });
+
   it('changes the supply for a three-phase inverter only when the user says so', async () => {
     const services = await renderLayout(
       buildSystemWithInverter({ equipment: buildInverterEquipment({ phaseCount: 3 }) }),

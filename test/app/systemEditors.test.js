@@ -6,6 +6,7 @@ import {
   buildInput,
   buildInverterEquipment,
   buildMicroBranch,
+  buildOptimizerInverter,
   buildSystem,
   buildSystemWithInverter,
 } from '../../dev/sampleData/systemBuilders';
@@ -19,7 +20,24 @@ async function openAcCircuitEditor() {
   return services;
 }
 
+async function openFirstInput() {
+  const services = await renderProject({ system: buildSystem() });
+  await pressButton(/^2 strings/);
+  await pressButton(/^MPPT 1/);
+  return services;
+}
+
 describe('saving an editor', () => {
+  it('does not render the covered project screen again', async () => {
+    await openAcCircuitEditor();
+
+    await enterText(LENGTH_LABEL, '15');
+
+    expect(
+      screen.getByText(/^AC · 10.mm² · 22.m/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('stores a value with a decimal comma while the field has focus', async () => {
     const services = await openAcCircuitEditor();
 
@@ -96,6 +114,16 @@ describe('a check that lacks a value', () => {
 });
 
 describe('the inverter editor', () => {
+  it('does not carry the modules per optimizer over to microinverters', async () => {
+    const inverters = [buildOptimizerInverter({ modulesPerUnit: 2 })];
+    const services = await renderProject({ system: buildSystem({ inverters }) });
+    await pressButton(/^5.kW inverter/);
+
+    await selectOption('Micro');
+
+    expect(readStoredInverter(services).modulesPerUnit).toBe(1);
+  });
+
   it('reports a string that exceeds the limit just entered', async () => {
     await renderProject({ system: buildSystem() });
     await pressButton(/^5.kW inverter/);
@@ -107,14 +135,25 @@ describe('the inverter editor', () => {
   });
 });
 
-describe('the module of an input', () => {
-  async function openFirstInput() {
-    const services = await renderProject({ system: buildSystem() });
-    await pressButton(/^2 strings/);
-    await pressButton(/^MPPT 1/);
-    return services;
-  }
+describe('the input editor', () => {
+  it('reports a DC cable that the strings just entered overload', async () => {
+    await openFirstInput();
 
+    await enterText('Strings in parallel', '2');
+
+    expect(getRow('DC cable capacity')).toHaveTextContent(/Fails/);
+  });
+
+  it('refuses a Voc coefficient in V/°C', async () => {
+    await openFirstInput();
+
+    await enterText('Voc coefficient', '-0.11');
+
+    expect(screen.getByText(/^This looks like V.°C/)).toBeOnTheScreen();
+  });
+});
+
+describe('the module of an input', () => {
   function readFuseRatings(services) {
     return readStoredInverter(services).inputs.map(({ module }) => module.specs.maxSeriesFuseA);
   }

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { useI18n, useRecord, useSettings } from '../../components/providers/ServicesProvider';
+import { useI18n, useSettings } from '../../components/providers/ServicesProvider';
 import { ResultCard } from '../../components/results/ResultCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -22,13 +22,14 @@ import { getCheckEditorParams } from '../Project/editorRoutes';
 import { FindingBanners } from '../Project/FindingBanners';
 import { UncheckedBanner } from '../Project/UncheckedBanner';
 import { useCheckFix } from '../Project/useCheckFix';
+import { useProjectWhileFocused } from '../Project/useProjectsWhileFocused';
 
 export function CheckDetailScreen({ route }) {
   const i18n = useI18n();
   const { t } = i18n;
   const settings = useSettings();
   const openRoute = useOpenRoute();
-  const project = useRecord('projects', route.params.projectId);
+  const project = useProjectWhileFocused(route.params.projectId);
   const saveFix = useCheckFix(project);
   const { system } = project;
   const { checks } = useMemo(() => checkSystem(system), [system]);

@@ -1,11 +1,12 @@
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
-import { useI18n, useRecord } from '../../components/providers/ServicesProvider';
+import { useI18n } from '../../components/providers/ServicesProvider';
 import { Screen } from '../../components/Screen';
 import { createInverterContext, findSystemPart } from '../../services/projects/systemModel';
 import { DoneButton } from '../Project/DoneButton';
 import { useInverterActions } from '../Project/useInverterActions';
+import { useProjectWhileFocused } from '../Project/useProjectsWhileFocused';
 import { InputRow } from './InputRow';
 
 function InputList({ project, inverter }) {
@@ -48,7 +49,7 @@ function InputList({ project, inverter }) {
 
 export function InverterInputsScreen({ route }) {
   const { t } = useI18n();
-  const project = useRecord('projects', route.params.projectId);
+  const project = useProjectWhileFocused(route.params.projectId);
   // Undoing the split of a branch removes the inverter that this screen may be showing.
   const { inverter } = findSystemPart(project.system, route.params);
   return (

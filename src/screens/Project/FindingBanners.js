@@ -5,9 +5,7 @@ import { describeFindings } from '../../services/projects/text/describeFindings'
 /** The most severe problems among checks, each with its fix. The check list has all of them. */
 export function FindingBanners({ checks, system, maxCount, onApplyFix }) {
   const i18n = useI18n();
-  return describeFindings(checks, system, i18n)
-    .slice(0, maxCount)
-    .map((finding) => (
-      <FindingBanner key={finding.checkId} finding={finding} onApplyFix={onApplyFix} />
-    ));
+  return describeFindings({ checks, system, maxCount }, i18n).map((finding) => (
+    <FindingBanner key={finding.checkId} finding={finding} onApplyFix={onApplyFix} />
+  ));
 }

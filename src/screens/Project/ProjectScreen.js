@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { useI18n, useRecord } from '../../components/providers/ServicesProvider';
+import { useI18n } from '../../components/providers/ServicesProvider';
 import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { hasInverters } from '../../services/projects/systemModel';
 import { CalculationsTab } from './CalculationsTab';
 import { EmptySystem } from './EmptySystem';
-import { useProjectReport } from './report/useProjectReport';
 import { SystemTab } from './SystemTab';
 import { TestRecordTab } from './testRecord/TestRecordTab';
 import { useProjectMenu } from './useProjectMenu';
+import { useProjectReport } from './useProjectReport';
+import { useProjectWhileFocused } from './useProjectsWhileFocused';
 
 function TabContent({ tabId, project }) {
   if (tabId === 'calculations') {
@@ -70,7 +71,7 @@ function ProjectTabs({ project }) {
 }
 
 export function ProjectScreen({ route }) {
-  const project = useRecord('projects', route.params.projectId);
+  const project = useProjectWhileFocused(route.params.projectId);
   // A deleted project has no record while its screen closes.
   return project === null ? <ScreenFrame title="" /> : <ProjectTabs project={project} />;
 }

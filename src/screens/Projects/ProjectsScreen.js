@@ -4,10 +4,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListCardItem } from '../../components/ListCard';
 import { NoMatchState } from '../../components/NoMatchState';
-import { useI18n, useRecords } from '../../components/providers/ServicesProvider';
+import { useI18n } from '../../components/providers/ServicesProvider';
 import { Screen, ScreenFrame, ScreenList } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { indexProjects, searchProjects } from '../../services/projects/searchProjects';
+import { useProjectsWhileFocused } from '../Project/useProjectsWhileFocused';
 import { ProjectRow } from './ProjectRow';
 
 const ProjectList = memo(function ProjectList({ projects, query, onQueryChange }) {
@@ -40,7 +41,7 @@ const ProjectList = memo(function ProjectList({ projects, query, onQueryChange }
 export function ProjectsScreen() {
   const { t } = useI18n();
   const openRoute = useOpenRoute();
-  const projects = useRecords('projects');
+  const projects = useProjectsWhileFocused();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const frameProps = { title: t('common.home.projects'), helpTopicId: 'projects' };

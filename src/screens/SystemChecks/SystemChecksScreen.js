@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { ListCardItem } from '../../components/ListCard';
-import { useI18n, useRecord } from '../../components/providers/ServicesProvider';
+import { useI18n } from '../../components/providers/ServicesProvider';
 import { ScreenFrame, ScreenList } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SPACING } from '../../components/theme/metrics';
 import { checkSystem } from '../../services/projects/checkSystem';
 import { describeCheckGroup } from '../../services/projects/text/describeCheck';
 import { CheckRow, getCheckRowProps } from '../Project/CheckRow';
+import { useProjectWhileFocused } from '../Project/useProjectsWhileFocused';
 
 function listRows(system, i18n) {
   const { checks } = checkSystem(system);
@@ -27,7 +28,7 @@ export function SystemChecksScreen({ route }) {
   const { projectId } = route.params;
   const i18n = useI18n();
   const openRoute = useOpenRoute();
-  const { system } = useRecord('projects', projectId);
+  const { system } = useProjectWhileFocused(projectId);
   const rows = useMemo(() => listRows(system, i18n), [system, i18n]);
   const openCheck = useStableCallback((checkId) =>
     openRoute('CheckDetail', { projectId, checkId }),

@@ -1,4 +1,3 @@
-import { memo, useDeferredValue } from 'react';
 import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { ListCard } from '../../components/ListCard';
 import { useDialogs } from '../../components/providers/DialogProvider';
@@ -7,7 +6,8 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { CHECK_TEXT_KEYS } from '../../services/projects/text/checkTextKeys';
 import { CheckRow, getCheckRowProps } from '../Project/CheckRow';
 
-const CheckList = memo(function CheckList({ checks, system }) {
+/** The checks of the part being edited. Their rules open in a sheet, so that the form stays. */
+export function EditorChecks({ checks, system }) {
   const i18n = useI18n();
   const { t } = i18n;
   const { showInfo } = useDialogs();
@@ -25,14 +25,4 @@ const CheckList = memo(function CheckList({ checks, system }) {
       </ListCard>
     </>
   );
-});
-
-/**
- * The checks of the part being edited. Their rules open in a sheet, so that the form stays. The
- * list is below the fields and renders after a keystroke's own result. checks is null while the
- * form is invalid.
- */
-export function EditorChecks(listProps) {
-  const { checks, system } = useDeferredValue(listProps);
-  return checks === null ? null : <CheckList checks={checks} system={system} />;
 }

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 import { LiveResultScreen } from '../../components/calculator/LiveResultScreen';
+import { Deferred } from '../../components/Deferred';
 import { useForm } from '../../components/fields/useForm';
 import { useAction } from '../../components/hooks/useAction';
-import { useI18n, useRecord, useStores } from '../../components/providers/ServicesProvider';
+import { useI18n, useStores } from '../../components/providers/ServicesProvider';
 import { applyFix } from '../../services/projects/applyFix';
 import {
   createEditorContext,
@@ -30,27 +31,30 @@ function describeHeadline({ headlineCodes }, checks, system, i18n) {
 /** Edits one part of a system beside its live checks. The params name an editor and a path. */
 export function SystemEditorScreen({ navigation, route }) {
   const { projectId, editorId, requestedFieldIds, inverterId, inputId } = route.params;
-  const path = { inverterId, inputId };
+  const path = useMemo(() => ({ inverterId, inputId }), [inverterId, inputId]);
   const editor = SYSTEM_EDITORS[editorId];
   const i18n = useI18n();
-  const { updateRecord } = useStores().projects.getState();
+  const { records, updateRecord } = useStores().projects.getState();
   // While this screen is open, the other parts of the project change only through saveFix.
-  const [project, setProject] = useState(useRecord('projects', projectId));
-  const context = useMemo(
-    () => createEditorContext(project, { inverterId, inputId }),
-    [project, inverterId, inputId],
-  );
+  const [project, setProject] = useState(() => records.find(({ id }) => id === projectId));
+  const context = useMemo(() => createEditorContext(project, path), [project, path]);
   const definition = useMemo(
     () => createEditorForm(editor, context, requestedFieldIds),
     [editor, context, requestedFieldIds],
   );
-  const form = useForm(definition, editor.getInputs(context));
+  const [initialInputs] = useState(() => editor.getInputs(context));
+  const form = useForm(definition, initialInputs);
   const allowLeaving = useProjectAutosave(projectId, form, (stored, inputs) => ({
     system: editor.applyInputs(stored.system, path, inputs),
   }));
 
   const system = form.isValid ? editor.applyInputs(project.system, path, form.inputs) : null;
   const checks = system && editor.listChecks(createEditorContext({ ...project, system }, path));
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   const [saveFix] = useAction(async (fix) => {
     const isStillOffered = checks?.some(
@@ -62,11 +66,6 @@ export function SystemEditorScreen({ navigation, route }) {
       form.actions.resetInputs(editor.getInputs(createEditorContext(fixedProject, path)));
     }
   }, 'common.errors.saveFailed');
-
-  function closeEditor() {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   return (
     <LiveResultScreen
@@ -86,10 +85,12 @@ export function SystemEditorScreen({ navigation, route }) {
         ) : null
       }
     >
-      <EditorChecks checks={checks} system={system} />
-      {editorId === 'inverter' ? (
-        <RemoveInverterButton projectId={projectId} context={context} onRemoved={closeEditor} />
-      ) : null}
+      <Deferred>
+        {system ? <EditorChecks checks={checks} system={system} /> : null}
+        {editorId === 'inverter' ? (
+          <RemoveInverterButton projectId={projectId} context={context} onRemoved={closeEditor} />
+        ) : null}
+      </Deferred>
     </LiveResultScreen>
   );
 }

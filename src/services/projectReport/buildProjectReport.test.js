@@ -3,6 +3,7 @@ import { systemArbitrary } from '../../../test/systemArbitraries';
 import {
   buildInput,
   buildInverterEquipment,
+  buildMicroBranch,
   buildModule,
   buildSystem,
   buildSystemWithInverter,
@@ -81,6 +82,12 @@ describe('buildProjectReport', () => {
     expect(renderText({ system, testRecord: buildTestRecord(system) })).toContain(
       'signature of the tester Sam Jansen Date and signature of the client De Vries family',
     );
+  });
+
+  it('has signature lines for microinverters, which have no strings to test', () => {
+    const system = buildSystem({ inverters: [buildMicroBranch()] });
+
+    expect(renderText({ system })).toContain('Date and signature of the client');
   });
 
   it('draws all inputs of an inverter that exceeds one drawing', () => {

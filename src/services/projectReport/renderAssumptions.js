@@ -15,7 +15,7 @@ function renderPart(editor, context, i18n) {
   const texts = evaluateForm(form, { inputs: editor.getInputs(context) }, i18n).fields.map(
     (field) => {
       const valueText = formatFieldValue(field, i18n);
-      return valueText && `${field.label}:\u00a0${valueText}`;
+      return valueText && `${field.reportLabel ?? field.label}:\u00a0${valueText}`;
     },
   );
   const title = joinParts([
@@ -36,6 +36,7 @@ export function renderAssumptions(project, i18n) {
   const supplyRow = renderPart(supply, createEditorContext(project, {}), i18n);
   return renderSection(
     i18n.t('projectReport.assumptions'),
-    html`<table class="assumptions">${supplyRow}${cableRows}</table>`,
+    html`<table class="assumptions">${supplyRow}${cableRows}</table>
+      <p class="note">${i18n.t('projectReport.checks.scope')}</p>`,
   );
 }

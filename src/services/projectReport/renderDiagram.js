@@ -36,7 +36,7 @@ function describeInput(system, inverter, input, i18n) {
       inverter.optimizer?.model,
       input.module.model,
     ]),
-    fuseLabel: input.fuseA === null ? null : formatRating(input.fuseA, i18n),
+    fuseLabel: isMicro || input.fuseA === null ? null : formatRating(input.fuseA, i18n),
     cableLabel: isMicro ? null : describeCable(inverter.dcCable, system.standard, i18n),
   };
 }

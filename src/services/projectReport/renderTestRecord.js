@@ -52,10 +52,10 @@ function renderDetails({ name, testRecord }, { t, formatCalendarDate }) {
   );
 }
 
-function renderSignatures({ client, testRecord }, { t }) {
+function renderSignatures({ client, testRecord }, note, { t }) {
   const renderLine = (label, name) => html`<p class="signature">${label}<br /><b>${name}</b></p>`;
   return html`<div class="unbroken">
-    <p class="note">${t('projectReport.tests.note')} ${t('projectReport.tests.numbering')}</p>
+    <p class="note">${note}</p>
     ${renderColumns([
       renderLine(t('projectReport.tests.testerSignature'), testRecord?.testerName),
       renderLine(t('projectReport.tests.clientSignature'), client),
@@ -65,17 +65,22 @@ function renderSignatures({ client, testRecord }, { t }) {
 
 /** Every string's tests, measured or not, and the signature lines. */
 export function renderTestRecord(project, entries, i18n) {
-  const title = i18n.t('projectReport.tests.title');
+  const { t } = i18n;
+  const title = t('projectReport.tests.title');
   if (entries.length === 0) {
     return renderSection(
       title,
-      html`<p class="note">${i18n.t('projectReport.tests.noStrings')}</p>`,
+      renderSignatures(project, t('projectReport.tests.noStrings'), i18n),
     );
   }
   const section = renderSection(title, [
     renderDetails(project, i18n),
     entries.map((entry) => renderString(entry, project.system.standard, i18n)),
-    renderSignatures(project, i18n),
+    renderSignatures(
+      project,
+      `${t('projectReport.tests.note')} ${t('projectReport.tests.numbering')}`,
+      i18n,
+    ),
   ]);
   return html`<div class="tests">${section}</div>`;
 }

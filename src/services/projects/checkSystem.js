@@ -28,15 +28,22 @@ export function checkInput(context) {
   ];
 }
 
+/** Checks one inverter from its DC cable to its breaker. */
+export function checkInverterCircuits(context) {
+  return [
+    ...(context.inverter.topology === 'micro' ? [] : checkDcCable(context)),
+    ...checkInverter(context),
+    ...checkAcCircuit(context),
+    ...checkSelectivity(context),
+  ];
+}
+
 /** Checks one inverter from its modules to its breaker. */
 export function checkInverterChain(system, inverter) {
   const context = createInverterContext(system, inverter);
   return [
     ...inverter.inputs.flatMap((input) => checkInput({ ...context, input })),
-    ...(inverter.topology === 'micro' ? [] : checkDcCable(context)),
-    ...checkInverter(context),
-    ...checkAcCircuit(context),
-    ...checkSelectivity(context),
+    ...checkInverterCircuits(context),
   ];
 }
 

@@ -1,4 +1,3 @@
-import { findSiteMinTempC } from '../calculators/strings/temperatureFields';
 import {
   createEquipment,
   createInput,
@@ -6,19 +5,15 @@ import {
   createSystem,
   getDefaultRoofFace,
 } from './createSystem';
+import { changeLocation } from './siteRules';
 import { addInverters } from './systemEdits';
 import { listStrings } from './systemModel';
 
 const DEFAULT_MODULE_COUNT = 10;
 
-/** Lowers minTempC to the design minimum at location. A warmer site never raises it. */
-export function applySiteMinTemp(system, location) {
-  return { ...system, minTempC: Math.min(system.minTempC, findSiteMinTempC(location) ?? Infinity) };
-}
-
 /** Returns the project's system or, until it has one, the empty system that it would start with. */
 export function getProjectSystem({ system, location }, settings) {
-  return system ?? applySiteMinTemp(createSystem(settings), location);
+  return system ?? changeLocation(createSystem(settings), null, location);
 }
 
 /** Returns an inverter with unknown ratings and cables, and the module that the project has. */

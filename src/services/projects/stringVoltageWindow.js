@@ -7,6 +7,14 @@ export const NEC_MAX_VOLTAGES_V = {
   ground: 1500,
 };
 
+/** The lowest maximum system voltage that is common among modules sold under each standard. */
+const COMMON_SYSTEM_VOLTAGES_V = { iec: 1000, nec: 600 };
+
+/** Returns whether voltageV is too high to pass without the module's maxSystemVoltageV. */
+export function requiresSystemVoltage(voltageV, standard) {
+  return voltageV > COMMON_SYSTEM_VOLTAGES_V[standard];
+}
+
 /** Returns the lowest known limit on cold Voc as { source, limitV }, or null if none is known. */
 export function getColdVocLimit({ system, inverter, input }) {
   const siteLimitV = system.standard === 'nec' ? NEC_MAX_VOLTAGES_V[system.siteType] : null;

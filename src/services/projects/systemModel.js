@@ -1,6 +1,7 @@
 import { convertPower } from '../calculations/power';
 import { getPhaseVoltage } from '../calculations/supplies';
 import { sumValues } from '../climate/sumValues';
+import { isSolarEdge } from '../optimizers/isSolarEdge';
 import { hasRegulatedStringVoltage } from '../optimizers/stringCheck';
 
 /** Up to this line-to-line voltage, a single-phase inverter connects between two phases. */
@@ -37,8 +38,12 @@ export function getUnitCount({ topology, inputs, modulesPerUnit }) {
 }
 
 /** Returns whether the inverter, not the sum of the module voltages, sets the string voltage. */
-export function hasRegulatedStrings({ optimizer }) {
-  return optimizer !== null && hasRegulatedStringVoltage(optimizer);
+export function hasRegulatedStrings({ equipment, optimizer }) {
+  if (optimizer === null) {
+    return false;
+  }
+  // A SolarEdge pair regulates even if the optimizer table lacks the model.
+  return hasRegulatedStringVoltage(optimizer) || [equipment, optimizer].every(isSolarEdge);
 }
 
 /** Returns the context that checks and layout functions take. Those of one input add `input`. */
@@ -99,8 +104,8 @@ export function getPhaseCount(inverter, supply) {
 /**
  * Returns the AC output of an inverter or a microinverter branch.
  *
- * @returns {object} currentA is the rated maximum or, if that is unknown, the
- *   current at rated power. It is null if the phase count is unknown or exceeds the supply's.
+ * @returns {object} currentA is the rated maximum or, if that is unknown,
+ *   ratedPowerCurrentA. It is null if the phase count is unknown or exceeds the supply's.
  */
 export function getAcOutput(inverter, supply) {
   const { acPowerW, maxAcCurrentA } = inverter.equipment.specs;
@@ -109,7 +114,7 @@ export function getAcOutput(inverter, supply) {
   const system = getAcSystem(phaseCount);
   const { voltageV, phaseNumbers } = getConnection(phaseCount, inverter.phaseNumber, supply);
   const powerW = scaleValue(acPowerW, unitCount);
-  const derivedCurrentA =
+  const ratedPowerCurrentA =
     powerW === null ? null : convertPower({ system, voltageV, powerW }).currentA;
   const isConnectable = phaseCount !== null && phaseCount <= supply.phaseCount;
   return {
@@ -117,7 +122,8 @@ export function getAcOutput(inverter, supply) {
     voltageV,
     phaseNumbers,
     powerW,
-    currentA: isConnectable ? (scaleValue(maxAcCurrentA, unitCount) ?? derivedCurrentA) : null,
+    ratedPowerCurrentA,
+    currentA: isConnectable ? (scaleValue(maxAcCurrentA, unitCount) ?? ratedPowerCurrentA) : null,
   };
 }
 

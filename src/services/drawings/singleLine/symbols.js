@@ -4,6 +4,7 @@ import { createText } from '../shapes';
 
 const FONT_SIZE = 10;
 const STROKE_WIDTH = 1.2;
+const MARK_SIZE = 13;
 const STATUS_MARK_PATHS = {
   ok: 'm-3 0l2 2.5l4 -5',
   warning: 'm0 -3.5v4m0 1.5v1.5',
@@ -95,11 +96,16 @@ export function drawJunction(x, y, palette) {
   return [{ type: 'circle', cx: x, cy: y, r: 3, fill: palette.text }];
 }
 
-/** A null status, which is an unchecked one, gets a question mark. */
+/** A violation has a square mark, which also differs in grayscale. A null status is unchecked. */
 export function drawStatusMark(x, y, status, palette) {
-  const disc = { type: 'circle', cx: x, cy: y, r: 6.5, fill: palette[status ?? 'textSecondary'] };
+  const fill = palette[status ?? 'textSecondary'];
+  const cornerRadius = status === 'warning' || status === 'fail' ? 3 : MARK_SIZE / 2;
+  const frame = { x: x - MARK_SIZE / 2, y: y - MARK_SIZE / 2, width: MARK_SIZE, height: MARK_SIZE };
   const invertedPalette = { text: palette.surface };
-  return status === null
-    ? [disc, ...drawLabel(x, y + 3.5, '?', invertedPalette, { isBold: true })]
-    : [disc, ...drawWire(x, y, STATUS_MARK_PATHS[status], invertedPalette, 1.6)];
+  return [
+    { type: 'rect', ...frame, rx: cornerRadius, fill },
+    ...(status === null
+      ? drawLabel(x, y + 3.5, '?', invertedPalette, { isBold: true })
+      : drawWire(x, y, STATUS_MARK_PATHS[status], invertedPalette, 1.6)),
+  ];
 }

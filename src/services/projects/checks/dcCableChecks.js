@@ -30,81 +30,99 @@ function findGoverningContext(context, listMissing, getLoad) {
   );
 }
 
-function checkDrop(context, crossSectionMm2, findFix) {
+/** Returns the drop of the input where it is largest as { scope, missing, cable }, without a size. */
+function getDropLoad(context) {
   const { system, inverter } = context;
   // At equal length and size, the relative drop is proportional to current over voltage.
-  const inputContext = findGoverningContext(context, listMissingOperatingFields, (candidate) => {
+  const scope = findGoverningContext(context, listMissingOperatingFields, (candidate) => {
     const { voltageV, currentA } = getOperatingPoint(candidate);
     return currentA / voltageV;
   });
-  const max = system.dcDropLimitPercent;
   const missing = [
-    ...listMissingOperatingFields(inputContext),
+    ...listMissingOperatingFields(scope),
     ...listMissingFields('dcCable', inverter.dcCable, ['lengthM']),
   ];
-  if (missing.length > 0) {
-    return createCheck('dcDrop', inputContext, { max, missing });
-  }
   const cable = {
-    ...getOperatingPoint(inputContext),
+    ...getOperatingPoint(scope),
     standard: system.standard,
     system: 'dc',
     conductor: 'Cu',
     lengthM: inverter.dcCable.lengthM,
-    crossSectionMm2,
-    limitPercent: max,
+    limitPercent: system.dcDropLimitPercent,
   };
-  const { dropPercent: value, limitStatus: status } = calculateCableDrop(cable);
-  return createCheck('dcDrop', inputContext, { value, max, status, values: { cable }, findFix });
+  return { scope, missing, cable };
 }
 
-function checkAmpacity(context, { code, requirementKey, ampacityA, rating, findFix }) {
+/** Returns the highest required ampacity among the inputs as { scope, missing, value }. */
+function getAmpacityLoad(context, requirementKey) {
   const getRequiredA = (inputContext) => getRequiredAmpacities(inputContext)[requirementKey];
-  const inputContext = findGoverningContext(context, listMissingAmpacityFields, getRequiredA);
-  const missing = listMissingAmpacityFields(inputContext);
-  const value = missing.length > 0 ? null : getRequiredA(inputContext);
-  return createCheck(code, inputContext, {
-    value,
-    max: ampacityA,
-    missing,
-    values: { rating },
-    findFix,
-  });
+  const scope = findGoverningContext(context, listMissingAmpacityFields, getRequiredA);
+  const missing = listMissingAmpacityFields(scope);
+  return { scope, missing, value: missing.length > 0 ? null : getRequiredA(scope) };
 }
 
-/** Checks the DC cable as if it had crossSectionMm2. findFix is optional. */
-export function checkDcCableSize(context, crossSectionMm2, findFix) {
+/** Returns everything about an inverter's DC cable that is the same for each size. */
+export function getDcCircuit(context) {
   const { system, inverter } = context;
-  const rating = rateStringCable({
-    ...inverter.dcCable,
-    standard: system.standard,
-    crossSectionMm2,
-    circuitCount: inverter.dcCable.circuitCount ?? getDefaultDcCircuitCount(inverter),
-  });
-  const ampacityCriteria = [
-    { code: 'dcAmpacity', requirementKey: 'deratedA', ampacityA: rating.deratedAmpacityA },
-    { code: 'dcTerminals', requirementKey: 'terminalA', ampacityA: rating.terminalAmpacityA },
-  ].filter(({ ampacityA }) => ampacityA !== null);
+  const { ambientTempC, isOnRoof, circuitCount } = inverter.dcCable;
+  return {
+    conditions: {
+      standard: system.standard,
+      ambientTempC,
+      isOnRoof,
+      circuitCount: circuitCount ?? getDefaultDcCircuitCount(inverter),
+    },
+    dropLoad: getDropLoad(context),
+    deratedLoad: getAmpacityLoad(context, 'deratedA'),
+    terminalLoad: system.standard === 'nec' ? getAmpacityLoad(context, 'terminalA') : null,
+  };
+}
+
+function checkDrop({ scope, missing, cable: unsizedCable }, crossSectionMm2, findFix) {
+  const max = unsizedCable.limitPercent;
+  if (missing.length > 0) {
+    return createCheck('dcDrop', scope, { max, missing });
+  }
+  const cable = { ...unsizedCable, crossSectionMm2 };
+  const { dropPercent: value, limitStatus: status } = calculateCableDrop(cable);
+  return createCheck('dcDrop', scope, { value, max, status, values: { cable }, findFix });
+}
+
+function checkAmpacities({ conditions, deratedLoad, terminalLoad }, crossSectionMm2, findFix) {
+  const rating = rateStringCable({ ...conditions, crossSectionMm2 });
+  const checkLoad = (code, { scope, value, missing }, max) =>
+    createCheck(code, scope, { value, max, missing, values: { rating }, findFix });
   return [
-    checkDrop(context, crossSectionMm2, findFix),
-    ...ampacityCriteria.map((criterion) =>
-      checkAmpacity(context, { ...criterion, rating, findFix }),
-    ),
+    checkLoad('dcAmpacity', deratedLoad, rating.deratedAmpacityA),
+    ...(terminalLoad ? [checkLoad('dcTerminals', terminalLoad, rating.terminalAmpacityA)] : []),
+  ];
+}
+
+/** Checks the result of getDcCircuit as if it had crossSectionMm2. findFix is optional. */
+export function checkDcCableSize(circuit, crossSectionMm2, findFix) {
+  return [
+    checkDrop(circuit.dropLoad, crossSectionMm2, findFix),
+    ...checkAmpacities(circuit, crossSectionMm2, findFix),
   ];
 }
 
 /** Returns the smallest DC cable size that passes isCandidate and violates no check, or null. */
-export function findDcCableSize(context, isCandidate) {
-  const isSuitable = (sizeMm2) => !checkDcCableSize(context, sizeMm2).some(isViolated);
-  return getStringCableSizes(context.system.standard).filter(isCandidate).find(isSuitable) ?? null;
+export function findDcCableSize(circuit, isCandidate) {
+  const isSuitable = (sizeMm2) =>
+    !isViolated(checkDrop(circuit.dropLoad, sizeMm2)) &&
+    !checkAmpacities(circuit, sizeMm2).some(isViolated);
+  return (
+    getStringCableSizes(circuit.conditions.standard).filter(isCandidate).find(isSuitable) ?? null
+  );
 }
 
 /** Checks drop and ampacity of an inverter's DC cable, each on the input that loads it most. */
 export function checkDcCable(context) {
+  const circuit = getDcCircuit(context);
   const installedSizeMm2 = context.inverter.dcCable.crossSectionMm2;
   const findFix = memoizeLast(() => {
-    const crossSectionMm2 = findDcCableSize(context, (sizeMm2) => sizeMm2 > installedSizeMm2);
+    const crossSectionMm2 = findDcCableSize(circuit, (sizeMm2) => sizeMm2 > installedSizeMm2);
     return crossSectionMm2 === null ? null : { code: 'setDcCable', values: { crossSectionMm2 } };
   });
-  return checkDcCableSize(context, installedSizeMm2, findFix);
+  return checkDcCableSize(circuit, installedSizeMm2, findFix);
 }

@@ -1,5 +1,7 @@
 import { isFuseRatingPermitted } from '../../calculations/stringFuse';
+import { isSolarEdge } from '../../optimizers/isSolarEdge';
 import { sizeInputFuse } from '../layout/stringLimits';
+import { getStringCount } from '../systemModel';
 import { createCheck, listMissingFields } from './createCheck';
 import { findParallelFix } from './stringFixes';
 
@@ -8,7 +10,10 @@ const MAX_UNFUSED_REGULATED_STRING_COUNT = 2;
 
 /** The fuse rules rest on module Isc, which does not flow in a regulated string. */
 function checkRegulatedStringFuse(context) {
-  const { stringCount, fuseA } = context.input;
+  const { inverter, input } = context;
+  const { fuseA } = input;
+  // The string inputs of a SolarEdge inverter are in parallel.
+  const stringCount = getStringCount(isSolarEdge(inverter.optimizer) ? inverter.inputs : [input]);
   const isUnfusedPermitted = stringCount <= MAX_UNFUSED_REGULATED_STRING_COUNT && fuseA === null;
   return createCheck('stringFuse', context, {
     value: fuseA,

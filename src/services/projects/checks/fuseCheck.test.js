@@ -67,4 +67,10 @@ describe('stringFuse check', () => {
 
     expect(findCheck(buildSystem({ inverters: [inverter] }), 'stringFuse').status).toBeNull();
   });
+
+  it('is not checked for three strings on separate inputs of a SolarEdge inverter', () => {
+    const inverter = buildOptimizerInverter({ inputs: [buildInput(), buildInput(), buildInput()] });
+
+    expect(findCheck(buildSystem({ inverters: [inverter] }), 'stringFuse').status).toBeNull();
+  });
 });

@@ -1,7 +1,10 @@
 import { getMaxArrayPowerW } from '../../calculations/inverterFit';
-import { getArrayPowerW, getModuleCount, getUnitCount } from '../systemModel';
+import { getAcOutput, getArrayPowerW, getModuleCount, getUnitCount } from '../systemModel';
 import { createCheck, isViolated, listMissingFields } from './createCheck';
 import { checkOptimizerInverter } from './optimizerChecks';
+
+/** Inverters for both 240 V and 208 V keep their current at 208 V, which is a ratio of 1.15. */
+const MAX_RATED_TO_MAX_CURRENT_RATIO = 1.2;
 
 /** Returns the STC power in W on the inverter, or on the fullest microinverter of a branch. */
 function getUnitArrayPowerW({ topology, inputs, modulesPerUnit }) {
@@ -64,17 +67,35 @@ function checkSupplyPhases(context) {
   });
 }
 
+/**
+ * Equipment has no AC voltage rating. An inverter whose rated power would need far more than its
+ * maximum current on this supply is built for a higher voltage.
+ */
+function checkSupplyVoltage(context) {
+  const { currentA, ratedPowerCurrentA } = getAcOutput(context.inverter, context.system.supply);
+  if (
+    currentA === null ||
+    ratedPowerCurrentA === null ||
+    ratedPowerCurrentA <= currentA * MAX_RATED_TO_MAX_CURRENT_RATIO
+  ) {
+    return [];
+  }
+  return [createCheck('supplyVoltage', context, { value: ratedPowerCurrentA, max: currentA })];
+}
+
 /** Checks an inverter, or a microinverter branch, against its array and its supply. */
 export function checkInverter(context) {
   const { topology, inputs } = context.inverter;
-  const checks = [checkDcAcRatio(context), ...[checkSupplyPhases(context)].filter(isViolated)];
+  const checks = [
+    checkDcAcRatio(context),
+    ...[checkSupplyPhases(context)].filter(isViolated),
+    ...checkSupplyVoltage(context),
+    ...checkOptimizerInverter(context),
+  ];
   if (topology === 'micro') {
     checks.push(checkBranchSize(context));
   } else if (inputs.length > 1) {
     checks.push(checkInputCount(context));
-  }
-  if (topology === 'optimizer') {
-    checks.push(...checkOptimizerInverter(context));
   }
   return checks;
 }

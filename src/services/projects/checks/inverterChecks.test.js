@@ -1,9 +1,11 @@
 import {
   buildInput,
+  buildInverter,
   buildInverterEquipment,
   buildMicroBranch,
   buildSystem,
   buildSystemWithInverter,
+  buildUsSystem,
 } from '../../../../dev/sampleData/systemBuilders';
 import { findCheck } from '../../../../test/findCheck';
 
@@ -65,5 +67,27 @@ describe('inverter checks', () => {
       status: null,
       missing: [{ field: 'maxUnitsPerBranch' }],
     });
+  });
+
+  it('fails a 380 V inverter on a 127/220 V supply', () => {
+    const equipment = buildInverterEquipment({
+      phaseCount: 3,
+      acPowerW: 10000,
+      maxAcCurrentA: 16.7,
+    });
+    const system = buildSystem({
+      supply: { phaseCount: 3, voltageV: 220 },
+      inverters: [buildInverter({ equipment })],
+    });
+
+    expect(findCheck(system, 'supplyVoltage').status).toBe('fail');
+  });
+
+  it('accepts a 240 V inverter that keeps maxAcCurrentA on 208 V', () => {
+    const equipment = buildInverterEquipment({ acPowerW: 7680, maxAcCurrentA: 32 });
+
+    expect(
+      findCheck(buildUsSystem({ supply: { voltageV: 208 }, equipment }), 'supplyVoltage'),
+    ).toBeUndefined();
   });
 });

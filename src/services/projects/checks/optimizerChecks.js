@@ -1,3 +1,4 @@
+import { isSolarEdge } from '../../optimizers/isSolarEdge';
 import { checkOptimizerString } from '../../optimizers/stringCheck';
 import { getOptimizerRuleInputs, getRegulatedStringLimits } from '../layout/stringLimits';
 import { getStringCount, scaleValue } from '../systemModel';
@@ -64,11 +65,18 @@ export function checkRegulatedString(context) {
 }
 
 /**
- * Returns a failed check if the optimizer is known not to work with the inverter. It returns no
- * passed check: the tables list conflicts and do not prove compatibility.
+ * Returns a failed check if the inverter lacks optimizers that it needs, or is known not to work
+ * with them. It returns no passed check: the tables list conflicts and do not prove compatibility.
  */
 export function checkOptimizerInverter(context) {
-  const { findings } = checkInputString({ ...context, input: context.inverter.inputs[0] });
+  const { inverter, isRegulated } = context;
+  if (isSolarEdge(inverter.equipment) && !isRegulated) {
+    return [createCheck('optimizersRequired', context, { status: 'fail' })];
+  }
+  if (inverter.optimizer === null) {
+    return [];
+  }
+  const { findings } = checkInputString({ ...context, input: inverter.inputs[0] });
   return findings
     .filter(({ code }) => INVERTER_FINDING_CODES.includes(code))
     .map((finding) =>

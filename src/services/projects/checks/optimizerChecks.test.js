@@ -29,6 +29,21 @@ describe('optimizer checks', () => {
     });
   });
 
+  it('fails a SolarEdge inverter with plain strings', () => {
+    const check = findOptimizerCheck('optimizersRequired', { topology: 'string', optimizer: null });
+
+    expect(check.status).toBe('fail');
+  });
+
+  it('asks for the string limits of a SolarEdge optimizer that the table lacks', () => {
+    const optimizer = buildOptimizer('SolarEdge', 'Z999');
+
+    expect(findOptimizerCheck('stringPower', { optimizer })).toMatchObject({
+      status: null,
+      missing: [{ field: 'maxStringPowerW' }],
+    });
+  });
+
   it.each([
     ['optimizerPower', { pmaxW: 450 }],
     ['optimizerVoltage', { vocV: 55 }],

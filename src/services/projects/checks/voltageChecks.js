@@ -3,6 +3,7 @@ import {
   calculateVoltageWindow,
   getColdVocLimit,
   getSeriesModuleCount,
+  requiresSystemVoltage,
 } from '../stringVoltageWindow';
 import { createCheck, listMissingFields } from './createCheck';
 import { createModuleCountFix, findLengthFix } from './stringFixes';
@@ -14,7 +15,7 @@ function findSafeLengthFix({ maxSafeModuleCount }) {
 
 /** Checks cold Voc and both ends of the MPPT window for one input. */
 export function checkVoltages(context) {
-  const { inverter, input } = context;
+  const { system, inverter, input } = context;
   const inverterSpecs = inverter.equipment.specs;
   const voltageWindow = calculateVoltageWindow(context);
   const vocLimit = getColdVocLimit(context);
@@ -26,13 +27,16 @@ export function checkVoltages(context) {
   ];
   const vocFields = ['vocV', 'vocCoefficientPercentPerC'];
   const vmpFields = [...vocFields, 'vmpV'];
+  const ratingFields = requiresSystemVoltage(voltageWindow?.coldVocV, system.standard)
+    ? ['maxSystemVoltageV']
+    : [];
   const findWindowFix = memoizeLast(() => (hasStrings ? findLengthFix(context) : null));
 
   return [
     createCheck('coldVoc', context, {
       value: voltageWindow?.coldVocV,
       max: vocLimit?.limitV,
-      missing: listMissing(vocFields, 'maxDcVoltageV'),
+      missing: listMissing([...vocFields, ...ratingFields], 'maxDcVoltageV'),
       values: { moduleCount, limitSource: vocLimit?.source ?? null },
       findFix: () => (hasStrings ? (findWindowFix() ?? findSafeLengthFix(voltageWindow)) : null),
     }),

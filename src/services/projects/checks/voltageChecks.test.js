@@ -17,6 +17,21 @@ describe('coldVoc check', () => {
     expect(check.value).toBeCloseTo(7 * 38.7 * 1.1125);
   });
 
+  it.each([
+    [23, 'ok'],
+    [24, null],
+  ])(
+    'without maxSystemVoltageV, gives %d modules on a 1100 V inverter status %s',
+    (moduleCount, expectedStatus) => {
+      const system = buildSystemWithInverter({
+        equipment: buildInverterEquipment({ maxDcVoltageV: 1100 }),
+        inputs: [buildInput({ moduleCount, module: buildModule({ maxSystemVoltageV: null }) })],
+      });
+
+      expect(findCheck(system, 'coldVoc').status).toBe(expectedStatus);
+    },
+  );
+
   it('offers to split an overlong string over the free input', () => {
     const system = buildSystemWithInverter({ inputs: [buildInput({ moduleCount: 14 })] });
 

@@ -8,7 +8,12 @@ import {
   getCircuitCountField,
   getRooftopField,
 } from '../../calculators/circuits/installationFields';
-import { checkDcCable, checkDcCableSize, getDefaultDcCircuitCount } from '../checks/dcCableChecks';
+import {
+  checkDcCable,
+  checkDcCableSize,
+  getDcCircuit,
+  getDefaultDcCircuitCount,
+} from '../checks/dcCableChecks';
 import { updateInverter } from '../systemEdits';
 import { describeSizeCaption } from '../text/describeCaptions';
 
@@ -16,6 +21,7 @@ function getFields(inputs, context, i18n) {
   const { t } = i18n;
   const { system } = context;
   const inverter = { ...context.inverter, dcCable: inputs };
+  const circuit = getDcCircuit({ ...context, inverter });
   const sharedField = {
     id: 'isShared',
     type: 'switch',
@@ -30,8 +36,7 @@ function getFields(inputs, context, i18n) {
         getStringCableSizes(system.standard),
         i18n,
       ),
-      getCaption: (sizeMm2) =>
-        describeSizeCaption(checkDcCableSize({ ...context, inverter }, sizeMm2), i18n),
+      getCaption: (sizeMm2) => describeSizeCaption(checkDcCableSize(circuit, sizeMm2), i18n),
     },
     ...(inverter.inputs.some((input) => input.stringCount > 1) ? [sharedField] : []),
     {

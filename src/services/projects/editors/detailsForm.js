@@ -1,6 +1,6 @@
 import { getLocationField } from '../../calculators/roof/locationField';
-import { applySiteMinTemp } from '../projectEdits';
 import { MAX_TEXT_LENGTHS } from '../projectSchema';
+import { changeLocation } from '../siteRules';
 
 function getFields(inputs, i18n) {
   const { t } = i18n;
@@ -45,7 +45,7 @@ export function getDetailsFields({ name, client, address, notes, location }) {
   };
 }
 
-/** Returns the changes to a stored project. A new location may lower its minimum temperature. */
+/** Returns the changes to a stored project. A new location also changes its system. */
 export function getDetailsChanges({ system, location: storedLocation }, inputs) {
   const { location } = inputs;
   const isSameLocation =
@@ -53,6 +53,7 @@ export function getDetailsChanges({ system, location: storedLocation }, inputs) 
     location?.longitude === storedLocation?.longitude;
   return {
     ...getDetailsFields(inputs),
-    system: system === null || isSameLocation ? system : applySiteMinTemp(system, location),
+    system:
+      system === null || isSameLocation ? system : changeLocation(system, storedLocation, location),
   };
 }

@@ -1,11 +1,12 @@
 import { STRING_FUSE_RULES } from '../../calculations/stringFuse';
 import { getModuleCountField, getStringCountField } from '../../calculators/strings/countFields';
 import { SPEC_FORM } from '../../equipment/specForm';
-import { checkInput } from '../checkSystem';
+import { checkInput, checkInverterCircuits } from '../checkSystem';
 import { updateInverter } from '../systemEdits';
 import { getModuleCount } from '../systemModel';
 import { MAX_ARRAY_MODULE_COUNT, MAX_STRING_COUNT } from '../systemSchema';
 import { getInputName } from '../text/describeParts';
+import { addOtherViolations } from './addOtherViolations';
 import {
   getEquipmentInputs,
   getEquipmentPicker,
@@ -71,6 +72,14 @@ function applyInputs(system, { inverterId, inputId }, inputs) {
   }));
 }
 
+/** Splitting a branch would remove the input being edited, so that fix is not offered here. */
+function listChecks(context) {
+  const circuitChecks = checkInverterCircuits({ ...context, input: null }).map((check) =>
+    check.code === 'branchSize' ? { ...check, fix: null } : check,
+  );
+  return addOtherViolations(checkInput(context), circuitChecks);
+}
+
 export const inputEditor = {
   headlineCodes: ['coldVoc', 'stringPower'],
   getTitle: ({ inverter, input }, i18n) => getInputName(inverter, input, i18n),
@@ -107,5 +116,5 @@ export const inputEditor = {
     ...validateRoofFaces(inputs, getModuleCount([inputs]), i18n),
   }),
   applyInputs,
-  listChecks: checkInput,
+  listChecks,
 };

@@ -26,7 +26,7 @@ function getFields(inputs, { system }, i18n) {
   ];
   return [
     getInverterPicker(inputs, i18n),
-    getTopologyField(i18n),
+    getTopologyField(inputs, i18n),
     ...(hasOptimizers ? [getOptimizerPicker(inputs, i18n)] : []),
     ...getTopologyDetailFields(inputs, system, i18n),
     ...SPEC_FORM.getFields({ kind: 'inverter' }, i18n).filter(({ id }) => id !== 'inverterType'),

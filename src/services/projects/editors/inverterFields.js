@@ -1,5 +1,6 @@
 /** The inputs and fields of an inverter's equipment and topology, without strings and cables. */
 import { SPEC_LIMITS } from '../../equipment/specRules';
+import { isSolarEdge } from '../../optimizers/isSolarEdge';
 import { createEquipment } from '../createSystem';
 import { getRegulatedStringLimits } from '../layout/stringLimits';
 import { hasRegulatedStrings } from '../systemModel';
@@ -25,10 +26,6 @@ const SETUP_KEYS = [
   ...Object.keys(UNSET_MANUAL_VALUES),
 ];
 
-const TOPOLOGIES_BY_MANUFACTURER = new Map([
-  ['SolarEdge', 'optimizer'],
-  ['Enphase', 'micro'],
-]);
 const COUNT_LIMITS = { min: 1, max: 100, isInteger: true };
 
 export function getInverterInputs(inverter) {
@@ -49,24 +46,32 @@ export function readInverterFields(inputs) {
   };
 }
 
-function getInverterEntryChanges({ manufacturer, specs }, inputs) {
-  const currentTopology =
-    inputs.topology === 'micro' && specs.inverterType !== null ? 'string' : inputs.topology;
-  const topology =
-    specs.inverterType === 'micro'
-      ? 'micro'
-      : (TOPOLOGIES_BY_MANUFACTURER.get(manufacturer) ?? currentTopology);
-  return {
-    ...UNSET_MANUAL_VALUES,
-    topology,
-    ...(topology === 'micro' ? { modulesPerUnit: 1 } : {}),
-  };
+/** modulesPerUnit belongs to the optimizer or the microinverter, so it ends with the topology. */
+function getTopologyChanges(topology, { optimizer }) {
+  const modulesPerUnit = topology === 'optimizer' ? (optimizer?.specs.modulesPerOptimizer ?? 1) : 1;
+  return { topology, modulesPerUnit };
+}
+
+function getEntryTopology(entry, currentTopology) {
+  const { inverterType } = entry.specs;
+  if (inverterType === 'micro' || entry.manufacturer === 'Enphase') {
+    return 'micro';
+  }
+  if (isSolarEdge(entry)) {
+    return 'optimizer';
+  }
+  return currentTopology === 'micro' && inverterType !== null ? 'string' : currentTopology;
 }
 
 export function getInverterPicker(inputs, i18n) {
-  return getEquipmentPicker('inverter', inputs, i18n, (entry) =>
-    getInverterEntryChanges(entry, inputs),
-  );
+  return getEquipmentPicker('inverter', inputs, i18n, (entry) => {
+    const topology = getEntryTopology(entry, inputs.topology);
+    const keepsOptimizers = topology === 'optimizer' && inputs.topology === 'optimizer';
+    return {
+      ...UNSET_MANUAL_VALUES,
+      ...(keepsOptimizers ? {} : getTopologyChanges(topology, inputs)),
+    };
+  });
 }
 
 export function getOptimizerPicker(inputs, i18n) {
@@ -76,7 +81,7 @@ export function getOptimizerPicker(inputs, i18n) {
   }));
 }
 
-export function getTopologyField({ t }) {
+export function getTopologyField(inputs, { t }) {
   return {
     id: 'topology',
     type: 'choice',
@@ -87,6 +92,8 @@ export function getTopologyField({ t }) {
       { value: 'optimizer', label: t('projects.topologies.optimizer') },
       { value: 'micro', label: t('projects.topologies.micro') },
     ],
+    getChanges: (topology) =>
+      topology === inputs.topology ? {} : getTopologyChanges(topology, inputs),
   };
 }
 

@@ -22,6 +22,7 @@ import {
   getTopologyField,
   readInverterFields,
 } from './inverterFields';
+import { getEquipmentFields } from './layoutEquipmentFields';
 import { getRoofFaceFields, validateRoofFaces } from './roofFaceFields';
 import {
   applySupplyInputs,
@@ -41,11 +42,6 @@ const SUMMARIZED_FIELD_IDS = [
   'acRiseLimitPercent',
   'breakerRule',
 ];
-const REQUIRED_MESSAGE_KEYS = {
-  module: 'projects.layout.moduleRequired',
-  inverter: 'projects.layout.inverterRequired',
-  optimizer: 'projects.layout.optimizerRequired',
-};
 
 function mergeRoofFaces(inputs) {
   const facesByOrientation = new Map();
@@ -94,32 +90,6 @@ export function readLayoutRequest(inputs) {
   };
 }
 
-function getAskedSpecField(key, i18n) {
-  const field = createSpecField(key, i18n);
-  return key === 'mpptCount'
-    ? { ...field, tooltip: i18n.t('projects.checks.inputCount.rule') }
-    : field;
-}
-
-/** Returns a required picker, followed by a field for each value that its entry lacks. */
-function getEquipmentFields(picker, inputs, i18n) {
-  const kind = picker.id;
-  const isTyped = inputs.typedKinds.includes(kind);
-  const isAsked = (key) => (inputs[kind] === null ? isTyped : inputs[kind].specs[key] === null);
-  return [
-    { ...picker, isOptional: isTyped, requiredMessage: i18n.t(REQUIRED_MESSAGE_KEYS[kind]) },
-    ...CHECKED_SPEC_KEYS[kind].filter(isAsked).map((key) => getAskedSpecField(key, i18n)),
-  ];
-}
-
-/** The module's fuse rating matters only if the inverter can take strings in parallel. */
-function getFuseRatingFields({ module, iscA, maxIscPerMpptA }, i18n) {
-  const allowsParallelStrings = iscA !== null && maxIscPerMpptA >= 2 * iscA;
-  return allowsParallelStrings && !module?.specs.maxSeriesFuseA
-    ? [createSpecField('maxSeriesFuseA', i18n)]
-    : [];
-}
-
 function getCableLengthFields(inputs, i18n) {
   const createLengthField = (id, labelKey, tooltipKey) => ({
     ...getLengthField(inputs, i18n),
@@ -148,15 +118,13 @@ function getFields(inputs, { system: baseSystem, location }, i18n) {
   const system = applySupplyInputs(baseSystem, inputs);
   const advancedFields = [
     createSpecField('maxPvPowerW', i18n),
-    createSpecField('maxAcCurrentA', i18n),
     ...getAcConditionFields({ ...inputs, system: getAcSystem(inputs.phaseCount) }, i18n),
     ...getRuleFields(inputs, location, i18n),
   ];
   return [
     ...getEquipmentFields(getEquipmentPicker('module', inputs, i18n), inputs, i18n),
-    ...getFuseRatingFields(inputs, i18n),
     ...getEquipmentFields(getInverterPicker(inputs, i18n), inputs, i18n),
-    getTopologyField(i18n),
+    getTopologyField(inputs, i18n),
     ...(inputs.topology === 'optimizer'
       ? getEquipmentFields(getOptimizerPicker(inputs, i18n), inputs, i18n)
       : []),

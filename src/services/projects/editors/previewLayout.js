@@ -76,15 +76,14 @@ export function previewLayout({ system: storedSystem, inverterId }, inputs, i18n
     (check) => check.stage === 'supply' || !otherIds.includes(check.inverterId),
   );
   // A fix changes a stored system, so it is offered once the layout is in the project.
-  const findings = describeFindings(
-    checks.map((check) => ({ ...check, fix: null })),
-    system,
-    i18n,
-  );
+  const checksWithoutFixes = checks.map((check) => ({ ...check, fix: null }));
   return {
     system,
     view: describeLayout(inverters, checks, i18n),
-    findings: findings.slice(0, MAX_FINDING_COUNT),
+    findings: describeFindings(
+      { checks: checksWithoutFixes, system, maxCount: MAX_FINDING_COUNT },
+      i18n,
+    ),
     formFix: null,
   };
 }

@@ -1,11 +1,7 @@
 import { findSupply, SUPPLIES } from '../../calculations/supplies';
 import { getLimitField, getStandardField } from '../../calculators/circuits/cableFields';
 import { getBreakerRuleField } from '../../calculators/circuits/installationFields';
-import {
-  getDefaultsForInputs,
-  getSupplyLabel,
-  listSupplies,
-} from '../../calculators/circuits/supplyFields';
+import { getSupplyLabel, listSupplies } from '../../calculators/circuits/supplyFields';
 import {
   findSiteMinTempC,
   formatTemperature,
@@ -15,6 +11,7 @@ import {
 import { getCountryOptions } from '../../settings/settingsForm';
 import { checkSupply } from '../checks/supplyChecks';
 import { checkSystem } from '../checkSystem';
+import { changeRules } from '../siteRules';
 import { NEC_MAX_VOLTAGES_V } from '../stringVoltageWindow';
 import { getAcSystem } from '../systemModel';
 import { describePhaseCount, getMainFuseName, joinParts } from '../text/describeParts';
@@ -49,7 +46,8 @@ export function getSupplyInputs(system) {
   return { ...pickKeys(system, RULE_KEYS), supplyId, mainFuseA, busbarA };
 }
 
-export function applySupplyInputs(system, inputs) {
+/** Returns the fields of a system that the inputs describe: its rules and its supply. */
+function readSupplyInputs(inputs) {
   const { supplyId, mainFuseA, busbarA } = inputs;
   const nominalSupply = SUPPLIES.find(({ id }) => id === supplyId);
   const supply = {
@@ -58,7 +56,11 @@ export function applySupplyInputs(system, inputs) {
     mainFuseA,
     busbarA,
   };
-  return { ...system, ...pickKeys(inputs, RULE_KEYS), supply };
+  return { ...pickKeys(inputs, RULE_KEYS), supply };
+}
+
+export function applySupplyInputs(system, inputs) {
+  return { ...system, ...readSupplyInputs(inputs) };
 }
 
 function getNecFields(i18n) {
@@ -113,42 +115,36 @@ export function getConnectionFields(inputs, i18n) {
 }
 
 /** Offers the design minimum of the project's town whenever another temperature is set. */
-function getSiteTempFields({ standard, minTempC }, location, i18n) {
+function getTemperatureFields({ standard, minTempC }, location, i18n) {
+  const minTempField = getMinTempField({ standard, location, minTempC }, i18n);
+  const maxTempField = getMaxTempField({ standard }, i18n);
   const siteMinTempC = findSiteMinTempC(location);
   if (siteMinTempC === null || siteMinTempC === minTempC) {
-    return [];
+    return [minTempField, maxTempField];
   }
-  const label = i18n.t('strings.site.useDesignMinimum', {
-    temperature: formatTemperature(siteMinTempC, standard, i18n),
-  });
+  const temperature = formatTemperature(siteMinTempC, standard, i18n);
+  const siteHint = siteMinTempC < minTempC ? i18n.t('strings.voltage.findings.siteColder') : null;
   return [
+    { ...minTempField, hint: minTempField.hint ?? siteHint },
+    maxTempField,
     {
       id: 'useSiteMinTemp',
       type: 'button',
       icon: 'snowflake-thermometer',
-      label,
+      label: i18n.t('strings.site.useDesignMinimum', { temperature }),
       changes: { minTempC: siteMinTempC },
     },
   ];
-}
-
-function getCountryChanges(countryCode, { standard }) {
-  const { limits } = getDefaultsForInputs({ standard, countryCode });
-  return {
-    countryCode,
-    dcDropLimitPercent: limits.dcDropPercent,
-    acRiseLimitPercent: limits.risePercent,
-  };
 }
 
 /** Returns the fields for the temperatures, limits and rules that the whole system is held to. */
 export function getRuleFields(inputs, location, i18n) {
   const { t } = i18n;
   const { standard } = inputs;
+  const getRuleChanges = (ruleChanges) =>
+    getSupplyInputs(changeRules(readSupplyInputs(inputs), ruleChanges, location));
   return [
-    getMinTempField({ standard, location }, i18n),
-    getMaxTempField({ standard }, i18n),
-    ...getSiteTempFields(inputs, location, i18n),
+    ...getTemperatureFields(inputs, location, i18n),
     { ...getLimitField(i18n), id: 'dcDropLimitPercent', label: t('projects.fields.dcDropLimit') },
     { ...getLimitField(i18n), id: 'acRiseLimitPercent', label: t('projects.fields.acRiseLimit') },
     // The NEC requires 125%, so it leaves no choice of rule.
@@ -156,17 +152,14 @@ export function getRuleFields(inputs, location, i18n) {
     {
       ...getStandardField(i18n),
       isAdvanced: false,
-      getChanges: (value) => ({
-        standard: value,
-        breakerRule: getDefaultsForInputs({ standard: value }).breakerRule,
-      }),
+      getChanges: (value) => getRuleChanges({ standard: value }),
     },
     {
       id: 'countryCode',
       type: 'select',
       label: t('common.settings.country'),
       options: getCountryOptions(t),
-      getChanges: (countryCode) => getCountryChanges(countryCode, inputs),
+      getChanges: (countryCode) => getRuleChanges({ countryCode }),
     },
   ];
 }

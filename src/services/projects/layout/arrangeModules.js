@@ -4,7 +4,7 @@
  */
 import { getMinBreakerRating } from '../../calculations/breakers';
 import { roundDown } from '../../calculations/tolerance';
-import { listMissingFields } from '../checks/createCheck';
+import { checkInput } from '../checkSystem';
 import { createInput } from '../createSystem';
 import { getAcOutput, getRoofFaces, getUnitCount } from '../systemModel';
 import { MAX_INPUT_COUNT } from '../systemSchema';
@@ -15,6 +15,9 @@ import { getLengthLimits, getMaxStringCount } from './stringLimits';
 
 /** Parallel strings that raise a warning are used only if the modules fit in no other way. */
 const REJECTED_STATUSES_BY_ATTEMPT = [['warning', 'fail'], ['fail']];
+
+/** The module ratings that only parallel strings and only high string voltages need. */
+const SPLIT_DEPENDENT_FIELDS = ['maxSeriesFuseA', 'maxSystemVoltageV'];
 
 function createFaceInputs(input) {
   return getRoofFaces(input).map((face) => createInput({ module: input.module, ...face }));
@@ -52,14 +55,17 @@ export function arrangeStrings(context) {
   if (splits === null) {
     return { problem: { code: getSplitProblemCode(groups, limits), values: limits } };
   }
-  const missing = listMissingFields('module', input.module.specs, ['maxSeriesFuseA']);
-  if (missing.length > 0 && splits.flat().some(({ stringCount }) => stringCount > 1)) {
-    return { problem: { code: 'missingValues', values: { missing } } };
-  }
   const inputs = groups.flatMap((group, index) =>
     createSplitInputs({ ...context, input: group }, splits[index]),
   );
-  return { inverters: [{ ...inverter, inputs }] };
+  const arranged = { ...inverter, inputs };
+  const missingField = inputs
+    .flatMap((splitInput) => checkInput({ ...context, inverter: arranged, input: splitInput }))
+    .flatMap((check) => check.missing)
+    .find(({ field }) => SPLIT_DEPENDENT_FIELDS.includes(field));
+  return missingField
+    ? { problem: { code: 'missingValues', values: { missing: [missingField] } } }
+    : { inverters: [arranged] };
 }
 
 /** Divides microinverters over the fewest branches that the branch and breaker limits permit. */

@@ -3,12 +3,17 @@
  * per inverter input, because the parallel strings of an input have equal length.
  */
 
-/** Returns the permitted string lengths, nearest to targetLength first and the longer on a tie. */
-function listLengths({ minModuleCount, maxModuleCount }, targetLength) {
-  const lengthCount = maxModuleCount - minModuleCount + 1;
-  return Array.from({ length: lengthCount }, (_, index) => minModuleCount + index).sort(
-    (first, second) =>
-      Math.abs(first - targetLength) - Math.abs(second - targetLength) || second - first,
+/**
+ * Returns the lengths that leave the other strings a permitted length too, nearest to the average
+ * first and the longer on a tie.
+ */
+function listLengths({ moduleCount, stringCount }, { minModuleCount, maxModuleCount }) {
+  const otherStringCount = stringCount - 1;
+  const minLength = Math.max(minModuleCount, moduleCount - otherStringCount * maxModuleCount);
+  const maxLength = Math.min(maxModuleCount, moduleCount - otherStringCount * minModuleCount);
+  const getDeviation = (length) => Math.abs(length - moduleCount / stringCount);
+  return Array.from({ length: maxLength - minLength + 1 }, (_, index) => minLength + index).sort(
+    (first, second) => getDeviation(first) - getDeviation(second) || second - first,
   );
 }
 
@@ -26,7 +31,7 @@ function searchSplit({ moduleCount, stringCount, inputCount }, limits, failedKey
   if (stringCount === 0) {
     return [];
   }
-  const lengths = listLengths(limits, moduleCount / stringCount);
+  const lengths = listLengths({ moduleCount, stringCount }, limits);
   // The fullest input has at least the average number of strings, so the search starts there.
   const minParallelCount = Math.ceil(stringCount / inputCount);
   const maxParallelCount = Math.min(limits.maxStringCount, stringCount);

@@ -3,7 +3,7 @@ import { getMaxArrayPowerW } from '../../calculations/inverterFit';
 import { roundDown } from '../../calculations/tolerance';
 import { getAcCircuit, listMissingOutputFields } from '../checks/acCircuitChecks';
 import { listMissingFields } from '../checks/createCheck';
-import { checkDcCable, findDcCableSize } from '../checks/dcCableChecks';
+import { checkDcCable, findDcCableSize, getDcCircuit } from '../checks/dcCableChecks';
 import { checkInverter } from '../checks/inverterChecks';
 import { checkInput } from '../checkSystem';
 import { createInput, createInverter, getUsualDcCableSize } from '../createSystem';
@@ -75,7 +75,7 @@ function sizeCables(system, inverter) {
   const dcSizeMm2 =
     inverter.topology === 'micro'
       ? usualSizeMm2
-      : findDcCableSize(context, (sizeMm2) => sizeMm2 >= usualSizeMm2);
+      : findDcCableSize(getDcCircuit(context), (sizeMm2) => sizeMm2 >= usualSizeMm2);
   const { crossSectionMm2, breakerA } = sizeCircuit(getAcCircuit(context));
   return {
     ...inverter,

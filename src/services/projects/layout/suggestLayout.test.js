@@ -35,6 +35,16 @@ function buildInverterWithSpecs(specs) {
 }
 
 describe('suggestLayout', () => {
+  it('asks for maxSystemVoltageV before it suggests a string above 1000 V', () => {
+    const { problem } = suggestLayout(buildSystem(), {
+      module: buildModule({ maxSystemVoltageV: null }),
+      roofFaces: buildRoofFaces([24]),
+      inverter: buildInverterWithSpecs({ acPowerW: 10000, maxDcVoltageV: 1100, mpptMaxV: 980 }),
+    });
+
+    expect(problem.values.missing).toEqual([{ target: 'module', field: 'maxSystemVoltageV' }]);
+  });
+
   it('sizes strings, cables and breaker for 14 modules east and west on 5 kW', () => {
     expect(suggestForFaces([7, 7]).inverters).toMatchObject([
       {

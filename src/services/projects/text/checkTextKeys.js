@@ -100,7 +100,7 @@ export const CHECK_TEXT_KEYS = {
     title: 'projects.checks.branchSize.title',
     problem: 'projects.checks.branchSize.problem',
     rule: 'projects.checks.branchSize.rule',
-    advice: 'projects.advice.largerInverter',
+    advice: 'projects.advice.moreBranches',
   },
   optimizerInverter: {
     title: 'projects.checks.optimizerInverter.title',
@@ -108,11 +108,23 @@ export const CHECK_TEXT_KEYS = {
     rule: 'projects.checks.optimizerInverter.rule',
     advice: 'projects.advice.otherOptimizer',
   },
+  optimizersRequired: {
+    title: 'projects.checks.optimizerInverter.title',
+    problem: 'projects.checks.optimizersRequired.problem',
+    rule: 'projects.checks.optimizersRequired.rule',
+    advice: 'projects.advice.otherOptimizer',
+  },
   supplyPhases: {
     title: 'projects.checks.supplyPhases.title',
     problem: 'projects.checks.supplyPhases.problem',
     rule: 'projects.checks.supplyPhases.rule',
     advice: 'projects.advice.otherSupply',
+  },
+  supplyVoltage: {
+    title: 'projects.checks.supplyVoltage.title',
+    problem: 'projects.checks.supplyVoltage.problem',
+    rule: 'projects.checks.supplyVoltage.rule',
+    advice: 'projects.advice.otherVoltage',
   },
   acRise: {
     title: 'projects.checks.acRise.title',

@@ -56,7 +56,9 @@ describe('describeFindings', () => {
   it('joins the checks that one fix resolves, and gives the effect of that fix', () => {
     const system = buildSystemWithInverter({ acCable: { crossSectionMm2: 2.5 } });
 
-    expect(describeFindings(checkSystem(system).checks, system, english)).toMatchObject([
+    const { checks } = checkSystem(system);
+
+    expect(describeFindings({ checks, system, maxCount: 3 }, english)).toMatchObject([
       {
         title: 'Voltage rise is above 1%.',
         message: '10\u00a0mm² brings it to 0.74%. The breaker is too large to protect this cable.',
@@ -88,7 +90,7 @@ describe('the texts of arbitrary systems', () => {
         const texts = [
           checks.map((check) => describeCheck(check, system, i18n)),
           describeChain(system, checks, i18n),
-          describeFindings(checks, system, i18n),
+          describeFindings({ checks, system, maxCount: checks.length }, i18n),
         ];
 
         expect(JSON.stringify(texts)).not.toMatch(/projects\.|NaN|undefined|∞/);

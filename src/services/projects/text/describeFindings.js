@@ -40,9 +40,10 @@ function describeFixEffect(check, system, i18n) {
   });
 }
 
-/** Returns one finding, as FindingBanner takes it, per change that checks call for. */
-export function describeFindings(checks, system, i18n) {
-  return groupByFix(checks).map(([check, ...relatedChecks]) => {
+/** Returns one finding, as FindingBanner takes it, for each of the first maxCount changes. */
+export function describeFindings({ checks, system, maxCount }, i18n) {
+  const groups = groupByFix(checks).slice(0, maxCount);
+  return groups.map(([check, ...relatedChecks]) => {
     const { subject, message, fixLabel } = describeCheck(check, system, i18n);
     const sentences = [
       check.fix === null
