@@ -1,7 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { createBridge } from '../../src/services/documents/pdf/createBridge';
 import { createQueryHighlighter } from '../../src/services/documents/search/createQueryHighlighter';
-import { clampZoom } from '../../src/services/documents/zoom';
 import { parseSamplePdf } from '../sampleData/createSamplePdf';
 
 function createPdfJsError(name) {
@@ -44,7 +43,7 @@ export function createPdfPage({ postMessage }) {
     showDocument: showPage,
     showPage,
     setBackgroundColor() {},
-    setZoom: ({ zoom }) => bridge.sendNotification('reportView', { zoom: clampZoom(zoom) }),
+    setZoom: ({ zoom }) => bridge.sendNotification('reportView', { zoom }),
     highlightQuery({ query }) {
       const getHighlights = createQueryHighlighter(query);
       matchPageNumbers = pageTexts.flatMap((text, index) => getHighlights(text).fill(index + 1));

@@ -71,6 +71,12 @@ describe('the PDF viewer', () => {
     expect(screen.getByText('Enter a page from 1 to 28')).toBeOnTheScreen();
   });
 
+  it('can zoom out beyond the page width, for a fold-out page', async () => {
+    await openManual();
+
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
+  });
+
   it('loads the page again on Retry', async () => {
     const { faults } = await openManual({ enabledFaults: ['webViewFails'] });
     faults.disable('webViewFails');

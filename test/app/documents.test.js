@@ -191,6 +191,14 @@ describe('searching the library', () => {
     expect(screen.getByText('No title or page contains these words.')).toBeOnTheScreen();
   });
 
+  it('says when a query is too short to search the pages', async () => {
+    await openWithManual();
+
+    await enterText(SEARCH_LABEL, 'cl');
+
+    expect(screen.getByText(/^Type at least three characters/)).toBeOnTheScreen();
+  });
+
   it('says when the text of a document cannot be read', async () => {
     const { faults } = await openWithManual();
     faults.enable('fileReadFails');
