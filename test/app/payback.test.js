@@ -40,6 +40,16 @@ describe('Payback', () => {
     expect(screen.getByText(/with example prices$/)).toBeOnTheScreen();
   });
 
+  it('counts an empty surplus price as unpaid, not as an example', async () => {
+    await openPayback();
+    await enterPrices();
+    await selectOption('Net metering');
+
+    await enterText('Surplus price', '');
+
+    expect(screen.getByText('Saves €1,400 a year')).toBeOnTheScreen();
+  });
+
   it('uses the currency of the country in Settings', async () => {
     await openPayback({ settings: { countryCode: 'BR' } });
 

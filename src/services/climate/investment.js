@@ -11,7 +11,7 @@ import {
 
 const SWEEP_SIZE_COUNT = 10;
 const CASH_FLOW_YEAR_COUNT = 25;
-const SWEEP_STEPS_KWH = [0.1, 0.2, 0.5, 1, 2, 3, 5, 10, 20, 50, 100];
+const SWEEP_STEPS_KWH = [0.1, 0.2, 0.5, 1, 2, 3, 4, 5, 10, 20, 50, 100];
 // Capacity beyond this share of a day's consumption is seldom used.
 const SWEEP_DAY_SHARE = 0.75;
 

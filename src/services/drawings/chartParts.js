@@ -13,7 +13,7 @@ const AXIS_TICK_COUNT = 3;
 
 /** A report must fit on one page, so its plots are lower. */
 export function getPlotHeight({ isPrinted }) {
-  return isPrinted ? 84 : 124;
+  return isPrinted ? 72 : 124;
 }
 
 function drawLegendSymbol({ color, isLine }, x, centerY) {

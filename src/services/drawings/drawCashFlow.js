@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { createColumnsPath } from './createColumnsPath';
 import { createCenteredText, createText } from './shapes';
 
-const TITLE_HEIGHT = 18;
+const TITLE_HEIGHT = 21;
 const PLOT_BOTTOM = 72;
 const COLUMN_SHARE = 0.72;
 const MIN_COLUMN_HEIGHT = 2;

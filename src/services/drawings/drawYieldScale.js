@@ -19,7 +19,6 @@ export function drawYieldScale(
   const scaleHeight = scaleLinear([0, lastIndex], [MIN_COLUMN_HEIGHT, MAX_COLUMN_HEIGHT]);
   const valueIndex = Math.round(scaleLinear([min, max], [0, lastIndex]).clamp(true)(value));
   const columns = Array.from({ length: COLUMN_COUNT }, (_, index) => ({
-    type: 'rect',
     x: index * step,
     y: BASELINE_Y - scaleHeight(index),
     width: step * COLUMN_SHARE,

@@ -5,7 +5,14 @@ import { assessInvestment } from '../../climate/investment';
 import { simulateManualGeneration } from '../../climate/manualGeneration';
 import { simulateGeneration } from '../../climate/roofYield';
 import { findClimateSite, isRoofMode } from '../roof/yieldMode';
-import { EXAMPLE_PRICES, getExamplePrices, hasBatteryPrice } from './examplePrices';
+import {
+  EXAMPLE_PRICES,
+  getExamplePrices,
+  hasBatteryPrice,
+  listExamplePriceIds,
+} from './examplePrices';
+
+const FULL_CREDIT_FINDING = { code: 'fullCredit', severity: 'info', values: {}, fix: null };
 
 /** Returns { site, generation, findings } of the panels in either yield mode. */
 function simulateSystem(inputs) {
@@ -31,12 +38,6 @@ function simulateSystem(inputs) {
 function resolvePrices(inputs) {
   const { batteryKwh, batteryPrice, systemPrice, importPrice, exportPrice } = inputs;
   const examples = getExamplePrices(inputs);
-  const usedPrices = [
-    systemPrice,
-    importPrice,
-    exportPrice,
-    ...(batteryKwh > 0 ? [batteryPrice] : []),
-  ];
   return {
     systemPrice: systemPrice ?? examples.systemPrice,
     batteryPricePerKwh: hasBatteryPrice(inputs)
@@ -47,7 +48,6 @@ function resolvePrices(inputs) {
       exportPrice: exportPrice ?? examples.exportPrice,
       hasNetMetering: inputs.hasNetMetering,
     },
-    hasExamplePrices: usedPrices.includes(null),
   };
 }
 
@@ -67,12 +67,15 @@ export function calculatePaybackResult(inputs) {
   return {
     ...investment,
     tariff: prices.tariff,
-    batteryPricePerKwh: prices.batteryPricePerKwh,
-    hasExamplePrices: prices.hasExamplePrices,
+    hasExamplePrices: listExamplePriceIds(inputs).length > 0,
     monthlyKwh: generation.monthlyKwh ?? null,
     monthlyConsumptionKwh: household.monthlyConsumptionKwh,
     // The battery's life is the only limit that the result is checked against.
     status: investment.battery === null ? null : getStatusFromFindings(batteryFindings),
-    findings: [...batteryFindings, ...findings],
+    findings: [
+      ...batteryFindings,
+      ...findings,
+      ...(inputs.hasNetMetering ? [FULL_CREDIT_FINDING] : []),
+    ],
   };
 }

@@ -26,6 +26,8 @@ export function describePaybackFinding(finding, inputs, { battery }, i18n) {
       };
     case 'referenceSeasons':
       return { message: t('climate.payback.referenceSeasons', { site: finding.values.siteName }) };
+    case 'fullCredit':
+      return { message: t('climate.payback.fullCredit') };
     default:
       return describeInverterLoss(finding, i18n);
   }

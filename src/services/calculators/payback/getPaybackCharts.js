@@ -63,7 +63,7 @@ function describeBatteryCost(inputs, batteryPricePerKwh, { t, formatCurrency, fo
   });
 }
 
-function getBatterySweepChart(inputs, { batterySweep: sweep, batteryPricePerKwh }, i18n) {
+function getBatterySweepChart(inputs, sweep, i18n) {
   const { currencyCode } = inputs;
   const { t, formatCurrency, formatNumber, formatQuantity } = i18n;
   const formatAmount = (amount) => formatCurrency(amount, currencyCode);
@@ -71,7 +71,7 @@ function getBatterySweepChart(inputs, { batterySweep: sweep, batteryPricePerKwh 
     sweep,
     labels: {
       saving: t('climate.sweep.saving', { currency: EXAMPLE_PRICES[currencyCode].symbol }),
-      cost: describeBatteryCost(inputs, batteryPricePerKwh, i18n),
+      cost: describeBatteryCost(inputs, sweep[1].price / sweep[1].usableKwh, i18n),
       selfSufficiency: t('climate.payback.selfSufficiency'),
     },
     formatNumber,
@@ -99,7 +99,7 @@ function getBatterySweepChart(inputs, { batterySweep: sweep, batteryPricePerKwh 
 export function getPaybackCharts(inputs, result, i18n) {
   const charts = [
     getEnergyFlowChart(result.energyBalance, i18n),
-    getBatterySweepChart(inputs, result, i18n),
+    getBatterySweepChart(inputs, result.batterySweep, i18n),
   ];
   // The one-page report has room for two charts.
   return result.monthlyKwh === null

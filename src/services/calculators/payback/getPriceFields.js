@@ -1,4 +1,4 @@
-import { EXAMPLE_PRICES, getExamplePrices } from './examplePrices';
+import { EXAMPLE_PRICES, getExamplePrices, listExamplePriceIds } from './examplePrices';
 import { TARIFF_FORMAT } from './formatPayback';
 
 const MAX_TOTAL_PRICE = 100000000;
@@ -11,7 +11,7 @@ export function getPriceFields(inputs, { t, formatCurrency, formatNumber, format
   const examplePrices = getExamplePrices(inputs);
 
   function createPriceField(field, formatPrice) {
-    const isExample = inputs[field.id] === null;
+    const isExample = listExamplePriceIds(inputs).includes(field.id);
     const priceText = formatPrice(inputs[field.id] ?? examplePrices[field.id]);
     return {
       ...field,

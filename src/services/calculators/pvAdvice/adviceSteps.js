@@ -1,4 +1,9 @@
-import { getYieldModeField, isRoofMode, validateClimateSite } from '../roof/yieldMode';
+import {
+  findClimateSite,
+  getYieldModeField,
+  isRoofMode,
+  validateClimateSite,
+} from '../roof/yieldMode';
 import { getConsumptionField, getPanelWpField, getSpecificYieldField } from '../systemFields';
 import {
   getBatteryPresets,
@@ -85,7 +90,9 @@ export const ADVICE_STEPS = [
     validateInputs: validateClimateSite,
     getQuestionKey: () => 'advice.steps.yield.question',
     getTipKey: (inputs) =>
-      isRoofMode(inputs) ? 'advice.steps.yield.roofTip' : 'advice.steps.yield.tip',
+      isRoofMode(inputs) && findClimateSite(inputs)
+        ? 'advice.steps.yield.roofTip'
+        : 'advice.steps.yield.tip',
   },
   {
     getFields: getBatteryFields,

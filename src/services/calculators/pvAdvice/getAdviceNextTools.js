@@ -24,7 +24,9 @@ export function getAdviceNextTools(inputs, result, i18n) {
   const batteryKwh = roundBatteryKwh(result.usableBatteryKwh);
   const batteryLink = {
     toolId: 'battery',
-    description: i18n.t('advice.result.tuneBattery'),
+    description: i18n.t('advice.result.tuneBattery', {
+      capacity: i18n.formatQuantity(batteryKwh, 'kWh'),
+    }),
     inputs: { billingPeriod, dailyKwh: annualKwh / DAYS_PER_YEAR, generationInputs },
   };
   return [

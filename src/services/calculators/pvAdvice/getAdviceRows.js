@@ -23,10 +23,6 @@ export function getAdviceRows(inputs, result, i18n) {
     result.batteryKwh === null
       ? { value: t('advice.result.noBattery') }
       : formatQuantityParts(result.batteryKwh, 'kWh', { decimals: 1 });
-  const usableBatteryRow = {
-    label: t('climate.payback.batteryKwh.label'),
-    ...formatQuantityParts(result.usableBatteryKwh, 'kWh', { decimals: 1 }),
-  };
   return [
     {
       role: 'primary',
@@ -63,6 +59,5 @@ export function getAdviceRows(inputs, result, i18n) {
       label: t('advice.result.roofArea'),
       ...formatQuantityParts(result.roofAreaM2, areaUnit, { decimals: 0, rounding: 'up' }),
     },
-    ...(inputs.hasBattery ? [usableBatteryRow] : []),
   ];
 }

@@ -46,5 +46,5 @@ export function getLocationField({ location, standard }, i18n) {
   }
   const title = formatLocationName(location);
   const subtitle = describeClimateSite({ location, standard }, i18n);
-  return { ...field, title, subtitle, valueText: `${title} · ${subtitle}` };
+  return { ...field, title, subtitle, valueText: `${location.name} · ${subtitle}` };
 }

@@ -7,9 +7,10 @@ const MOUNTING_NAME_KEYS = {
 
 /** Returns the fields under "More options". They share one summary and one row of the report. */
 export function getRoofOptionFields(inputs, totalKwp, { t, formatNumber, formatQuantity }) {
-  const defaultInverterKw = totalKwp / DEFAULT_DC_AC_RATIO;
   const valueTexts = [
-    formatQuantity(inputs.inverterKw ?? defaultInverterKw, 'kW'),
+    inputs.inverterKw === null
+      ? `kWp / ${formatNumber(DEFAULT_DC_AC_RATIO)}`
+      : formatQuantity(inputs.inverterKw, 'kW'),
     `${t('climate.fields.shading.label')}: ${formatQuantity(inputs.shadingLossPercent, '%')}`,
     t(MOUNTING_NAME_KEYS[inputs.mounting]),
   ];
@@ -23,7 +24,7 @@ export function getRoofOptionFields(inputs, totalKwp, { t, formatNumber, formatQ
       min: 0.1,
       max: 4000,
       isOptional: true,
-      placeholder: formatNumber(defaultInverterKw),
+      placeholder: formatNumber(totalKwp / DEFAULT_DC_AC_RATIO),
       valueText: valueTexts.join(' · '),
     },
     {
