@@ -80,7 +80,7 @@ describe('Suggest a layout', () => {
       buildSystemWithInverter({ equipment: buildInverterEquipment({ phaseCount: 3 }) }),
     );
 
-    await pressButton('The supply is 3-phase');
+    await pressButton('The supply is 3-phase, 230/400 V');
     await pressButton(REPLACE_LABEL);
 
     expect(readStoredProjects(services)[0].system.supply).toMatchObject({

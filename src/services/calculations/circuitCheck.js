@@ -1,7 +1,17 @@
 import { selectBreakerRating } from './breakers';
+import { calculateMinCrossSection } from './cableDrop';
 import { applyDefaultConditions } from './cableRating';
 import { evaluateCircuit, listPermittedSizes } from './circuitCriteria';
 import { getWorstStatus } from './status';
+import { isAtLeast } from './tolerance';
+
+/** Returns the installed size and the larger ones, without those whose drop exceeds the limit. */
+function listCandidateSizes(circuit) {
+  const { crossSectionMm2, lengthM, limitPercent } = circuit;
+  const minSizeMm2 = lengthM && limitPercent ? (calculateMinCrossSection(circuit) ?? Infinity) : 0;
+  const largerSizesMm2 = listPermittedSizes(circuit).filter((sizeMm2) => sizeMm2 > crossSectionMm2);
+  return [crossSectionMm2, ...largerSizesMm2].filter((sizeMm2) => isAtLeast(sizeMm2, minSizeMm2));
+}
 
 /**
  * Returns the change of crossSectionMm2, breakerA or both that meets every criterion, or null.
@@ -9,11 +19,12 @@ import { getWorstStatus } from './status';
  */
 function findFix(circuit) {
   const breakerA = selectBreakerRating(circuit);
-  const breakerChanges = circuit.breakerA && breakerA ? [{}, { breakerA }] : [{}];
-  const cableChanges = listPermittedSizes(circuit)
-    .filter((sizeMm2) => sizeMm2 > circuit.crossSectionMm2)
-    .map((crossSectionMm2) => ({ crossSectionMm2 }));
-  const fixes = [{}, ...cableChanges].flatMap((cableChange) =>
+  const hasOtherBreaker = circuit.breakerA && breakerA && breakerA !== circuit.breakerA;
+  const breakerChanges = hasOtherBreaker ? [{}, { breakerA }] : [{}];
+  const cableChanges = listCandidateSizes(circuit).map((crossSectionMm2) =>
+    crossSectionMm2 === circuit.crossSectionMm2 ? {} : { crossSectionMm2 },
+  );
+  const fixes = cableChanges.flatMap((cableChange) =>
     breakerChanges.map((breakerChange) => ({ ...cableChange, ...breakerChange })),
   );
   return fixes.find((fix) => evaluateCircuit({ ...circuit, ...fix }).isAcceptable) ?? null;

@@ -17,6 +17,14 @@ export function sumKnownValues(values) {
   return values.includes(null) ? null : sumValues(values);
 }
 
+export function isSameEquipment(first, second) {
+  return (
+    first.manufacturer === second.manufacturer &&
+    first.model === second.model &&
+    Object.keys(first.specs).every((key) => first.specs[key] === second.specs[key])
+  );
+}
+
 export function getModuleCount(inputs) {
   return sumValues(inputs.map((input) => input.moduleCount * input.stringCount));
 }

@@ -3,11 +3,11 @@ import { getLengthLimits, getMaxStringCount } from '../layout/stringLimits';
 import { getModuleCount } from '../systemModel';
 
 /** Returns the fix that keeps every module by also using the inverter's free inputs, or null. */
-function findSplitFix(context) {
+function findSplitFix(context, lengthLimits) {
   const { inverter, input } = context;
   const freeInputCount = (inverter.equipment.specs.mpptCount ?? 0) - inverter.inputs.length;
   const splits = splitModules([getModuleCount([input])], 1 + Math.max(freeInputCount, 0), {
-    ...getLengthLimits(context),
+    ...lengthLimits,
     maxStringCount: getMaxStringCount(context, ['warning', 'fail']),
   });
   return splits === null ? null : { code: 'splitStrings', values: { split: splits[0] } };
@@ -19,7 +19,8 @@ export function createModuleCountFix(moduleCount) {
 
 /** Returns the fix for a string that is too long or too short, or null if no length fits. */
 export function findLengthFix(context) {
-  const { minModuleCount, maxModuleCount } = getLengthLimits(context);
+  const lengthLimits = getLengthLimits(context);
+  const { minModuleCount, maxModuleCount } = lengthLimits;
   if (minModuleCount > maxModuleCount) {
     return null;
   }
@@ -27,7 +28,7 @@ export function findLengthFix(context) {
     Math.max(context.input.moduleCount, minModuleCount),
     maxModuleCount,
   );
-  return findSplitFix(context) ?? createModuleCountFix(nearestCount);
+  return findSplitFix(context, lengthLimits) ?? createModuleCountFix(nearestCount);
 }
 
 /**
@@ -40,5 +41,10 @@ export function findParallelFix(context, finding) {
   if (finding.fix === null) {
     return null;
   }
-  return findSplitFix(context) ?? { code: 'setStringCount', values: finding.fix };
+  return (
+    findSplitFix(context, getLengthLimits(context)) ?? {
+      code: 'setStringCount',
+      values: finding.fix,
+    }
+  );
 }

@@ -2,7 +2,6 @@
  * Equipment in a form: inputs[kind] is the chosen entry or null, and each spec is an input of its
  * own. The keys of the three kinds do not overlap, so one form can hold all of them.
  */
-import { describeUnitMismatch, findUnitMismatch } from '../../calculators/strings/coefficientField';
 import { SPEC_KEYS_BY_KIND } from '../../catalog/entry';
 import { createEquipmentField } from '../../catalog/equipmentField';
 import { SPEC_FORM } from '../../equipment/specForm';
@@ -67,17 +66,6 @@ export function getEquipmentPicker(kind, inputs, i18n, getOtherChanges) {
   };
 }
 
-/** A coefficient in V/°C, such as −0.12, is within the field's range but understates cold Voc. */
-function validateVocCoefficient({ vocCoefficientPercentPerC: coefficient, vocV }, i18n) {
-  const mismatch = findUnitMismatch(coefficient, vocV);
-  return mismatch !== null && mismatch.percentPerC < coefficient
-    ? { vocCoefficientPercentPerC: describeUnitMismatch(coefficient, vocV, i18n) }
-    : {};
-}
-
 export function validateSpecs(kind, inputs, i18n) {
-  return {
-    ...SPEC_FORM.validateInputs({ ...inputs, kind }, i18n),
-    ...(kind === 'module' ? validateVocCoefficient(inputs, i18n) : {}),
-  };
+  return SPEC_FORM.validateInputs({ ...inputs, kind }, i18n);
 }

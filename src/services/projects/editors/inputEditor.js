@@ -3,7 +3,7 @@ import { getModuleCountField, getStringCountField } from '../../calculators/stri
 import { SPEC_FORM } from '../../equipment/specForm';
 import { checkInput, checkInverterCircuits } from '../checkSystem';
 import { updateInverter } from '../systemEdits';
-import { getModuleCount } from '../systemModel';
+import { getModuleCount, isSameEquipment } from '../systemModel';
 import { MAX_ARRAY_MODULE_COUNT, MAX_STRING_COUNT } from '../systemSchema';
 import { getInputName } from '../text/describeParts';
 import { addOtherViolations } from './addOtherViolations';
@@ -91,9 +91,7 @@ export const inputEditor = {
     ...getEquipmentInputs('module', input.module),
     // Switching isModuleShared off gives the other inputs their own modules back.
     initialModulesById: Object.fromEntries(inverter.inputs.map(({ id, module }) => [id, module])),
-    isModuleShared: inverter.inputs.every(
-      ({ module }) => JSON.stringify(module) === JSON.stringify(input.module),
-    ),
+    isModuleShared: inverter.inputs.every(({ module }) => isSameEquipment(module, input.module)),
   }),
   getFields: (inputs, context, i18n) => [
     getEquipmentPicker('module', inputs, i18n),

@@ -1,4 +1,4 @@
-import { listSupplies } from '../../calculators/circuits/supplyFields';
+import { getSupplyLabel, listSupplies } from '../../calculators/circuits/supplyFields';
 import { checkSystem } from '../checkSystem';
 import { suggestLayout } from '../layout/suggestLayout';
 import { addInverters, replaceInverter } from '../systemEdits';
@@ -32,8 +32,11 @@ function findNearestModuleCount(system, inputs, { code, values }) {
 /** Returns { label, changes } for the change of the form that resolves problem, or null. */
 function findFormFix(system, inputs, problem, i18n) {
   if (problem.values.check?.code === 'supplyPhases') {
-    const supplyId = listSupplies(inputs).find((supply) => supply.system === 'ac3').id;
-    return { label: i18n.t('projects.layout.useThreePhase'), changes: { supplyId } };
+    const supply = listSupplies(inputs).find((candidate) => candidate.system === 'ac3');
+    return {
+      label: i18n.t('projects.layout.useThreePhase', { voltage: getSupplyLabel(supply, i18n) }),
+      changes: { supplyId: supply.id },
+    };
   }
   const changes = { moduleCount: findNearestModuleCount(system, inputs, problem) };
   return changes.moduleCount === null

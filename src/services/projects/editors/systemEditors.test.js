@@ -39,3 +39,25 @@ describe.each(Object.entries(SYSTEM_EDITORS))('the %s editor', (_editorId, edito
     expect(editor.applyInputs(system, path, inputs)).toEqual(system);
   });
 });
+
+describe('the inverter editor with two identical branches', () => {
+  function editFirstBranch(changes) {
+    const system = buildSystem({ inverters: [buildMicroBranch(), buildMicroBranch()] });
+    const path = getFirstInputPath(system);
+    const editor = SYSTEM_EDITORS.inverter;
+    const inputs = editor.getInputs(createEditorContext({ system, location: null }, path));
+    return editor.applyInputs(system, path, { ...inputs, ...changes }).inverters;
+  }
+
+  it('applies a typed rating to both', () => {
+    const [, secondBranch] = editFirstBranch({ maxDcVoltageV: 48 });
+
+    expect(secondBranch.equipment.specs.maxDcVoltageV).toBe(48);
+  });
+
+  it('applies another model to the edited branch only', () => {
+    const branches = editFirstBranch({ inverter: { manufacturer: 'Volta', model: 'M400' } });
+
+    expect(branches.map(({ equipment }) => equipment.model)).toEqual(['M400', 'M360']);
+  });
+});

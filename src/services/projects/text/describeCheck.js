@@ -72,6 +72,10 @@ function formatLimit(check, limit, inwardRounding, i18n) {
 
 function describeLimit(check, i18n) {
   const { t } = i18n;
+  // The unknown one of several limits can be far below check.max.
+  if (check.code === 'coldVoc' && check.status === null) {
+    return null;
+  }
   const min = check.min === null ? null : formatLimit(check, check.min, 'up', i18n);
   const max = check.max === null ? null : formatLimit(check, check.max, 'down', i18n);
   if (min !== null && max !== null) {
@@ -83,7 +87,10 @@ function describeLimit(check, i18n) {
   return check.values.isFuseRequired === false ? t('projects.limits.notRequired') : null;
 }
 
-function getProblemKey({ code, status, value, values }) {
+function getProblemKey({ code, status, value, values }, isAboveMax) {
+  if (code === 'breakerRating' && isAboveMax) {
+    return 'projects.checks.breakerRating.aboveMaxProblem';
+  }
   if (code === 'inputIsc' && status === 'warning') {
     return 'projects.checks.inputIsc.marginProblem';
   }
@@ -98,10 +105,10 @@ function getProblemKey({ code, status, value, values }) {
 
 /** Returns the sentence that says what is wrong with a violated check. */
 export function describeProblem(check, i18n) {
-  const isBelowMin = check.min !== null && (check.max === null || check.value <= check.min);
-  const limit = isBelowMin ? check.min : check.max;
-  return i18n.t(getProblemKey(check), {
-    limit: limit === null ? '' : formatLimit(check, limit, isBelowMin ? 'up' : 'down', i18n),
+  const isAboveMax = check.min === null || (check.max !== null && check.value > check.max);
+  const limit = isAboveMax ? check.max : check.min;
+  return i18n.t(getProblemKey(check, isAboveMax), {
+    limit: limit === null ? '' : formatLimit(check, limit, isAboveMax ? 'down' : 'up', i18n),
   });
 }
 
@@ -153,14 +160,15 @@ export function describeCheckGroup(check, system, i18n) {
 }
 
 /** Returns a condition or an assumption that belongs to the result of a check, or null. */
-export function describeCheckNote({ code, status, values }, { t }) {
+export function describeCheckNote({ status, values }, { t }) {
+  if (status === null) {
+    return null;
+  }
   if (values.isOppositeEndRequired) {
     return t('projects.notes.oppositeEnd');
   }
   if (values.limitSource === 'site') {
     return t('projects.tooltips.siteType');
   }
-  return code === 'breakerRating' && status !== null && values.isCurrentDerived
-    ? t('projects.notes.derivedCurrent')
-    : null;
+  return values.isCurrentDerived ? t('projects.notes.derivedCurrent') : null;
 }

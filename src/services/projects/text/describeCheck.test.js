@@ -52,6 +52,19 @@ describe('describeCheck', () => {
   });
 });
 
+describe('the message of a failed breakerRating', () => {
+  it.each([
+    [{ breakerA: 25 }, /needs a breaker of at least 27\.2.A/],
+    [{ breakerA: 40, maxBreakerA: 32 }, /allows a breaker of at most 32.A/],
+  ])('names the violated limit for %j', (inverterFields, expectedPattern) => {
+    const system = buildSystemWithInverter(inverterFields);
+
+    const { message } = describeCheck(findCheck(system, 'breakerRating'), system, english);
+
+    expect(message).toMatch(expectedPattern);
+  });
+});
+
 describe('describeFindings', () => {
   it('joins the checks that one fix resolves, and gives the effect of that fix', () => {
     const system = buildSystemWithInverter({ acCable: { crossSectionMm2: 2.5 } });

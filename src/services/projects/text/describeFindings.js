@@ -5,6 +5,12 @@ import { checkSystem, countStatuses, getOverallStatus } from '../checkSystem';
 import { CHECK_TEXT_KEYS } from './checkTextKeys';
 import { describeCheck } from './describeCheck';
 
+const CAVEAT_KEYS_BY_FIX_CODE = {
+  setMainFuse: 'projects.fixes.loadCalculation',
+  setModuleCount: 'projects.fixes.changesArraySize',
+  setStringCount: 'projects.fixes.changesArraySize',
+};
+
 /** Returns the violated checks, failures first, grouped so that checks with one fix are together. */
 function groupByFix(checks) {
   const groupsByKey = new Map();
@@ -18,19 +24,12 @@ function groupByFix(checks) {
   return [...groupsByKey.values()];
 }
 
-/** Returns what the fix does to a drop or rise, or a consequence to know of; otherwise null. */
+/** Returns what the fix does to a drop or rise; null for any other check. */
 function describeFixEffect(check, system, i18n) {
-  const { code, inverterId } = check.fix;
-  if (code === 'setMainFuse') {
-    return i18n.t('projects.fixes.loadCalculation');
-  }
-  if (code === 'setModuleCount' || code === 'setStringCount') {
-    return i18n.t('projects.fixes.changesArraySize');
-  }
   if (check.unit !== '%') {
     return null;
   }
-  const inverters = system.inverters.filter(({ id }) => id === inverterId);
+  const inverters = system.inverters.filter(({ id }) => id === check.inverterId);
   const fixedCheck = checkSystem(applyFix({ ...system, inverters }, check.fix)).checks.find(
     ({ id }) => id === check.id,
   );
@@ -45,11 +44,13 @@ export function describeFindings({ checks, system, maxCount }, i18n) {
   const groups = groupByFix(checks).slice(0, maxCount);
   return groups.map(([check, ...relatedChecks]) => {
     const { subject, message, fixLabel } = describeCheck(check, system, i18n);
+    const caveatKey = CAVEAT_KEYS_BY_FIX_CODE[check.fix?.code];
     const sentences = [
       check.fix === null
         ? i18n.t(CHECK_TEXT_KEYS[check.code].advice)
         : describeFixEffect(check, system, i18n),
       ...relatedChecks.map((relatedCheck) => describeCheck(relatedCheck, system, i18n).message),
+      caveatKey && i18n.t(caveatKey),
     ];
     return {
       checkId: check.id,
