@@ -93,13 +93,16 @@ describe('sending a project', () => {
     expect(readStoredProjects(colleague)).toEqual(readStoredProjects(sender));
   });
 
-  it('says before restoring that both phones edited it', async () => {
+  it.each([
+    ['the colleague', '2027-01-09T10:30:00Z'],
+    ['the sender', '2027-01-09T11:30:00Z'],
+  ])('warns when both edited it, %s last', async (_, senderEditTime) => {
     const colleague = await startFilledContext();
     const [project] = getRecords(colleague, 'projects');
     colleague.services.clock.setNow('2027-01-09T11:00:00Z');
     await colleague.stores.projects.getState().updateRecord(project.id, { notes: 'Tested' });
     const services = await openBackup({
-      now: '2027-01-09T10:30:00Z',
+      now: senderEditTime,
       async seedStores({ projects }) {
         await projects.getState().putRecords([project]);
         await projects.getState().updateRecord(project.id, { client: 'De Vries' });

@@ -7,12 +7,13 @@ import { receiveSharedFile } from '../../support/sharedFiles';
 
 const BACKUP_PATH = resolveProjectPath('test/fixtures/version1/backup.zip');
 const FOREIGN_FILE = { name: 'Photos.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') };
-const LOCALLY_EDITED_PROJECT = {
-  ...listFixtureRecords('projects')[0],
-  notes: 'Call before arrival',
-  updatedAt: '2027-01-08T12:00:00.000Z',
+/** One edit before the version in the backup, and one after it. */
+const LOCAL_EDIT_TIMES = ['2027-01-08T12:00:00.000Z', '2027-01-10T12:00:00.000Z'];
+const LOCALLY_EDITED_PROJECTS = LOCAL_EDIT_TIMES.map((updatedAt, index) => ({
+  ...listFixtureRecords('projects')[index],
+  updatedAt,
   versionVector: { local: 1 },
-};
+}));
 
 async function openBackup(page, t) {
   await pressButton(page, t('common.settings.title'));
@@ -57,11 +58,11 @@ export const scenes = [
   },
   {
     name: 'conflict',
-    options: { records: { projects: [LOCALLY_EDITED_PROJECT] } },
+    options: { records: { projects: LOCALLY_EDITED_PROJECTS } },
     async run({ page, t }) {
       await openBackup(page, t);
       await pickFile(getButton(page, t('backup.chooseFile')), BACKUP_PATH);
-      await page.getByText(t('backup.restore.conflictMessage')).waitFor();
+      await page.getByText(t('backup.restore.conflict.phoneNewer')).waitFor();
     },
   },
 ];

@@ -15,10 +15,10 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { planRestore } from '../../services/backup/planRestore';
 import { restoreBackup } from '../../services/backup/restoreBackup';
-import { ConflictBanner } from './ConflictBanner';
+import { ConflictBanners } from './ConflictBanners';
 import { RestorePlanList } from './RestorePlanList';
 
-function RestoreOutcome({ plan, title, message }) {
+function RestoreOutcome({ plan, title, message, children }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   return (
@@ -29,6 +29,7 @@ function RestoreOutcome({ plan, title, message }) {
         message={message}
         action={{ label: t('common.actions.done'), onPress: () => navigation.popTo('Home') }}
       />
+      {children}
       <RestorePlanList plan={plan} />
     </Screen>
   );
@@ -43,7 +44,7 @@ export function RestorePreview({ backup }) {
   const showToast = useToast();
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [plan] = useState(() => planRestore(stores, backup));
-  const hasConflicts = plan.conflictingRecords.length > 0;
+  const hasConflicts = plan.conflicts.length > 0;
   const [isRestored, setIsRestored] = useState(false);
   useAnnouncement(isRestored ? t('backup.restore.doneTitle') : null);
 
@@ -64,9 +65,11 @@ export function RestorePreview({ backup }) {
     return <RestoreOutcome plan={plan} title={t('backup.restore.doneTitle')} />;
   }
   if (!plan.hasChanges) {
-    const message = t('backup.restore.upToDateMessage');
+    const message = hasConflicts ? null : t('backup.restore.upToDateMessage');
     return (
-      <RestoreOutcome plan={plan} title={t('backup.restore.upToDateTitle')} message={message} />
+      <RestoreOutcome plan={plan} title={t('backup.restore.upToDateTitle')} message={message}>
+        <ConflictBanners conflicts={plan.conflicts} />
+      </RestoreOutcome>
     );
   }
   return (
@@ -96,7 +99,7 @@ export function RestorePreview({ backup }) {
           subtitle={t('backup.restore.createdOn', { date: formatDate(backup.createdAt) })}
         />
       </ListCard>
-      {hasConflicts ? <ConflictBanner records={plan.conflictingRecords} /> : null}
+      <ConflictBanners conflicts={plan.conflicts} />
       <SectionTitle>{t('backup.restore.changes')}</SectionTitle>
       <RestorePlanList plan={plan} />
       {hasConflicts ? null : <TipBanner message={t('backup.restore.mergeTip')} />}

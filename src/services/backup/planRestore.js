@@ -3,7 +3,7 @@ import { mapRecordKinds } from './backupFormat';
 
 function planRecords(items, storedRecords) {
   const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
-  const plan = { addedItems: [], updatedItems: [], keptCount: 0, conflictingRecords: [] };
+  const plan = { addedItems: [], updatedItems: [], keptCount: 0, conflicts: [] };
   for (const item of items) {
     const { record } = item;
     const storedRecord = storedRecordsById.get(record.id);
@@ -12,10 +12,13 @@ function planRecords(items, storedRecords) {
     } else if (Date.parse(record.updatedAt) > Date.parse(storedRecord.updatedAt)) {
       plan.updatedItems.push(item);
       if (hasUpdatesMissingFrom(storedRecord, record)) {
-        plan.conflictingRecords.push(storedRecord);
+        plan.conflicts.push({ record: storedRecord, newerSide: 'backup' });
       }
     } else {
       plan.keptCount += 1;
+      if (hasUpdatesMissingFrom(record, storedRecord)) {
+        plan.conflicts.push({ record: storedRecord, newerSide: 'phone' });
+      }
     }
   }
   return plan;
@@ -25,9 +28,10 @@ function planRecords(items, storedRecords) {
  * Returns what restoring backup would change. Records merge by id, and the later updatedAt is kept.
  * Settings have no timestamp, so the backup supplies only those that the user has not set here.
  *
- * @returns {{ plansByKind: object, conflictingRecords: object[], addedSettings: object,
+ * @returns {{ plansByKind: object, conflicts: object[], addedSettings: object,
  *   hasAddedSettings: boolean, hasChanges: boolean }} The plan of a kind has addedItems,
- *   updatedItems and keptCount. conflictingRecords are the stored records that would lose an edit.
+ *   updatedItems and keptCount. A conflict is a record whose newer version lacks an edit of the
+ *   older one.
  */
 export function planRestore(stores, backup) {
   const plansByKind = mapRecordKinds(({ kind }) =>
@@ -44,7 +48,7 @@ export function planRestore(stores, backup) {
   );
   return {
     plansByKind,
-    conflictingRecords: plans.flatMap((plan) => plan.conflictingRecords),
+    conflicts: plans.flatMap((plan) => plan.conflicts),
     addedSettings: Object.fromEntries(settingEntries),
     hasAddedSettings,
     hasChanges: hasRecordChanges || hasAddedSettings,

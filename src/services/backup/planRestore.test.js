@@ -61,14 +61,31 @@ describe('merging records', () => {
   });
 });
 
-describe('conflictingRecords', () => {
-  it('has the stored record when a newer version lacks its edit', async () => {
-    await updateProjectNotes(local, 'Local', EARLIER_TIME);
-    await updateProjectNotes(remote, 'Remote', LATER_TIME);
+describe('conflicts', () => {
+  it.each([
+    ['backup', EARLIER_TIME, LATER_TIME],
+    ['phone', LATER_TIME, EARLIER_TIME],
+  ])(
+    'has a record edited on both sides, newer on the %s',
+    async (newerSide, localTime, remoteTime) => {
+      await updateProjectNotes(local, 'Local', localTime);
+      await updateProjectNotes(remote, 'Remote', remoteTime);
 
-    const { conflictingRecords } = await transferBackup(remote, local);
+      const { conflicts } = await transferBackup(remote, local);
 
-    expect(conflictingRecords).toMatchObject([{ notes: 'Local' }]);
+      expect(conflicts).toMatchObject([{ record: { name: 'Garage roof' }, newerSide }]);
+    },
+  );
+
+  it('is empty for a backup that the same phone made before a restart and an edit', async () => {
+    await updateProjectNotes(local, 'Before', EARLIER_TIME);
+    const backupBytes = await createBackupBytes(local);
+    const restarted = await startContext(local.services);
+    await updateProjectNotes(restarted, 'After', LATER_TIME);
+
+    const { conflicts } = await restoreBackupBytes(restarted, backupBytes);
+
+    expect(conflicts).toEqual([]);
   });
 
   it('is empty when the phones edit a record in turn', async () => {
@@ -76,8 +93,8 @@ describe('conflictingRecords', () => {
     await transferBackup(local, remote);
     await updateProjectNotes(remote, 'Remote', LATER_TIME);
 
-    const { conflictingRecords } = await transferBackup(remote, local);
+    const { conflicts } = await transferBackup(remote, local);
 
-    expect(conflictingRecords).toEqual([]);
+    expect(conflicts).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 /**
  * The version vector of a record counts its updates per writer. Unlike updatedAt, it shows whether
- * one version includes the edits of another, so a restore can warn before it overwrites one.
+ * one version includes the edits of another, so a restore can warn before it drops an edit.
  */
 import { v4 as createUuid } from 'uuid';
 
