@@ -51,12 +51,14 @@ export function getLossRow({ lossW }, { t, formatQuantityParts }) {
   };
 }
 
-export function getMaxLengthRow({ standard }, { maxLengthM }, { t, formatQuantityParts }) {
+/** An overloaded cable is acceptable at no length, so it gets no figure. */
+export function getMaxLengthRow({ standard }, { maxLengthM, findings }, i18n) {
+  const label = i18n.t('circuits.results.maxLength');
+  if (findings.some(({ code }) => code === 'overloaded')) {
+    return { label, value: '–' };
+  }
   const options = { decimals: maxLengthM < 10 ? 1 : 0, rounding: 'down' };
-  return {
-    label: t('circuits.results.maxLength'),
-    ...formatQuantityParts(maxLengthM, getLengthUnit(standard), options),
-  };
+  return { label, ...i18n.formatQuantityParts(maxLengthM, getLengthUnit(standard), options) };
 }
 
 /** Returns the row for the circuit's current, or no row if that is the entered value. */

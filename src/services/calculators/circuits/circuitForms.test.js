@@ -91,6 +91,12 @@ describe('the size cards', () => {
 });
 
 describe('the voltage drop result', () => {
+  it('gives no maximum length for an overloaded cable', () => {
+    const { statRows } = openForm('voltageDrop', { currentA: 100 }).getView();
+
+    expect(statRows[2]).toMatchObject({ label: 'Max. length', value: '–' });
+  });
+
   it('does not display a value above the limit as equal to it', () => {
     // The drop is 1.00125%.
     expect(openForm('voltageDrop', { lengthM: 45 }).getView()).toMatchObject({
