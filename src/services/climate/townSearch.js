@@ -79,8 +79,11 @@ function findMatches(indexedWord, matchTown, homeCountryCode) {
 
   for (const townIndex of townIndicesByPrefix[indexedWord.slice(0, INDEX_PREFIX_LENGTH)] ?? []) {
     const townKey = searchKeys[townIndex];
+    if (!townKey.includes(wordStart)) {
+      continue;
+    }
     const area = areas[areaIndices[townIndex]];
-    const nameFactor = townKey.includes(wordStart) ? matchTown(townKey, area.searchKey) : null;
+    const nameFactor = matchTown(townKey, area.searchKey);
     if (nameFactor === null) {
       continue;
     }
