@@ -138,6 +138,15 @@ describe('calculator screen', () => {
     expect(screen.getByLabelText('Min. temperature')).toHaveProp('selection', { start: 1, end: 3 });
   });
 
+  it('shows a clause in Help as written', async () => {
+    await renderApp();
+    await pressButton('Cable & breaker');
+
+    await pressButton('Help');
+
+    expect(screen.getByText(/110\.14\(C\)/)).toBeOnTheScreen();
+  });
+
   it('opens once on a double tap of its tile', async () => {
     await renderApp();
     await doubleTapButton('Inverter Advice');

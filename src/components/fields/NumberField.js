@@ -13,6 +13,8 @@ import { FIELD_PADDING, FieldFrame } from './FieldFrame';
 import { NumberInput } from './NumberInput';
 import { TooltipButton } from './TooltipButton';
 
+const INPUT_HEIGHT = 32;
+
 function toggleSign(text) {
   const unsignedText = text.replace(/^\s*[-−]/, '');
   return unsignedText === text ? MINUS_SIGN + text : unsignedText;
@@ -73,18 +75,20 @@ export function NumberField({ field, actions }) {
           {field.sign === 'negative' && !isPlaceholderShown && !/^\s*[-−]/.test(text) ? (
             <Text variant="input">{MINUS_SIGN}</Text>
           ) : null}
-          {isPlaceholderShown ? (
-            <Text variant="note" color="textSecondary" style={styles.labelText}>
-              {field.placeholder}
-            </Text>
-          ) : null}
-          <NumberInput
-            ref={inputRef}
-            field={field}
-            actions={actions}
-            onFocusChange={setIsFocused}
-            style={styles.input}
-          />
+          <View style={styles.inputArea}>
+            {isPlaceholderShown ? (
+              <Text variant="note" color="textSecondary" style={styles.labelText}>
+                {field.placeholder}
+              </Text>
+            ) : null}
+            <NumberInput
+              ref={inputRef}
+              field={field}
+              actions={actions}
+              onFocusChange={setIsFocused}
+              style={[styles.input, isPlaceholderShown && styles.inputOverPlaceholder]}
+            />
+          </View>
           <Text variant="note" color="textSecondary" style={styles.unit}>
             {resolveUnit(field.unit).symbol}
           </Text>
@@ -111,7 +115,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: FIELD_PADDING,
     paddingBottom: SPACING.xs,
   },
-  input: { minHeight: 32 },
+  inputArea: { flex: 1, minHeight: INPUT_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  input: { minHeight: INPUT_HEIGHT },
+  inputOverPlaceholder: { position: 'absolute', width: '100%', height: '100%' },
   unit: { marginLeft: SPACING.xs },
   signButton: {
     width: MIN_TOUCH_SIZE,
