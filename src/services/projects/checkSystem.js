@@ -4,7 +4,11 @@ import { checkCurrents } from './checks/currentChecks';
 import { checkDcCable } from './checks/dcCableChecks';
 import { checkStringFuse } from './checks/fuseCheck';
 import { checkInverter } from './checks/inverterChecks';
-import { checkOptimizerRatings, checkRegulatedString } from './checks/optimizerChecks';
+import {
+  checkOptimizerRatings,
+  checkRegulatedString,
+  checkRoofFaces,
+} from './checks/optimizerChecks';
 import { checkSelectivity } from './checks/selectivityCheck';
 import { checkSupply } from './checks/supplyChecks';
 import { checkVoltages } from './checks/voltageChecks';
@@ -25,6 +29,7 @@ export function checkInput(context) {
       ? checkRegulatedString(context)
       : [...checkVoltages(context), ...checkCurrents(context)]),
     ...(topology === 'micro' ? [] : [checkStringFuse(context)]),
+    ...(topology === 'string' ? checkRoofFaces(context) : []),
   ];
 }
 

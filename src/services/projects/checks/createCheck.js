@@ -8,6 +8,7 @@ const CHECK_TYPES = {
   inputCurrent: { stage: 'array', unit: 'A' },
   inputIsc: { stage: 'array', unit: 'A' },
   stringFuse: { stage: 'array', unit: 'A' },
+  roofFaces: { stage: 'array', unit: '' },
   optimizerPower: { stage: 'array', unit: 'W' },
   optimizerVoltage: { stage: 'array', unit: 'V' },
   optimizerIsc: { stage: 'array', unit: 'A' },

@@ -39,6 +39,14 @@ export function checkOptimizerRatings(context) {
   });
 }
 
+/** Warns of a string that still spans roof faces after its optimizers were removed. */
+export function checkRoofFaces(context) {
+  const faceCount = 1 + context.input.otherFaces.length;
+  return faceCount === 1
+    ? []
+    : [createCheck('roofFaces', context, { value: faceCount, max: 1, severity: 'warning' })];
+}
+
 /** Checks the length and the power of the regulated strings on one input. */
 export function checkRegulatedString(context) {
   const { inverter, input } = context;

@@ -35,6 +35,14 @@ describe('optimizer checks', () => {
     expect(check.status).toBe('fail');
   });
 
+  it('warns of a string over two roof faces without optimizers', () => {
+    const inputs = [buildInput({ otherFaces: [{ moduleCount: 3, tiltDeg: 30, azimuthDeg: 90 }] })];
+
+    const check = findOptimizerCheck('roofFaces', { topology: 'string', optimizer: null, inputs });
+
+    expect(check.status).toBe('warning');
+  });
+
   it('asks for the string limits of a SolarEdge optimizer that the table lacks', () => {
     const optimizer = buildOptimizer('SolarEdge', 'Z999');
 

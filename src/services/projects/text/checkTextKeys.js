@@ -36,6 +36,12 @@ export const CHECK_TEXT_KEYS = {
     rule: 'projects.checks.stringFuse.rule',
     advice: 'projects.advice.otherEquipment',
   },
+  roofFaces: {
+    title: 'projects.checks.roofFaces.title',
+    problem: 'projects.checks.roofFaces.problem',
+    rule: 'projects.checks.inputCount.rule',
+    advice: 'projects.advice.inputPerFace',
+  },
   optimizerPower: {
     title: 'projects.checks.optimizerPower.title',
     problem: 'projects.checks.optimizerPower.problem',
