@@ -35,6 +35,22 @@ describe('from a scan to the answer', () => {
     expect(screen.getByLabelText('Voc')).toHaveDisplayValue('69.5');
   });
 
+  it('hands the system voltage on the label to String voltage', async () => {
+    await scanRecordedLabel('panel-01-paddleocr-v4');
+
+    await pressButton('Use in String voltage');
+
+    expect(screen.getByText(/system voltage: 1,000.V/i)).toBeOnTheScreen();
+  });
+
+  it('opens the limits that a scanned inverter lacks for review', async () => {
+    await scanRecordedLabel('inverter-37-paddleocr-v4');
+
+    await pressButton('Check the values');
+
+    expect(screen.getByLabelText('Max. DC voltage')).toHaveDisplayValue('480');
+  });
+
   it('opens the replacements of a scanned optimizer', async () => {
     await scanRecordedLabel('optimizer-56-paddleocr-v4');
 

@@ -1,5 +1,9 @@
 import { useMemo } from 'react';
-import { findLabelDifferences, isContradiction } from '../../services/catalog/labelDifferences';
+import {
+  addLabelLimits,
+  findLabelDifferences,
+  isContradiction,
+} from '../../services/catalog/labelDifferences';
 import { formatSpec, SPEC_FIELDS } from '../../services/catalog/specFields';
 import { Banner, TipBanner } from '../Banner';
 import { useI18n } from '../providers/ServicesProvider';
@@ -17,43 +21,47 @@ function describeDifference({ key, labelValue, listedValue }, i18n) {
     : i18n.t('catalog.search.differentValue', values);
 }
 
-/**
- * The best match, with the ratings on a scanned label that it lacks or contradicts. After a
- * contradiction its button opens a review of the values instead of calculating with them.
- */
-export function BestMatch({ entry, request, action, onPress, onReview }) {
+function DifferenceBanner({ differences }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const differences = useMemo(
-    () => (request.isScan ? findLabelDifferences(entry, request.text) : []),
+  const message = differences.map((difference) => describeDifference(difference, i18n)).join('\n');
+  return differences.some(isContradiction) ? (
+    <Banner
+      tone="warning"
+      icon="alert"
+      title={t('catalog.search.differentValues')}
+      message={message}
+    />
+  ) : (
+    <TipBanner title={t('catalog.search.extraValues')} message={message} />
+  );
+}
+
+/**
+ * The best match. If a scanned label has main ratings that it lacks or contradicts, its button
+ * opens a review of the values instead of calculating with them.
+ */
+export function BestMatch({ entry, request, getEntryAction, onPress, onReview }) {
+  const { t } = useI18n();
+  const { differences, completedEntry } = useMemo(
+    () =>
+      request.isScan
+        ? {
+            differences: findLabelDifferences(entry, request.text),
+            completedEntry: addLabelLimits(entry, request.text),
+          }
+        : { differences: [], completedEntry: entry },
     [entry, request],
   );
-  const isContradicted = differences.some(isContradiction);
-  const message = differences.map((difference) => describeDifference(difference, i18n)).join('\n');
-  const reviewAction = { label: t('catalog.search.useLabelValues'), onPress: onReview };
+  const needsReview = differences.length > 0;
+  const action = needsReview
+    ? { label: t('catalog.search.useLabelValues'), onPress: onReview }
+    : getEntryAction(completedEntry);
   return (
     <>
-      {isContradicted ? (
-        <Banner
-          tone="warning"
-          icon="alert"
-          title={t('catalog.search.differentValues')}
-          message={message}
-        />
-      ) : null}
+      {needsReview ? <DifferenceBanner differences={differences} /> : null}
       <SectionTitle>{t('catalog.search.bestMatch')}</SectionTitle>
-      <BestMatchCard
-        entry={entry}
-        onPress={onPress}
-        action={isContradicted ? reviewAction : action}
-      />
-      {differences.length > 0 && !isContradicted ? (
-        <TipBanner
-          title={t('catalog.search.extraValues')}
-          message={message}
-          action={reviewAction}
-        />
-      ) : null}
+      <BestMatchCard entry={entry} onPress={onPress} action={action} />
     </>
   );
 }

@@ -33,7 +33,7 @@ export function ResultSummary({ result, getEntryAction, onPressEntry, onAdd, ...
       <BestMatch
         entry={bestMatch}
         request={request}
-        action={getEntryAction(bestMatch)}
+        getEntryAction={getEntryAction}
         onPress={onPressEntry}
         onReview={() => onAdd(bestMatch)}
       />

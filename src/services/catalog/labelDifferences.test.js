@@ -1,5 +1,5 @@
-import { getBundledEntry } from '../../../test/catalog/entries';
-import { findLabelDifferences } from './labelDifferences';
+import { createTestEntry, getBundledEntry } from '../../../test/catalog/entries';
+import { addLabelLimits, findLabelDifferences } from './labelDifferences';
 
 const getModuleLabel = (vocText) =>
   `Pmax 300 W\nVmp 32.6 V\nImp 9.20 A\nVoc ${vocText} V\nIsc 9.70 A`;
@@ -31,5 +31,27 @@ describe('findLabelDifferences', () => {
 
   it('keeps a listed maximum DC voltage that is stricter than the label', () => {
     expect(findLabelDifferences(getBundledEntry('SG10RT'), getInverterLabel(1100))).toEqual([]);
+  });
+});
+
+describe('addLabelLimits', () => {
+  const labelText = `${getModuleLabel('39.7')}\nMax. system voltage 1500 V\nMax. series fuse 15 A`;
+
+  it('adds the limits that a module lacks', () => {
+    expect(addLabelLimits(getBundledEntry('CS6K-300MS'), labelText).specs).toMatchObject({
+      maxSystemVoltageV: 1500,
+      maxSeriesFuseA: 15,
+    });
+  });
+
+  it.each([
+    [1000, 1500],
+    [1500, 1000],
+  ])('takes the lower of a listed %d V and a printed %d V', (listedV, printedV) => {
+    const entry = createTestEntry({ specs: { maxSystemVoltageV: listedV } });
+
+    const { specs } = addLabelLimits(entry, `Max. system voltage ${printedV} V`);
+
+    expect(specs.maxSystemVoltageV).toBe(1000);
   });
 });
