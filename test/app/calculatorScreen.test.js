@@ -101,6 +101,15 @@ describe('calculator screen', () => {
     expect(screen.getByLabelText('Number of panels')).toHaveDisplayValue('20');
   });
 
+  it('withdraws Undo when the screen closes', async () => {
+    await openInverterAdvice();
+    await pressButton('Reset');
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
   it('shows the compact result bar while the form is scrolled', async () => {
     await openInverterAdvice();
 

@@ -21,6 +21,7 @@ export function ToastProvider({ children }) {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(message);
     setToast((previous) => ({ message, action, key: (previous?.key ?? 0) + 1 }));
+    return () => setToast((current) => (current?.action === action ? null : current));
   }, []);
 
   function dismissToast() {
@@ -66,7 +67,10 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns showToast(message, action), where the optional action is `{ label, onPress }`. */
+/**
+ * Returns showToast(message, action), where the optional action is `{ label, onPress }`.
+ * showToast returns a function that dismisses the toast with that action.
+ */
 export function useToast() {
   return useContext(ToastContext);
 }

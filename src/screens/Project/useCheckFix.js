@@ -1,4 +1,5 @@
 import { useAction } from '../../components/hooks/useAction';
+import { useUndoToast } from '../../components/hooks/useUndoToast';
 import { useI18n, useStores } from '../../components/providers/ServicesProvider';
 import { useToast } from '../../components/providers/ToastProvider';
 import { applyFix } from '../../services/projects/applyFix';
@@ -9,6 +10,7 @@ export function useCheckFix({ id: projectId, system }) {
   const { t } = useI18n();
   const stores = useStores();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   const [saveChange] = useAction(async (change, onSaved) => {
     if (await replaceSystem(stores, projectId, change)) {
@@ -22,7 +24,7 @@ export function useCheckFix({ id: projectId, system }) {
     const fixedSystem = applyFix(system, fix);
     const undoFix = () => saveChange({ from: fixedSystem, to: system });
     return saveChange({ from: system, to: fixedSystem }, () =>
-      showToast(t('projects.fixes.applied'), { label: t('common.actions.undo'), onPress: undoFix }),
+      showUndoToast(t('projects.fixes.applied'), undoFix),
     );
   };
 }
