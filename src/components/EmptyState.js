@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Button } from './Button';
-import { FittedText } from './FittedText';
 import { useLayout } from './hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,9 +30,9 @@ export function EmptyState({ icon, title, message, action }) {
           <Icon name={icon} size={38} />
         </View>
       </View>
-      <FittedText role="heading" variant="title" availableWidth={contentWidth} style={styles.text}>
+      <Text role="heading" variant="title" availableWidth={contentWidth} style={styles.text}>
         {title}
-      </FittedText>
+      </Text>
       {message ? (
         <Text color="textSecondary" style={styles.text}>
           {message}

@@ -1,12 +1,12 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { FittedText } from './FittedText';
 import { useLayout } from './hooks/useLayout';
 import { useOpenRoute } from './hooks/useOpenRoute';
 import { useStableCallback } from './hooks/useStableCallback';
 import { IconButton } from './IconButton';
 import { useI18n } from './providers/ServicesProvider';
+import { Text } from './Text';
 import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
 
 /**
@@ -34,7 +34,7 @@ export const ScreenHeader = memo(function ScreenHeader({ title, actions = [], he
         label={t('common.actions.back')}
         onPress={() => (navigation.isFocused() ? navigation.goBack() : undefined)}
       />
-      <FittedText
+      <Text
         role="heading"
         variant="title"
         numberOfLines={2}
@@ -42,7 +42,7 @@ export const ScreenHeader = memo(function ScreenHeader({ title, actions = [], he
         style={styles.title}
       >
         {title}
-      </FittedText>
+      </Text>
       {actions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}

@@ -1,4 +1,5 @@
 import { Platform, View } from 'react-native';
+import { sumValues } from '../services/calculations/arithmetic';
 import { useLayout } from './hooks/useLayout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme/metrics';
@@ -30,7 +31,7 @@ export function SegmentedControl({
     (option) => getLongestWordWidth([option.label], 'label') + SPACING.lg,
   );
   const trackWidth = contentWidth - reservedWidth;
-  const isStacked = labelWidths.reduce((sum, width) => sum + width, 0) > trackWidth;
+  const isStacked = sumValues(labelWidths) > trackWidth;
   const hasEqualWidths = Math.max(...labelWidths) * options.length <= trackWidth;
   return (
     <View

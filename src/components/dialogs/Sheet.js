@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FittedText } from '../FittedText';
 import { useLayout } from '../hooks/useLayout';
 import { IconButton } from '../IconButton';
 import { useI18n } from '../providers/ServicesProvider';
+import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 
@@ -33,14 +33,14 @@ export function Sheet({ title, onDismiss, children }) {
         >
           <Animated.View entering={SHEET_ANIMATION} style={[styles.sheet, { maxHeight }]}>
             <View style={styles.header}>
-              <FittedText
+              <Text
                 role="heading"
                 variant="title"
                 availableWidth={contentWidth - MIN_TOUCH_SIZE}
                 style={styles.title}
               >
                 {title}
-              </FittedText>
+              </Text>
               <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
             </View>
             <ScrollView

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { COMPASS_POINTS, getCompassPoint } from '../../services/climate/compass';
 import { drawCompassDial, getDialPosition } from '../../services/drawings/drawCompassDial';
 import { Picture } from '../charts/Picture';
-import { FittedText } from '../FittedText';
 import { useI18n } from '../providers/ServicesProvider';
+import { Text } from '../Text';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { Touchable } from '../Touchable';
 
@@ -32,13 +32,13 @@ export function CompassDial({ label, azimuthDeg, onChange }) {
             onPress={() => onChange(point.azimuthDeg)}
             style={[styles.point, { left: x - MIN_TOUCH_SIZE / 2, top: y - MIN_TOUCH_SIZE / 2 }]}
           >
-            <FittedText
+            <Text
               variant="captionStrong"
               color={isSelected ? 'onPrimary' : 'text'}
               availableWidth={MAX_LABEL_WIDTH}
             >
               {t(point.abbreviationKey)}
-            </FittedText>
+            </Text>
           </Touchable>
         );
       })}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatFieldValue, isOptionField } from '../../services/forms/fieldValues';
+import { joinParts } from '../../services/i18n/joinParts';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { useI18n } from '../providers/ServicesProvider';
@@ -24,10 +25,7 @@ export function FieldList({ form: { fields, actions } }) {
   }
 
   function getSummary() {
-    return advancedFields
-      .map((field) => summarizeField(field, i18n))
-      .filter(Boolean)
-      .join(' · ');
+    return joinParts(advancedFields.map((field) => summarizeField(field, i18n)));
   }
 
   return (

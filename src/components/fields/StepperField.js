@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../../services/calculations/arithmetic';
 import { useLayout } from '../hooks/useLayout';
 import { IconButton } from '../IconButton';
 import { useI18n } from '../providers/ServicesProvider';
@@ -19,7 +20,7 @@ export function StepperField({ field, actions }) {
   const { label, value, min = 1, max } = field;
 
   function stepValue(step) {
-    actions.changeValue(field.id, Math.max(min, Math.min(max, Math.round(value ?? 0) + step)));
+    actions.changeValue(field.id, clampValue(Math.round(value ?? 0) + step, min, max));
   }
 
   return (

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Picture } from '../charts/Picture';
-import { FittedText } from '../FittedText';
 import { useLayout } from '../hooks/useLayout';
 import { useI18n } from '../providers/ServicesProvider';
 import { StatusBadge } from '../StatusBadge';
@@ -60,14 +59,14 @@ export function ResultCard({ primaryRow, status, statusLabel, picture, statRows 
               aria-label={`${label}: ${joinQuantityParts(primaryRow)}`}
               style={styles.figure}
             >
-              <FittedText
+              <Text
                 variant={value.length > MAX_FIGURE_LENGTH ? 'question' : 'result'}
                 color="onResultCard"
                 availableWidth={textWidth - unitWidth}
                 style={styles.value}
               >
                 {value}
-              </FittedText>
+              </Text>
               {unit ? (
                 <Text variant="input" color="onResultCardSecondary" style={styles.unit}>
                   {unit}

@@ -5,7 +5,6 @@ import { TipBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useCalculatorForm } from '../../components/calculator/useCalculatorForm';
 import { FieldGroup } from '../../components/fields/FieldGroup';
-import { FittedText } from '../../components/FittedText';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
@@ -85,9 +84,9 @@ export function AdviceStepScreen({ route }) {
         <Text variant="note" color="textSecondary">
           {t('advice.steps.progress', { stepNumber: stepIndex + 1, stepCount })}
         </Text>
-        <FittedText role="heading" variant="question" availableWidth={contentWidth}>
+        <Text role="heading" variant="question" availableWidth={contentWidth}>
           {t(step.getQuestionKey(form.inputs))}
-        </FittedText>
+        </Text>
       </View>
       <View style={styles.fields}>
         {form.fields.map((field) => {

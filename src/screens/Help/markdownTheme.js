@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../components/theme/metrics';
@@ -15,9 +14,9 @@ function getNodeText(node) {
 function Heading({ node, variant, style }) {
   const { contentWidth } = useLayout();
   return (
-    <FittedText role="heading" variant={variant} availableWidth={contentWidth} style={style}>
+    <Text role="heading" variant={variant} availableWidth={contentWidth} style={style}>
       {getNodeText(node)}
-    </FittedText>
+    </Text>
   );
 }
 

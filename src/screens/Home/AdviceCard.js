@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Picture } from '../../components/charts/Picture';
-import { FittedText } from '../../components/FittedText';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { ResultSurface, useInlinePictureLayout } from '../../components/results/ResultCard';
@@ -18,9 +17,9 @@ export function AdviceCard() {
   return (
     <ResultSurface style={styles.card}>
       <View style={styles.texts}>
-        <FittedText role="heading" variant="title" color="onResultCard" availableWidth={textWidth}>
+        <Text role="heading" variant="title" color="onResultCard" availableWidth={textWidth}>
           {t('common.tools.pvAdvice')}
-        </FittedText>
+        </Text>
         <Text variant="caption" color="onResultCardSecondary">
           {t('common.home.adviceDescription')}
         </Text>

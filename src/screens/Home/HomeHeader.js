@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Picture } from '../../components/charts/Picture';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { IconButton } from '../../components/IconButton';
 import { useI18n } from '../../components/providers/ServicesProvider';
+import { Text } from '../../components/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../components/theme/metrics';
 import { drawLogo } from '../../services/drawings/drawLogo';
 
@@ -30,9 +30,9 @@ export function HomeHeader() {
   return (
     <View style={styles.header}>
       <Picture picture={{ draw: drawLogo }} width={LOGO_SIZE} />
-      <FittedText role="heading" variant="headline" availableWidth={textWidth} style={styles.name}>
+      <Text role="heading" variant="headline" availableWidth={textWidth} style={styles.name}>
         {APP_NAME}
-      </FittedText>
+      </Text>
       {hasRoomForLabel ? (
         <Button variant="secondary" isCompact {...savedProps} />
       ) : (

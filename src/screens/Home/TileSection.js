@@ -1,10 +1,10 @@
-import { FittedText } from '../../components/FittedText';
 import { Grid } from '../../components/Grid';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { IconTile } from '../../components/IconTile';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/useTheme';
 import { Touchable } from '../../components/Touchable';
@@ -36,13 +36,13 @@ export function TileSection({ title, tone, tiles }) {
             style={styles.tile}
           >
             <IconTile icon={icon} tone={tone} />
-            <FittedText
+            <Text
               variant="captionStrong"
               availableWidth={contentWidth - LABEL_MARGINS}
               style={styles.label}
             >
               {t(nameKey)}
-            </FittedText>
+            </Text>
           </Touchable>
         ))}
       </Grid>

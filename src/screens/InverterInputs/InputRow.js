@@ -3,13 +3,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinParts } from '../../services/i18n/joinParts';
 import { checkInput } from '../../services/projects/checkSystem';
 import { summarizeChecks } from '../../services/projects/text/describeFindings';
 import {
   describeRoofFaces,
   describeStrings,
   getInputName,
-  joinParts,
 } from '../../services/projects/text/describeParts';
 
 export function InputRow({ projectId, context, onRemove }) {

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -23,14 +22,14 @@ function OptimizerCard({ optimizer: { model, family, ratingRows } }) {
         <Text variant="caption" color="onResultCardSecondary">
           {t('optimizer.replacing', { family })}
         </Text>
-        <FittedText
+        <Text
           role="heading"
           variant="question"
           color="onResultCard"
           availableWidth={contentWidth - 2 * RESULT_CARD_PADDING}
         >
           {model}
-        </FittedText>
+        </Text>
       </View>
       <StatRow rows={ratingRows} isOnResultCard />
     </ResultSurface>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_INSET } from '../../components/Card';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 
 const ICON_SIZE = 20;
@@ -15,13 +15,13 @@ export function IconLine({ icon, tone, text, detail }) {
     <View style={styles.line}>
       <Icon name={icon} size={ICON_SIZE} color={tone ?? 'textSecondary'} />
       <View style={styles.texts}>
-        <FittedText variant={tone ? 'label' : 'note'} color={tone} availableWidth={textWidth}>
+        <Text variant={tone ? 'label' : 'note'} color={tone} availableWidth={textWidth}>
           {text}
-        </FittedText>
+        </Text>
         {detail ? (
-          <FittedText variant="caption" color="textSecondary" availableWidth={textWidth}>
+          <Text variant="caption" color="textSecondary" availableWidth={textWidth}>
             {detail}
-          </FittedText>
+          </Text>
         ) : null}
       </View>
     </View>

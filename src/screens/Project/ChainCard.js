@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { ICON_TILE_SIZE, IconTile } from '../../components/IconTile';
 import { useI18n } from '../../components/providers/ServicesProvider';
@@ -47,13 +46,13 @@ function ChainRow({ node, isFirst, isLast, onPress }) {
         <View style={[styles.wire, !isLast && { backgroundColor: colors[wireBelow] }]} />
       </View>
       <View style={styles.texts}>
-        <FittedText
+        <Text
           variant={icon ? 'bodyStrong' : 'note'}
           color={icon ? 'text' : 'textSecondary'}
           availableWidth={layout.contentWidth - 2 * ROW_PADDING - ICON_TILE_SIZE - SPACING.md}
         >
           {title}
-        </FittedText>
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="textSecondary">
             {subtitle}

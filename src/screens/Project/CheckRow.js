@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useLayout } from '../../components/hooks/useLayout';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinParts } from '../../services/i18n/joinParts';
 import { describeCheck } from '../../services/projects/text/describeCheck';
-import { joinParts } from '../../services/projects/text/describeParts';
 import { isBadgeBelow } from './isBadgeBelow';
 
 /** Returns the props of a CheckRow as primitives, so that an unchanged row does not render. */

@@ -1,7 +1,7 @@
 import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
-import { joinParts } from '../../services/projects/text/describeParts';
+import { joinParts } from '../../services/i18n/joinParts';
 
 export function DetailsRow({ project }) {
   const { t } = useI18n();

@@ -4,10 +4,10 @@ import { useOpenRoute } from '../../components/hooks/useOpenRoute';
 import { ListRow } from '../../components/ListRow';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinParts } from '../../services/i18n/joinParts';
 import { checkSystem } from '../../services/projects/checkSystem';
 import { hasInverters } from '../../services/projects/systemModel';
 import { summarizeChecks } from '../../services/projects/text/describeFindings';
-import { joinParts } from '../../services/projects/text/describeParts';
 import { isBadgeBelow } from '../Project/isBadgeBelow';
 
 export const ProjectRow = memo(function ProjectRow({ project }) {

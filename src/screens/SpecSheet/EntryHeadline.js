@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Picture } from '../../components/charts/Picture';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
 import { useI18n } from '../../components/providers/ServicesProvider';
 import { RESULT_CARD_PADDING, ResultSurface } from '../../components/results/ResultCard';
@@ -17,7 +16,7 @@ export function EntryHeadline({ entry, picture }) {
         <Text variant="caption" color="onResultCardSecondary">
           {getEntryCaption(entry, i18n)}
         </Text>
-        <FittedText
+        <Text
           role="heading"
           selectable
           variant="question"
@@ -25,7 +24,7 @@ export function EntryHeadline({ entry, picture }) {
           availableWidth={innerWidth}
         >
           {entry.model}
-        </FittedText>
+        </Text>
         {entry.aliases.length > 0 ? (
           <Text variant="caption" color="onResultCardSecondary">
             {entry.aliases.join(' · ')}

@@ -4,7 +4,7 @@ import { useI18n } from '../../components/providers/ServicesProvider';
 import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/useTheme';
-import { joinParts } from '../../services/projects/text/describeParts';
+import { joinParts } from '../../services/i18n/joinParts';
 
 export function ExpectedValue({ test: { expectedText, limitText, deviationText, status } }) {
   const { t } = useI18n();

@@ -1,20 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { FittedText } from '../../components/FittedText';
 import { useLayout } from '../../components/hooks/useLayout';
+import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 
 export function SectionHeader({ title, children }) {
   const { contentWidth } = useLayout();
   return (
     <View style={styles.header}>
-      <FittedText
-        role="heading"
-        variant="button"
-        availableWidth={contentWidth}
-        style={styles.title}
-      >
+      <Text role="heading" variant="button" availableWidth={contentWidth} style={styles.title}>
         {title}
-      </FittedText>
+      </Text>
       {children}
     </View>
   );

@@ -106,10 +106,3 @@ export function calculateMinCrossSection(cable) {
   }
   return isAtMost(maxDropV, reactiveV) ? null : resistiveVMm2 / (maxDropV - reactiveV);
 }
-
-/** Returns the first of ascendingSizesMm2 whose drop is within limitPercent, or null. */
-export function findSizeWithinLimit(cable, ascendingSizesMm2) {
-  const isWithinLimit = (crossSectionMm2) =>
-    calculateCableDrop({ ...cable, crossSectionMm2 }).limitStatus === 'ok';
-  return ascendingSizesMm2.find(isWithinLimit) ?? null;
-}

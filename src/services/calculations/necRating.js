@@ -18,7 +18,7 @@ const MIN_75C_SIZE_INDEX = findSizeIndex(NEC_SIZES_MM2, getNecArea('1'));
 const MAX_AMPACITY_BELOW_SERIES_A = 10;
 
 /** 310.15(B)(2): added to the ambient temperature of a raceway in sunlight close to a roof. */
-export const ROOFTOP_ADDER_C = 33;
+const ROOFTOP_ADDER_C = 33;
 
 /**
  * 110.14(C)(1): 60 °C for circuits up to 100 A and 75 °C above. Conductors smaller than 1 AWG stay

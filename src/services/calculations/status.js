@@ -9,3 +9,9 @@ export function getWorstStatus(statuses) {
 export function getStatusFromFindings(findings) {
   return getWorstStatus(['ok', ...findings.map((finding) => finding.severity)]);
 }
+
+/** Returns the most severe of statuses, but null instead of 'ok' while one of them is null. */
+export function combineStatuses(statuses) {
+  const worstStatus = getWorstStatus(statuses);
+  return worstStatus === 'ok' && statuses.includes(null) ? null : worstStatus;
+}

@@ -1,3 +1,4 @@
+import { joinParts } from '../i18n/joinParts';
 import { formatSpec, getKindLabel, SPEC_FIELDS } from './specFields';
 
 const POWER_KEYS = { module: 'pmaxW', inverter: 'acPowerW', optimizer: 'maxInputW' };
@@ -18,10 +19,6 @@ const KEY_SPEC_LABEL_KEYS = {
     maxIscA: 'catalog.specs.maxIscA',
   },
 };
-
-function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Returns the three figures that an installer compares with the label, as { label, value }. */
 export function getKeySpecRows({ kind, specs }, i18n) {

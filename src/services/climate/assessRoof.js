@@ -1,6 +1,6 @@
+import { sumValues } from '../calculations/arithmetic';
 import { calculateOrientationPercent, findBestOrientation } from './orientation';
 import { YIELD_UNCERTAINTY_PERCENT, calculateRoofYield } from './roofYield';
-import { sumValues } from './sumValues';
 
 const MAX_INVERTER_LOSS_PERCENT = 3;
 const POOR_ORIENTATION_PERCENT = 70;

@@ -1,5 +1,4 @@
-import { clampValue } from './clampValue';
-import { sumValues } from './sumValues';
+import { clampValue, sumValues } from '../calculations/arithmetic';
 
 const MAX_BEAM_FRACTION = 0.95;
 

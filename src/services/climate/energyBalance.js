@@ -1,5 +1,5 @@
+import { clampValue } from '../calculations/arithmetic';
 import { ROUND_TRIP_EFFICIENCY, simulateBatteryDischarge } from './batteryDispatch';
-import { clampValue } from './clampValue';
 import { simulateDirectUse } from './directUse';
 import { getLoadShape } from './householdLoad';
 import { DAYS_IN_MONTH } from './typicalYear';

@@ -1,7 +1,6 @@
 import loadProfile from '../../../data/climate/load-profile.json';
-import { clampValue } from './clampValue';
-import { memoizeLast } from './memoizeLast';
-import { sumValues } from './sumValues';
+import { clampValue, sumValues } from '../calculations/arithmetic';
+import { memoizeLast } from '../scheduling/memoizeLast';
 import { DAYS_IN_MONTH, HOURS_PER_DAY } from './typicalYear';
 
 const DAYTIME_HOURS = { start: 9, end: 17 };

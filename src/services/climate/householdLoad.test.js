@@ -1,5 +1,5 @@
+import { sumValues } from '../calculations/arithmetic';
 import { getLoadShape } from './householdLoad';
-import { sumValues } from './sumValues';
 
 const JANUARY = 0;
 const JULY = 6;

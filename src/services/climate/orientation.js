@@ -1,7 +1,7 @@
+import { clampValue } from '../calculations/arithmetic';
+import { memoizeLast } from '../scheduling/memoizeLast';
 import { normalizeAngleDeg } from './angles';
-import { clampValue } from './clampValue';
 import { getEquatorAzimuthDeg } from './compass';
-import { memoizeLast } from './memoizeLast';
 import { simulateGeneration } from './roofYield';
 
 const STEP_DEG = 5;

@@ -1,7 +1,7 @@
+import { sumValues } from '../calculations/arithmetic';
 import { DEFAULT_DC_AC_RATIO } from '../calculations/inverter';
 import { simulateAcEnergy } from './acEnergy';
 import { simulateDcPower } from './dcPower';
-import { sumValues } from './sumValues';
 
 /** Covers the difference between weather datasets, which exceeds the error of the model. */
 export const YIELD_UNCERTAINTY_PERCENT = 10;

@@ -1,5 +1,5 @@
+import { memoizeLast } from '../scheduling/memoizeLast';
 import { convertToRadians } from './angles';
-import { memoizeLast } from './memoizeLast';
 
 export const MAX_SITE_DISTANCE_KM = 200;
 

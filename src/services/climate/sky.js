@@ -1,5 +1,5 @@
+import { memoizeLast } from '../scheduling/memoizeLast';
 import { splitIntoDayTypes } from './clearness';
-import { memoizeLast } from './memoizeLast';
 import { calculateSunTerms, splitIntoSkyComponents } from './perez';
 import { calculateSunPath } from './sunPath';
 import { DAYS_IN_MONTH } from './typicalYear';

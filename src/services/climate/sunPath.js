@@ -1,5 +1,5 @@
+import { clampValue } from '../calculations/arithmetic';
 import { convertToRadians } from './angles';
-import { clampValue } from './clampValue';
 
 const SOLAR_CONSTANT_W_PER_M2 = 1366;
 const RADIANS_PER_HOUR = Math.PI / 12;

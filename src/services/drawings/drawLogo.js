@@ -1,4 +1,4 @@
-export const LOGO_COLORS = { background: '#FFB81F', letter: '#111C2B', sun: '#FFFFFF' };
+const LOGO_COLORS = { background: '#FFB81F', letter: '#111C2B', sun: '#FFFFFF' };
 
 /**
  * Draws the Kilopeak mark, a "k" whose upper arm is a sun, in a square of the given width.

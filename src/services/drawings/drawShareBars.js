@@ -1,4 +1,4 @@
-import { sumValues } from '../climate/sumValues';
+import { sumValues } from '../calculations/arithmetic';
 import { LINE_HEIGHT, drawLegend } from './chartParts';
 import { createText } from './shapes';
 

@@ -5,6 +5,7 @@
  * Colors come from a palette: surface, track, text, textSecondary, primary, solar, electrical,
  * ok, warning, fail, okMuted, warningMuted, failMuted.
  */
+import { clampValue } from '../calculations/arithmetic';
 import { estimateTextWidth } from './estimateTextWidth';
 
 export const LABEL_FONT_SIZE = 12;
@@ -17,7 +18,7 @@ export function createText(text, x, y, fill, attributes) {
 /** Returns a text shape centered on x and shifted as needed to stay within 0…drawingWidth. */
 export function createCenteredText(text, x, y, fill, drawingWidth, attributes = {}) {
   const halfWidth = estimateTextWidth(text, attributes.fontSize ?? LABEL_FONT_SIZE) / 2;
-  const clampedX = Math.max(halfWidth, Math.min(drawingWidth - halfWidth, x));
+  const clampedX = clampValue(x, halfWidth, drawingWidth - halfWidth);
   return createText(text, clampedX, y, fill, { textAnchor: 'middle', ...attributes });
 }
 

@@ -1,4 +1,5 @@
 import { calculateVoltageAtTemperature } from '../calculations/moduleVoltage';
+import { combineStatuses } from '../calculations/status';
 import { isAtMost } from '../calculations/tolerance';
 
 function createCheck(quantity, value, limit) {
@@ -6,13 +7,6 @@ function createCheck(quantity, value, limit) {
     return { quantity, value, limit, status: null };
   }
   return { quantity, value, limit, status: isAtMost(value, limit) ? 'ok' : 'fail' };
-}
-
-function getOverallStatus(checks) {
-  if (checks.some((check) => check.status === 'fail')) {
-    return 'fail';
-  }
-  return checks.every((check) => check.status === 'ok') ? 'ok' : null;
 }
 
 /**
@@ -48,5 +42,9 @@ export function checkModuleAgainstOptimizer({ optimizer, module, minTempC, modul
     createCheck('coldVoc', coldVocV, maxInputVoltageV),
     createCheck('isc', iscA, maxShortCircuitCurrentA),
   ];
-  return { status: getOverallStatus(checks), seriesModuleCount, checks };
+  return {
+    status: combineStatuses(checks.map((check) => check.status)),
+    seriesModuleCount,
+    checks,
+  };
 }

@@ -1,4 +1,4 @@
-import { memoizeLast } from '../climate/memoizeLast';
+import { memoizeLast } from '../scheduling/memoizeLast';
 import { checkModuleAgainstOptimizer } from './moduleCheck';
 import { findOptimizer } from './optimizerSearch';
 import { findStringRule } from './stringRules';

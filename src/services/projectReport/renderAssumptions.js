@@ -1,11 +1,12 @@
 import { evaluateForm } from '../forms/evaluateForm';
 import { formatFieldValue } from '../forms/fieldValues';
+import { joinParts } from '../i18n/joinParts';
 import {
   createEditorContext,
   createEditorForm,
   SYSTEM_EDITORS,
 } from '../projects/editors/systemEditors';
-import { getInverterName, joinParts } from '../projects/text/describeParts';
+import { getInverterName } from '../projects/text/describeParts';
 import { html } from '../reports/html';
 import { renderSection } from '../reports/reportParts';
 

@@ -1,8 +1,8 @@
 import { getCalculator } from '../calculators/getCalculator';
+import { joinParts } from '../i18n/joinParts';
 import { buildOptimizerReport } from '../optimizers/buildOptimizerReport';
 import { findOptimizer } from '../optimizers/optimizerSearch';
 import { getCompatibility } from '../optimizers/replacements';
-import { joinParts } from '../projects/text/describeParts';
 import { buildCalculationReport } from '../reports/buildCalculationReport';
 import { html } from '../reports/html';
 import { sortByUpdatedAt } from '../storage/sortRecords';

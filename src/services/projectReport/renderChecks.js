@@ -1,5 +1,5 @@
+import { joinParts } from '../i18n/joinParts';
 import { describeCheck, describeCheckNote } from '../projects/text/describeCheck';
-import { joinParts } from '../projects/text/describeParts';
 import { renderSection } from '../reports/reportParts';
 import { NO_VALUE } from '../testRecords/describeTests';
 import { renderResultTable } from './renderResultTable';

@@ -4,6 +4,7 @@ import {
   drawSupply,
 } from '../drawings/singleLine/drawSingleLine';
 import { getEntryName } from '../catalog/entry';
+import { joinParts } from '../i18n/joinParts';
 import { getAcOutput } from '../projects/systemModel';
 import {
   describeCable,
@@ -13,7 +14,6 @@ import {
   describeSupply,
   getInputName,
   getMainFuseName,
-  joinParts,
 } from '../projects/text/describeParts';
 import { html } from '../reports/html';
 import { renderPicture } from '../reports/renderPicture';

@@ -1,7 +1,7 @@
 import { getEntryName } from '../catalog/entry';
 import { formatSpec, getKindLabel, getSpecFields } from '../catalog/specFields';
+import { joinParts } from '../i18n/joinParts';
 import { getModuleCount, getUnitCount, listStrings } from '../projects/systemModel';
-import { joinParts } from '../projects/text/describeParts';
 import { html } from '../reports/html';
 import { renderSection, renderTable } from '../reports/reportParts';
 

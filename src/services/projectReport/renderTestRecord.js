@@ -1,5 +1,5 @@
+import { joinParts } from '../i18n/joinParts';
 import { getTemperatureUnit } from '../i18n/units';
-import { joinParts } from '../projects/text/describeParts';
 import { html } from '../reports/html';
 import { renderColumns, renderSection } from '../reports/reportParts';
 import { describeTestedString } from '../testRecords/describeTestedString';

@@ -1,4 +1,4 @@
-import { getWorstStatus } from '../calculations/status';
+import { combineStatuses } from '../calculations/status';
 import { checkAcCircuit } from './checks/acCircuitChecks';
 import { checkCurrents } from './checks/currentChecks';
 import { checkDcCable } from './checks/dcCableChecks';
@@ -62,9 +62,7 @@ export function countStatuses(checks) {
 
 /** Returns the worst status of checks. It is 'ok' only if every check ran; otherwise null. */
 export function getOverallStatus(checks) {
-  const statuses = checks.map((check) => check.status);
-  const worstStatus = getWorstStatus(statuses);
-  return worstStatus === 'ok' && statuses.includes(null) ? null : worstStatus;
+  return combineStatuses(checks.map((check) => check.status));
 }
 
 /** Returns arrayKwp, acPowerKw and dcAcRatio of a system; each is null if it is unknown. */

@@ -1,6 +1,6 @@
+import { sumValues } from '../calculations/arithmetic';
 import { calculateRoofYield } from '../climate/roofYield';
 import { findNearestSite } from '../climate/sites';
-import { sumValues } from '../climate/sumValues';
 import { getSystemTotals } from './checkSystem';
 import { getAcOutput, getRoofFaces, scaleValue } from './systemModel';
 

@@ -1,6 +1,6 @@
+import { sumValues } from '../calculations/arithmetic';
 import { convertPower } from '../calculations/power';
 import { getPhaseVoltage } from '../calculations/supplies';
-import { sumValues } from '../climate/sumValues';
 import { isSolarEdge } from '../optimizers/isSolarEdge';
 import { hasRegulatedStringVoltage } from '../optimizers/stringCheck';
 

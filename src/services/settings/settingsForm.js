@@ -5,7 +5,7 @@ import { normalizeSearchText } from '../i18n/normalizeSearchText';
 import { completeRegionChanges } from './completeRegionChanges';
 import { MAX_COMPANY_NAME_LENGTH } from './settingsSchema';
 
-export const COUNTRY_NAME_KEYS = {
+const COUNTRY_NAME_KEYS = {
   AT: 'common.countries.AT',
   BE: 'common.countries.BE',
   BR: 'common.countries.BR',

@@ -1,4 +1,5 @@
-import { describeDirections, joinParts } from '../projects/text/describeParts';
+import { joinParts } from '../i18n/joinParts';
+import { describeDirections } from '../projects/text/describeParts';
 
 /** Returns the title and subtitle of a string of listStrings. */
 export function describeTestedString({ label, input }, i18n) {

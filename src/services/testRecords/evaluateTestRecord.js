@@ -1,4 +1,4 @@
-import { getWorstStatus } from '../calculations/status';
+import { combineStatuses } from '../calculations/status';
 import { isAtMost } from '../calculations/tolerance';
 import { listStrings } from '../projects/systemModel';
 import { compareIdenticalStrings } from './compareIdenticalStrings';
@@ -48,12 +48,6 @@ function applyInverterLimit({ string, measurement: { vocV }, tests: { voc } }) {
   }
   const finding = createFinding('aboveInverterMax', 'fail', { voltageV: maxDcVoltageV });
   return { ...voc, status: 'fail', findings: [finding, ...voc.findings] };
-}
-
-/** Returns the worst of statuses, but null instead of 'ok' while one of them is unchecked. */
-function combineStatuses(statuses) {
-  const worstStatus = getWorstStatus(statuses);
-  return worstStatus === 'ok' && statuses.includes(null) ? null : worstStatus;
 }
 
 /**

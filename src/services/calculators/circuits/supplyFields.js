@@ -42,7 +42,7 @@ export function getSystemChanges(system, inputs) {
   };
 }
 
-export function getSystemLabel(system, { t }) {
+function getSystemLabel(system, { t }) {
   return t(SYSTEM_LABEL_KEYS[system]);
 }
 

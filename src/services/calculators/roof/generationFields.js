@@ -1,8 +1,8 @@
 /** The inputs that describe a system's generation, shared by Yield and Payback. */
+import { sumValues } from '../../calculations/arithmetic';
 import { getRegionalDefaults } from '../../calculations/countries';
 import { adaptAzimuthToHemisphere } from '../../climate/compass';
 import { getLastLocation } from '../../climate/recentLocations';
-import { sumValues } from '../../climate/sumValues';
 import { getArrayKwpField, getSpecificYieldField } from '../systemFields';
 import { DEFAULT_ORIENTATION } from './orientationFields';
 import { getRoofFaceFields } from './roofFaceFields';

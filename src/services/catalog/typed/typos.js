@@ -8,7 +8,7 @@ const MIN_MANUFACTURER_KEY_LENGTH = 5;
  * Returns the length of the prefix of text that is at most one typo away from pattern, or -1.
  * A typo is a transposition, a substitution, an insertion or a deletion.
  */
-export function matchPrefixWithTypo(text, pattern) {
+function matchPrefixWithTypo(text, pattern) {
   let position = 0;
   while (position < pattern.length && text[position] === pattern[position]) {
     position++;

@@ -1,7 +1,7 @@
 import { calculateCableDrop } from '../../calculations/cableDrop';
 import { MAX_CIRCUIT_COUNT } from '../../calculations/sizingFindings';
 import { getStringCableSizes, rateStringCable } from '../../calculations/stringCable';
-import { memoizeLast } from '../../climate/memoizeLast';
+import { memoizeLast } from '../../scheduling/memoizeLast';
 import { getStringCount } from '../systemModel';
 import { createCheck, isViolated, listMissingFields } from './createCheck';
 import {

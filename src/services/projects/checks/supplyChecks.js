@@ -1,6 +1,6 @@
+import { sumValues } from '../../calculations/arithmetic';
 import { checkBusbar } from '../../calculations/busbar';
 import { getCountry } from '../../calculations/countries';
-import { sumValues } from '../../climate/sumValues';
 import { getAcOutput } from '../systemModel';
 import { listMissingOutputFields } from './acCircuitChecks';
 import { createCheck, isViolated, listMissingFields } from './createCheck';

@@ -8,13 +8,14 @@ import {
   getMaxTempField,
   getMinTempField,
 } from '../../calculators/strings/temperatureFields';
+import { joinParts } from '../../i18n/joinParts';
 import { getCountryOptions } from '../../settings/settingsForm';
 import { checkSupply } from '../checks/supplyChecks';
 import { checkSystem } from '../checkSystem';
 import { changeRules } from '../siteRules';
 import { NEC_MAX_VOLTAGES_V } from '../stringVoltageWindow';
 import { getAcSystem } from '../systemModel';
-import { describePhaseCount, getMainFuseName, joinParts } from '../text/describeParts';
+import { describePhaseCount, getMainFuseName } from '../text/describeParts';
 import { addOtherViolations } from './addOtherViolations';
 import { pickKeys } from './equipmentFields';
 import { createOptionalField } from './inverterFields';

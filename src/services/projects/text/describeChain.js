@@ -1,4 +1,5 @@
 import { getStatusName } from '../../calculators/getStatusName';
+import { joinParts } from '../../i18n/joinParts';
 import { getOverallStatus } from '../checkSystem';
 import { getAcOutput, getUnitCount } from '../systemModel';
 import { formatCheckValueParts } from './describeCheck';
@@ -10,7 +11,6 @@ import {
   describeSupply,
   getInverterName,
   getMainFuseName,
-  joinParts,
 } from './describeParts';
 
 function describeArray(inverter, checks, i18n) {

@@ -1,10 +1,11 @@
 import { formatConductorSizeParts } from '../../calculators/circuits/formatConductorSize';
 import { getStatusName } from '../../calculators/getStatusName';
 import { SPEC_FIELDS } from '../../catalog/specFields';
+import { joinParts } from '../../i18n/joinParts';
 import { findSystemPart } from '../systemModel';
 import { CHECK_TEXT_KEYS } from './checkTextKeys';
 import { describeFix } from './describeFix';
-import { getInputName, getInverterName, getMainFuseName, joinParts } from './describeParts';
+import { getInputName, getInverterName, getMainFuseName } from './describeParts';
 
 const FIELD_NAME_KEYS = {
   crossSectionMm2: 'projects.fields.cableSize',

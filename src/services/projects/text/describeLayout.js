@@ -1,9 +1,10 @@
 import { formatConductorSizeParts } from '../../calculators/circuits/formatConductorSize';
+import { joinParts } from '../../i18n/joinParts';
 import { getArrayPowerW, getUnitCount } from '../systemModel';
 import { CHECK_TEXT_KEYS } from './checkTextKeys';
 import { describeMissingFields, describeProblem } from './describeCheck';
 import { summarizeChecks } from './describeFindings';
-import { describeStrings, formatStringLengths, joinParts } from './describeParts';
+import { describeStrings, formatStringLengths } from './describeParts';
 
 const PROBLEM_KEYS = {
   tooManyModules: 'projects.problems.tooManyModules',

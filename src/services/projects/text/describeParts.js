@@ -1,13 +1,9 @@
 import { formatConductorSize } from '../../calculators/circuits/formatConductorSize';
 import { formatOrientation } from '../../calculators/roof/orientationFields';
 import { getCompassPoint } from '../../climate/compass';
+import { joinParts } from '../../i18n/joinParts';
 import { getLengthUnit } from '../../i18n/units';
 import { getModuleCount, getRoofFaces, getStringCount } from '../systemModel';
-
-/** Joins the parts that are not null or empty. */
-export function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function getInverterName(system, inverter, { t }) {
   const number = system.inverters.findIndex(({ id }) => id === inverter.id) + 1;

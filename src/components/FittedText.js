@@ -1,1 +1,0 @@
-export { Text as FittedText } from './Text';
