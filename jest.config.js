@@ -42,6 +42,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60000,
+  // The default, one less than the core count, would halve the speed on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

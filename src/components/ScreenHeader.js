@@ -38,7 +38,7 @@ export const ScreenHeader = memo(function ScreenHeader({ title, actions = [], he
         role="heading"
         variant="title"
         numberOfLines={2}
-        availableWidth={contentWidth + SPACING.lg - buttonCount * MIN_TOUCH_SIZE}
+        availableWidth={contentWidth + SPACING.md - buttonCount * MIN_TOUCH_SIZE}
         style={styles.title}
       >
         {title}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1, marginLeft: SPACING.xs },
+  title: { flex: 1, marginLeft: SPACING.xs, marginRight: SPACING.sm },
 });

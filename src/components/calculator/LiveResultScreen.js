@@ -26,6 +26,12 @@ export function LiveResultScreen({ form, view, resultDetails, children, ...scree
   const errorText = invalidField ? `${invalidField.label}: ${invalidField.error}` : null;
   useResultFeedback(view, errorText);
 
+  // Retyping a number passes through an empty field. Hiding the card avoids a remount each time.
+  const [lastValidView, setLastValidView] = useState(view);
+  if (view && view !== lastValidView) {
+    setLastValidView(view);
+  }
+
   function scrollToResult() {
     Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0 });
@@ -45,15 +51,17 @@ export function LiveResultScreen({ form, view, resultDetails, children, ...scree
       }
     >
       <SettlingView activityKey={form.inputs}>
-        {view ? (
+        {lastValidView ? (
           <View
+            style={{ display: view ? 'flex' : 'none' }}
             onLayout={({ nativeEvent }) =>
               setResultCardHeight(nativeEvent.layout.height || resultCardHeight)
             }
           >
-            <ResultCard {...view} />
+            <ResultCard {...lastValidView} />
           </View>
-        ) : (
+        ) : null}
+        {view ? null : (
           <InvalidInputCard
             field={invalidField}
             actions={form.actions}

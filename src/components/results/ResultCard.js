@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Picture } from '../charts/Picture';
+import { Deferred } from '../Deferred';
 import { useLayout } from '../hooks/useLayout';
 import { useI18n } from '../providers/ServicesProvider';
 import { StatusBadge } from '../StatusBadge';
@@ -82,11 +83,15 @@ export function ResultCard({ primaryRow, status, statusLabel, picture, statRows 
           ) : null}
         </View>
         {pictureWidth > 0 ? (
-          <Picture picture={picture} width={pictureWidth} isOnResultCard />
+          <Deferred>
+            <Picture picture={picture} width={pictureWidth} isOnResultCard />
+          </Deferred>
         ) : null}
       </View>
       {picture && pictureWidth === 0 ? (
-        <Picture picture={picture} width={textWidth} isOnResultCard />
+        <Deferred>
+          <Picture picture={picture} width={textWidth} isOnResultCard />
+        </Deferred>
       ) : null}
       {statRows.length > 0 ? <StatRow rows={statRows} isOnResultCard /> : null}
     </ResultSurface>

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { CalculationFooter } from '../../components/calculator/CalculationFooter';
+import { Deferred } from '../../components/Deferred';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useStableCallback } from '../../components/hooks/useStableCallback';
 import { IconButton } from '../../components/IconButton';
@@ -88,36 +89,38 @@ export function OptimizerScreen({ route }) {
         ) : null
       }
     >
-      <ScreenList
-        ref={listRef}
-        hasScreenFooter={compatibility !== null}
-        data={optimizers}
-        keyExtractor={(optimizer) => optimizer.model}
-        renderItem={({ item, index }) => (
-          <OptimizerRow
-            optimizer={item}
-            isFirst={index === 0}
-            isLast={index === optimizers.length - 1}
-            onSelect={selectModel}
-          />
-        )}
-        header={
-          <>
-            <LabelScanStatus scan={scan} />
-            {scannedLabel ? <ScannedLabel label={scannedLabel} /> : null}
-            {query === '' || scan.isCameraDenied ? <LabelScanButtons scan={scan} /> : null}
-            {compatibility ? (
-              <CompatibilityDetails
-                compatibility={compatibility}
-                moduleInputs={moduleInputs}
-                onChangeModule={setModuleInputs}
-                onSelectModel={selectModel}
-              />
-            ) : null}
-            <LookupHeader lookup={lookup} />
-          </>
-        }
-      />
+      <Deferred>
+        <ScreenList
+          ref={listRef}
+          hasScreenFooter={compatibility !== null}
+          data={optimizers}
+          keyExtractor={(optimizer) => optimizer.model}
+          renderItem={({ item, index }) => (
+            <OptimizerRow
+              optimizer={item}
+              isFirst={index === 0}
+              isLast={index === optimizers.length - 1}
+              onSelect={selectModel}
+            />
+          )}
+          header={
+            <>
+              <LabelScanStatus scan={scan} />
+              {scannedLabel ? <ScannedLabel label={scannedLabel} /> : null}
+              {query === '' || scan.isCameraDenied ? <LabelScanButtons scan={scan} /> : null}
+              {compatibility ? (
+                <CompatibilityDetails
+                  compatibility={compatibility}
+                  moduleInputs={moduleInputs}
+                  onChangeModule={setModuleInputs}
+                  onSelectModel={selectModel}
+                />
+              ) : null}
+              <LookupHeader lookup={lookup} />
+            </>
+          }
+        />
+      </Deferred>
     </ScreenFrame>
   );
 }
