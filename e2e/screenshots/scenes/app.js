@@ -11,7 +11,7 @@ export const scenes = [
       await capture('settings');
       await pressButton(page, t('common.settings.country'));
       await capture('settings-country', { isFullHeight: false });
-      await pressButton(page, t('common.actions.close'));
+      await page.getByRole('button', { name: t('common.actions.close'), exact: true }).click();
       await page.getByText(t('common.about.description')).click();
       await capture('about');
     },
