@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../test-results',
   reporter: 'list',
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120000,
   expect: { timeout: 15000 },

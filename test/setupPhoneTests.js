@@ -13,6 +13,9 @@ jest.mock(
 // The stack navigator imports InteractionManager, whose deprecation notice would print per file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
+// React's development build captures a stack per element, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
 let consoleErrorSpy;
 
 beforeEach(() => {
