@@ -54,7 +54,7 @@ export function CalculatorLayout({
               onApplyFix={applyChanges}
             />
           ) : null}
-          {hasChartsFirst ? <Deferred>{chartCards}</Deferred> : null}
+          {hasChartsFirst ? chartCards : null}
         </>
       }
       footer={

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { Deferred } from '../Deferred';
 import { FieldList } from '../fields/FieldList';
 import { ResultCard } from '../results/ResultCard';
 import { Screen } from '../Screen';
@@ -69,7 +70,7 @@ export function LiveResultScreen({ form, view, resultDetails, children, ...scree
             minHeight={resultCardHeight}
           />
         )}
-        {resultDetails}
+        <Deferred>{resultDetails}</Deferred>
       </SettlingView>
       <FieldList form={form} />
       {children}
