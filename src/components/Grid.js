@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../services/calculations/arithmetic';
 import { useLayout } from './hooks/useLayout';
 import { SPACING } from './theme/metrics';
 
@@ -20,7 +21,7 @@ export function Grid({
 }) {
   const { contentWidth } = useLayout();
   const fittingCount = Math.floor((contentWidth - 2 * inset + GAP) / (minColumnWidth + GAP));
-  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingCount));
+  const columnCount = clampValue(fittingCount, 1, maxColumnCount);
   // Rounding the percentage down keeps the last cell of a row from wrapping.
   const cellStyle = {
     width: `${Math.floor(9999 / columnCount) / 100}%`,

@@ -4,12 +4,13 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useI18n, useRecords } from '../../components/providers/ServicesProvider';
 import { Text } from '../../components/Text';
+import { sumValues } from '../../services/calculations/arithmetic';
 import { formatFileSize } from '../../services/documents/describeDocument';
 
 function RecordCountRow({ kind, ...rowProps }) {
   const i18n = useI18n();
   const records = useRecords(kind);
-  const sizeBytes = records.reduce((sum, record) => sum + (record.sizeBytes ?? 0), 0);
+  const sizeBytes = sumValues(records.map((record) => record.sizeBytes ?? 0));
   return (
     <ListRow
       {...rowProps}

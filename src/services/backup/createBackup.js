@@ -1,3 +1,4 @@
+import { sumValues } from '../calculations/arithmetic';
 import { createTimeSlicer } from '../scheduling/createTimeSlicer';
 import { SCHEMA_VERSION } from '../storage/createStores';
 import { discardFile } from '../storage/storedFiles';
@@ -53,7 +54,7 @@ async function writeBackupFile({ files, clock }, uri, { settings, recordsByKind 
   try {
     await files.writeText(manifestUri, JSON.stringify(manifest));
     const entries = [await createZipEntry(files, MANIFEST_ENTRY_NAME, manifestUri), ...fileEntries];
-    const totalBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+    const totalBytes = sumValues(entries.map((entry) => entry.sizeBytes));
     await writeZip(files, uri, entries, createProgressTracker(totalBytes, options));
   } catch (error) {
     await discardFile(files, uri);

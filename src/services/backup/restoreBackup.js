@@ -1,3 +1,4 @@
+import { sumValues } from '../calculations/arithmetic';
 import { discardFile, getRecordIds, removeRecordFiles } from '../storage/storedFiles';
 import { mapRecordKinds, RECORD_KINDS } from './backupFormat';
 import { createProgressTracker } from './createProgressTracker';
@@ -9,7 +10,7 @@ const RECORD_BATCH_SIZE = 100;
 const RECORD_WEIGHT_BYTES = 100000;
 
 function getItemWeight({ fileEntries }) {
-  return fileEntries.reduce((sum, { entry }) => sum + entry.sizeBytes, RECORD_WEIGHT_BYTES);
+  return sumValues(fileEntries.map(({ entry }) => entry.sizeBytes)) + RECORD_WEIGHT_BYTES;
 }
 
 async function restoreItemWithFiles({ files, store, zipFile, advanceProgress }, item) {
@@ -56,7 +57,7 @@ export async function restoreBackup({ services, stores }, backup, options) {
     return [...addedItems, ...updatedItems];
   });
   const allItems = Object.values(itemsByKind).flat();
-  const totalWeight = allItems.reduce((sum, item) => sum + getItemWeight(item), 0);
+  const totalWeight = sumValues(allItems.map(getItemWeight));
   const advanceProgress = createProgressTracker(totalWeight, options);
 
   const source = { files: services.files, zipFile: backup.zipFile, advanceProgress };

@@ -1,3 +1,4 @@
+import { clampValue } from './arithmetic';
 import { calculateVoltageAtTemperature } from './moduleVoltage';
 import { getStatusFromFindings } from './status';
 import { isAtMost, roundDown, roundUp } from './tolerance';
@@ -49,7 +50,7 @@ function isCountInRange(moduleCount, { minCount, maxCount }) {
 function findNearestCount(moduleCount, { minCount, maxCount }) {
   const lowerBound = minCount ?? 1;
   const upperBound = Math.min(maxCount ?? Infinity, MAX_MODULE_COUNT);
-  return lowerBound <= upperBound ? Math.min(Math.max(moduleCount, lowerBound), upperBound) : null;
+  return lowerBound <= upperBound ? clampValue(moduleCount, lowerBound, upperBound) : null;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { joinParts } from '../i18n/joinParts';
 import { isPdfDocument } from './documentSchema';
 
 const FAILURES_BY_REASON = {
@@ -26,7 +27,7 @@ export function describeDocument(userDocument, i18n) {
   const parts = isPdfDocument(userDocument)
     ? ['PDF', pageCount && i18n.t('documents.pageCount', { count: pageCount })]
     : [i18n.t('documents.image')];
-  return [...parts, formatFileSize(sizeBytes, i18n)].filter(Boolean).join(' · ');
+  return joinParts([...parts, formatFileSize(sizeBytes, i18n)]);
 }
 
 /** Returns { tone, icon, message } for a document whose extraction failed, and otherwise null. */

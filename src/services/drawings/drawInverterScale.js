@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { clampValue } from '../calculations/arithmetic';
 import { createBar, createCenteredText } from './shapes';
 
 const VISIBLE_SIZE_COUNT = 7;
@@ -9,7 +10,7 @@ const POINTER_HALF_WIDTH = 5;
 function getVisibleSizes(sizesKw, requiredKw) {
   const smallerCount = sizesKw.filter((sizeKw) => sizeKw < requiredKw).length;
   const centeredIndex = smallerCount - Math.ceil(VISIBLE_SIZE_COUNT / 2);
-  const startIndex = Math.max(0, Math.min(sizesKw.length - VISIBLE_SIZE_COUNT, centeredIndex));
+  const startIndex = clampValue(centeredIndex, 0, sizesKw.length - VISIBLE_SIZE_COUNT);
   return sizesKw.slice(startIndex, startIndex + VISIBLE_SIZE_COUNT);
 }
 

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { clampValue } from '../calculations/arithmetic';
 import { estimateTextWidth } from './estimateTextWidth';
 import { createText, LABEL_FONT_SIZE } from './shapes';
 
@@ -28,7 +29,7 @@ function createLabelRow(labels, y, drawingWidth) {
   return visibleLabels.map(({ text, x, fill }, index) => {
     const remainingWidth = widths.slice(index).reduce((sum, width) => sum + LABEL_GAP + width);
     const centeredStartX = x - widths[index] / 2;
-    const startX = Math.max(minStartX, Math.min(centeredStartX, drawingWidth - remainingWidth));
+    const startX = clampValue(centeredStartX, minStartX, drawingWidth - remainingWidth);
     minStartX = startX + widths[index] + LABEL_GAP;
     return createText(text, startX + widths[index] / 2, y, fill, { textAnchor: 'middle' });
   });

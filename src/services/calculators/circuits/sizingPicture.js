@@ -1,3 +1,4 @@
+import { clampValue } from '../../calculations/arithmetic';
 import { applyDefaultConditions } from '../../calculations/cableRating';
 import { evaluateCircuit, listPermittedSizes } from '../../calculations/circuitCriteria';
 import { sizeCircuit } from '../../calculations/circuitSizing';
@@ -11,7 +12,7 @@ const VISIBLE_CABLE_COUNT = 5;
 function listNeighboringSizes(circuit, selectedMm2) {
   const sizesMm2 = listPermittedSizes(circuit);
   const centeredIndex = sizesMm2.indexOf(selectedMm2) - Math.floor(VISIBLE_CABLE_COUNT / 2);
-  const startIndex = Math.max(0, Math.min(sizesMm2.length - VISIBLE_CABLE_COUNT, centeredIndex));
+  const startIndex = clampValue(centeredIndex, 0, sizesMm2.length - VISIBLE_CABLE_COUNT);
   return sizesMm2.slice(startIndex, startIndex + VISIBLE_CABLE_COUNT);
 }
 

@@ -1,3 +1,4 @@
+import { joinParts } from '../../i18n/joinParts';
 import { isUserEntry } from '../entry';
 import { formatSpec, SPEC_FIELDS } from '../specFields';
 import { getEntryPicture } from './getEntryPicture';
@@ -100,8 +101,6 @@ export function describeSpecSheet(entry, i18n) {
       rows: keys.map((key) => getSpecRow(entry, key, i18n)),
     })),
     sourceName: i18n.t(SOURCE_LABEL_KEYS[entry.source.type]),
-    sourceDetails: [entry.source.title, formatSourceDate(entry.source, i18n)]
-      .filter(Boolean)
-      .join(' · '),
+    sourceDetails: joinParts([entry.source.title, formatSourceDate(entry.source, i18n)]),
   };
 }
